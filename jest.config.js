@@ -1,0 +1,44 @@
+const PACKAGES_TO_TRANSFORM = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  'expo[^/]*',
+  '@expo[^/]*',
+  'standard-navigation',
+  '@bugsnag',
+  '@exodus/bytes',
+  'encoding-sniffer',
+  'filenamify',
+  'filename-reserved-regex',
+  'uuid',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
+  transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`],
+};
+
+/** Screens and device implementations run under each phone preset. */
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/testing/setupPhone.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts', '!<rootDir>/src/services/**'],
+      setupFilesAfterEnv: ['<rootDir>/testing/setupUnit.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

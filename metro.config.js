@@ -1,0 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { applySharedMetroSettings } = require('./metro.shared');
+
+module.exports = applySharedMetroSettings(getDefaultConfig(__dirname));
