@@ -1,0 +1,133 @@
+// A score file is gzip-compressed JSON Lines: a header, then one line for each measure.
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { Gunzip, Gzip, strToU8, ZipPassThrough } from 'fflate';
+import { z } from 'zod';
+import { findInvariantViolations } from '@/src/score/invariants';
+import { runSubtask, type Task } from '@/src/score/task';
+import type { Measure, Part, Score } from '@/src/score/types';
+import { inflateChunks } from '../inflation';
+import { checkMeasureCount, checkPartCount } from '../limits';
+import { createDamageError, FOREIGN_FILE_MESSAGE, UnreadableFileError } from '../unreadableFileError';
+import { scoreHeaderSchema, storedMeasureSchema, type StoredMeasure } from './scoreSchema';
+
+export const SCORE_FILE_EXTENSION = 'stavelet';
+/** Raise this with any change to the schema, and upgrade older lines in `decodeScoreFile`. */
+export const SCORE_FILE_VERSION = 1;
+
+const FORMAT_NAME = 'stavelet';
+const GZIP_TRAILER_BYTES = 8;
+/** Higher levels save little on this repetitive text and take several times as long. */
+const COMPRESSION_LEVEL = 2;
+
+/** The part of the header that every version keeps. */
+const versionSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().positive() });
+
+export function isScoreFile(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x1f && bytes[1] === 0x8b;
+}
+
+function sortKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  const sorted: Record<string, unknown> = {};
+  for (const key of Object.keys(value).sort()) sorted[key] = (value as Record<string, unknown>)[key];
+  return sorted;
+}
+
+function encodeLine(value: object): Uint8Array {
+  return strToU8(`${JSON.stringify(value, sortKeys)}\n`);
+}
+
+function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Returns the bytes of a `.stavelet` file. Equal scores give equal bytes. */
+export function* encodeScoreFile(score: Score): Task<Uint8Array> {
+  const { measures, ...header } = score;
+  const chunks: Uint8Array[] = [];
+  const gzip = new Gzip({ level: COMPRESSION_LEVEL, mtime: 0 }, (chunk) => chunks.push(chunk));
+  gzip.push(encodeLine({ format: FORMAT_NAME, version: SCORE_FILE_VERSION, ...header }));
+  for (const [index, measure] of measures.entries()) {
+    const stored: StoredMeasure = { ...measure, parts: score.parts.map((part) => measure.parts[part.id]) };
+    gzip.push(encodeLine(stored), index === measures.length - 1);
+    yield (index + 1) / measures.length;
+  }
+  return concatenateChunks(chunks);
+}
+
+function readStoredChecksum(bytes: Uint8Array): number {
+  return new DataView(bytes.buffer, bytes.byteOffset).getInt32(bytes.length - GZIP_TRAILER_BYTES, true);
+}
+
+function* readLines(bytes: Uint8Array): Task<string[]> {
+  const chunks = yield* runSubtask(
+    inflateChunks(bytes, (addChunk) => new Gunzip(addChunk)),
+    0,
+    0.5,
+  );
+  // Gunzip does not verify the checksum, and this stream is the one that exposes fflate's CRC-32.
+  const checksum = new ZipPassThrough(FORMAT_NAME);
+  checksum.ondata = () => {};
+  const decoder = new TextDecoder();
+  const lines = [''];
+  for (const [index, chunk] of chunks.entries()) {
+    checksum.push(chunk, index === chunks.length - 1);
+    const [continuation, ...newLines] = decoder.decode(chunk, { stream: true }).split('\n');
+    lines[lines.length - 1] += continuation;
+    for (const line of newLines) lines.push(line);
+    yield 0.5 + (index + 1) / chunks.length / 2;
+  }
+  if (chunks.length === 0 || checksum.crc !== readStoredChecksum(bytes)) {
+    throw createDamageError('the CRC-32 of the content differs from the gzip trailer');
+  }
+  return lines.filter((line) => line.trim() !== '');
+}
+
+function parseLine<Value>(line: string, schema: z.ZodType<Value>): Value {
+  try {
+    return schema.parse(JSON.parse(line));
+  } catch (cause) {
+    throw createDamageError(cause);
+  }
+}
+
+function checkVersion(headerLine = ''): void {
+  if (!headerLine.includes(`"${FORMAT_NAME}"`)) throw new UnreadableFileError(FOREIGN_FILE_MESSAGE);
+  if (parseLine(headerLine, versionSchema).version > SCORE_FILE_VERSION) {
+    throw new UnreadableFileError('It was saved by a newer version of Stavelet. Update the app to open it.');
+  }
+}
+
+function parseMeasure(line: string, parts: readonly Part[]): Measure {
+  const stored = parseLine(line, storedMeasureSchema);
+  if (stored.parts.length !== parts.length) {
+    throw createDamageError(
+      `measure ${stored.id} has ${stored.parts.length} parts, expected ${parts.length}`,
+    );
+  }
+  return { ...stored, parts: Object.fromEntries(parts.map((part, index) => [part.id, stored.parts[index]])) };
+}
+
+/** Returns the validated score in the bytes of a `.stavelet` file, or throws an `UnreadableFileError`. */
+export function* decodeScoreFile(bytes: Uint8Array): Task<Score> {
+  const [headerLine, ...measureLines] = yield* runSubtask(readLines(bytes), 0, 0.3);
+  checkVersion(headerLine);
+  const header = parseLine(headerLine, scoreHeaderSchema);
+  checkPartCount(header.parts.length);
+  checkMeasureCount(measureLines.length);
+  const measures: Measure[] = [];
+  for (const line of measureLines) {
+    measures.push(parseMeasure(line, header.parts));
+    yield 0.3 + (0.6 * measures.length) / measureLines.length;
+  }
+  const score = { ...header, measures };
+  const violations = findInvariantViolations(score);
+  if (violations.length > 0) throw createDamageError(violations[0]);
+  return score;
+}
