@@ -14,7 +14,6 @@ const PACKAGES_TO_TRANSFORM = [
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
   transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`],
 };
 
@@ -35,7 +34,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'unit',
-      testMatch: ['**/*.test.ts', '!<rootDir>/src/services/**'],
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/'],
       setupFilesAfterEnv: ['<rootDir>/testing/setupUnit.ts'],
     },
     createPhoneProject('ios'),

@@ -1,0 +1,5 @@
+import { Sheet } from '@/src/components/controls/Sheet';
+
+export default function PlanRoute() {
+  return <Sheet title="Plan">{null}</Sheet>;
+}

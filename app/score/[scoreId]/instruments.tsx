@@ -1,0 +1,5 @@
+import { Sheet } from '@/src/components/controls/Sheet';
+
+export default function InstrumentsRoute() {
+  return <Sheet title="Instruments">{null}</Sheet>;
+}

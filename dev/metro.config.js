@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { applySharedMetroSettings } = require('../metro.shared');
+
+const config = applySharedMetroSettings(getDefaultConfig(__dirname));
+
+config.watchFolders.push(require('node:path').join(__dirname, '..'));
+// expo-sqlite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,6 @@
+import { useDevHandle } from '../devHandle';
+
+export function DevOverlay() {
+  useDevHandle();
+  return null;
+}

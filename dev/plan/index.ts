@@ -1,0 +1,5 @@
+import type { PlanServices } from '@/src/types/planServices';
+
+export function createDevPlanServices(): PlanServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { StorageServices } from '@/src/types/storageServices';
+
+export function createDevStorageServices(): StorageServices {
+  return {};
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { colors, radii, spacing } from '@/src/theme';
+
+import { AppText } from './AppText';
+
+export interface AppDialogProps {
+  title: string;
+  onDismiss: () => void;
+  /** Buttons, laid out in one row under the content. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * Shown while mounted. It renders in the nearest portal host, which is the enclosing `Sheet` if
+ * there is one, so it is never behind a native sheet. Its content has no navigation context.
+ */
+export function AppDialog({ title, onDismiss, actions, children }: AppDialogProps) {
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={StyleSheet.absoluteFill}>
+        <View style={styles.area}>
+          <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+            <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </AppText>
+            <ScrollView
+              nestedScrollEnabled
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {actions && <View style={styles.actions}>{actions}</View>}
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  dialog: {
+    width: '88%',
+    maxWidth: 420,
+    maxHeight: '92%',
+    alignSelf: 'center',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  title: { marginHorizontal: spacing.screen, marginBottom: spacing.gap },
+  content: { gap: spacing.card, paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.small,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.screen,
+  },
+});

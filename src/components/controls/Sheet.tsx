@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { colors, sizes, spacing } from '@/src/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+
+export interface SheetProps {
+  title: string;
+  closeLabel?: string;
+  /** Replaces the default, which closes the sheet. */
+  onClose?: () => void;
+  /** Shows a back button, for a second page inside the sheet. */
+  onBack?: () => void;
+  /** Stays under the scrolling content. */
+  footer?: ReactNode;
+  /** False when `children` is a list that scrolls itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The content of a form sheet route. It draws its own header, since Android sheets have none. */
+export function Sheet({
+  title,
+  closeLabel = 'Done',
+  onClose,
+  onBack,
+  footer,
+  isScrollable = true,
+  children,
+}: SheetProps) {
+  const closeScreen = useCloseScreen();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View collapsable={false} style={styles.sheet}>
+      <Portal.Host>
+        <View style={styles.header}>
+          {onBack && <IconButton icon="chevronLeft" label="Back" onPress={onBack} />}
+          <AppText
+            variant="title"
+            role="heading"
+            numberOfLines={1}
+            style={[styles.title, !onBack && styles.leadingTitle]}
+          >
+            {title}
+          </AppText>
+          <Button label={closeLabel} variant="text" onPress={onClose ?? closeScreen} />
+        </View>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            bottomOffset={sizes.button}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={styles.list}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+        <View style={{ height: bottom }} />
+      </Portal.Host>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1, backgroundColor: colors.screen },
+  header: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.card },
+  title: { flex: 1 },
+  leadingTitle: { marginLeft: spacing.screen },
+  content: { flexGrow: 1, gap: spacing.gap, padding: spacing.screen, paddingTop: spacing.tiny },
+  list: { flex: 1 },
+  footer: { gap: spacing.small, paddingHorizontal: spacing.screen, paddingVertical: spacing.gap },
+});

@@ -1,0 +1,5 @@
+import type { FilesServices } from '@/src/types/filesServices';
+
+export function createDeviceFilesServices(): FilesServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import { createStore } from 'zustand';
+
+export function createDriveStore(_dependencies: object) {
+  return createStore(() => ({}));
+}

@@ -1,0 +1,5 @@
+import { createStore } from 'zustand';
+
+export function createEditorStore(_dependencies: object) {
+  return createStore(() => ({}));
+}

@@ -1,0 +1,5 @@
+import { createStore } from 'zustand';
+
+export function createEntitlementStore(_dependencies: object) {
+  return createStore(() => ({}));
+}

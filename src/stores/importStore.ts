@@ -1,0 +1,5 @@
+import { createStore } from 'zustand';
+
+export function createImportStore(_dependencies: object) {
+  return createStore(() => ({}));
+}

@@ -1,0 +1,9 @@
+import { createStore } from 'zustand';
+
+export function createStorageStores(_dependencies: object) {
+  return {
+    library: createStore(() => ({})),
+    saving: createStore(() => ({})),
+    history: createStore(() => ({})),
+  };
+}

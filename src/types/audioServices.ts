@@ -1,0 +1,1 @@
+export type AudioServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type FilesServices = Record<never, never>;

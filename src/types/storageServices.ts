@@ -1,0 +1,1 @@
+export type StorageServices = Record<never, never>;

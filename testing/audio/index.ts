@@ -1,0 +1,5 @@
+import type { AudioServices } from '@/src/types/audioServices';
+
+export function createTestAudioServices() {
+  return {} satisfies AudioServices;
+}

@@ -1,0 +1,5 @@
+import type { StorageServices } from '@/src/types/storageServices';
+
+export async function createTestStorageServices() {
+  return {} satisfies StorageServices;
+}
