@@ -1,0 +1,38 @@
+import type { Score } from '@/src/score/types';
+import type { Selection } from './selection';
+
+export interface EditState {
+  readonly score: Score;
+  readonly selection: Selection;
+}
+
+export interface Edit extends EditState {
+  /** Tells the user of an effect that they may not expect. */
+  readonly message?: string;
+}
+
+/** A pure edit. It returns the same `score` object when it changes nothing, and refuses by throwing `EditRefusal`. */
+export type Command<Arguments extends unknown[] = []> = (
+  score: Score,
+  selection: Selection,
+  ...commandArguments: Arguments
+) => Edit;
+
+export type CommandResult = Edit | { readonly refusal: string };
+
+/** An edit that cannot be made. `message` is shown to the user. */
+export class EditRefusal extends Error {}
+
+/** Runs `command` on `state` and returns its edit or its refusal. */
+export function applyCommand<Arguments extends unknown[]>(
+  state: EditState,
+  command: Command<Arguments>,
+  ...commandArguments: Arguments
+): CommandResult {
+  try {
+    return command(state.score, state.selection, ...commandArguments);
+  } catch (error) {
+    if (error instanceof EditRefusal) return { refusal: error.message };
+    throw error;
+  }
+}

@@ -1,0 +1,193 @@
+import { assignFretPositions } from '@/src/score/fretboard';
+import { areFractionsEqual, ZERO } from '@/src/score/fraction';
+import { getMeasureLength } from '@/src/score/measure';
+import { getPart } from '@/src/score/parts';
+import type { Duration, EventAddress, Note, Part, Score, ScoreEvent } from '@/src/score/types';
+import type { Edit } from '../command';
+import type { ScoreDraft } from '../draft';
+import { editScore } from '../editScore';
+import { setField } from '../fields';
+import { createInputNote, type NoteInput } from '../noteInput';
+import { mapGraceNotes, sortNotes } from '../notes';
+import { findSelectedNote, getSelectedGraceIndex, getSelectedPieces } from '../selectedEvents';
+import { createCursor, moveAddress, type EntrySelection, type Selection } from '../selection';
+import { addSpanner } from '../spannerEnds';
+import {
+  crossBarline,
+  findEqualNote,
+  findEventAt,
+  findEventEndingAt,
+  getEndPosition,
+  snapAddress,
+  type LocatedEvent,
+} from '../traversal';
+import { createRest, eraseEvent, writeEvent } from '../voiceSpans';
+import { SLUR_INSTEAD_MESSAGE, tieEqualNotes } from './ties';
+
+/** Returns where the next note goes. After the last measure it appends one. */
+export function prepareEntryAddress(draft: ScoreDraft, selection: Selection): EventAddress {
+  if (selection.kind !== 'entry') return snapAddress(draft.measures, selection.address);
+  const { address, caret } = selection;
+  if (!areFractionsEqual(caret.offset, getMeasureLength(draft.measures[caret.measureIndex]))) {
+    return snapAddress(draft.measures, moveAddress(address, caret));
+  }
+  draft.extendTo(caret.measureIndex + 1);
+  return moveAddress(address, { measureIndex: caret.measureIndex + 1, offset: ZERO });
+}
+
+/** Returns the selection that entering the event would have left. */
+export function createEntrySelection(draft: ScoreDraft, located: LocatedEvent): EntrySelection {
+  const caret = crossBarline(draft.measures, getEndPosition(draft.measures, located));
+  return { kind: 'entry', address: located.address, caret };
+}
+
+/** Adds `note` to `notes`, in place of a note of equal sound or on the same string. */
+function mergeNote(notes: readonly Note[], note: Note, part: Part): readonly Note[] {
+  const equalNote = findEqualNote(notes, note);
+  const kept = notes.filter(
+    (other) => other !== equalNote && (note.string === undefined || other.string !== note.string),
+  );
+  if (note.string === undefined || !part.fretboard) return sortNotes([...kept, note]);
+  // Notes without a chosen string stay on the strings that the TAB shows for them.
+  const positions = assignFretPositions(part.fretboard, kept);
+  const unaffected = kept.filter((_, index) => positions[index]?.string !== note.string);
+  return sortNotes([...unaffected, note]);
+}
+
+function createNotes(
+  draft: ScoreDraft,
+  address: EventAddress,
+  inputs: readonly NoteInput[],
+): readonly Note[] {
+  const part = getPart(draft.original, address.partId);
+  const measure = draft.measures[address.measureIndex];
+  return inputs.reduce<readonly Note[]>(
+    (notes, input) => mergeNote(notes, createInputNote(input, part, measure), part),
+    [],
+  );
+}
+
+function replaceGraceNote(score: Score, selection: Selection, inputs: readonly NoteInput[]): Edit {
+  return editScore(score, selection, (draft) => {
+    const [located] = getSelectedPieces(score, selection);
+    const notes = createNotes(draft, located.address, inputs);
+    draft.updateEvent(located.address, (event) =>
+      mapGraceNotes(event, (grace, index) =>
+        index === getSelectedGraceIndex(selection) ? { ...grace, notes } : grace,
+      ),
+    );
+    return createEntrySelection(draft, located);
+  });
+}
+
+/** Returns `notes` together with the notes of `replaced` that are not selected. */
+function keepUnselectedNotes(
+  selection: Selection,
+  replaced: ScoreEvent | undefined,
+  notes: readonly Note[],
+  part: Part,
+): readonly Note[] {
+  if (!replaced || selection.kind !== 'cursor' || selection.noteIndex === undefined) return notes;
+  const others: readonly Note[] = replaced.notes.filter((_, index) => index !== selection.noteIndex);
+  return notes.reduce((merged, note) => mergeNote(merged, note, part), others);
+}
+
+/** Enters one note or chord of `duration`. A replaced note hands on its lyrics and marks. */
+export function enterNotes(
+  score: Score,
+  selection: Selection,
+  inputs: readonly NoteInput[],
+  duration: Duration,
+): Edit {
+  if (getSelectedGraceIndex(selection) !== undefined) return replaceGraceNote(score, selection, inputs);
+  const pendingLink = selection.kind === 'entry' ? selection.pendingLink : undefined;
+  let isSlurredInstead = false;
+  const edit = editScore(score, selection, (draft) => {
+    const address = prepareEntryAddress(draft, selection);
+    const replaced = findEventAt(draft.measures, address)?.event;
+    const part = getPart(score, address.partId);
+    const notes = keepUnselectedNotes(selection, replaced, createNotes(draft, address, inputs), part);
+    const marks = replaced?.notes.length ? replaced : createRest(duration);
+    const caret = writeEvent(draft, address, { ...marks, duration, notes });
+    const previous = pendingLink && findEventEndingAt(draft.measures, address);
+    if (previous && !(pendingLink === 'tie' && tieEqualNotes(draft, previous, notes))) {
+      addSpanner(draft, 'slur', previous.address, address);
+      isSlurredInstead = pendingLink === 'tie';
+    }
+    return { kind: 'entry', address, caret };
+  });
+  return isSlurredInstead ? { ...edit, message: SLUR_INSTEAD_MESSAGE } : edit;
+}
+
+export function enterRest(score: Score, selection: Selection, duration: Duration): Edit {
+  return editScore(score, selection, (draft) => {
+    const address = prepareEntryAddress(draft, selection);
+    return { kind: 'entry', address, caret: writeEvent(draft, address, createRest(duration)) };
+  });
+}
+
+/** Adds the notes to the selected note or chord. On a rest it enters them as a new chord of `duration`. */
+export function addChordNotes(
+  score: Score,
+  selection: Selection,
+  inputs: readonly NoteInput[],
+  duration: Duration,
+): Edit {
+  const located = findSelectedNote(score, selection);
+  if (!located || getSelectedGraceIndex(selection) !== undefined) {
+    return enterNotes(score, selection, inputs, duration);
+  }
+  return editScore(score, selection, (draft) => {
+    const part = getPart(score, located.address.partId);
+    const notes = createNotes(draft, located.address, inputs);
+    getSelectedPieces(score, selection).forEach(({ address }, index, pieces) => {
+      const pieceNotes = notes.map((note) => setField(note, 'tieNext', index < pieces.length - 1));
+      draft.updateEvent(address, (event) => ({
+        ...event,
+        notes: pieceNotes.reduce((merged, note) => mergeNote(merged, note, part), event.notes),
+      }));
+    });
+    const previous = findEventEndingAt(draft.measures, located.address);
+    if (previous?.event.notes.some((note) => note.tieNext)) tieEqualNotes(draft, previous, notes);
+    return selection.kind === 'entry'
+      ? setField(selection, 'noteIndex', undefined)
+      : createCursor(located.address);
+  });
+}
+
+/** Removes the notes that sound like `note` from the selected chord, and the chord itself with its last note. */
+export function removeChordNote(score: Score, selection: Selection, note: Note): Edit {
+  return editScore(score, selection, (draft) => {
+    let isErased = false;
+    for (const { address, event } of getSelectedPieces(score, selection)) {
+      const removed = event.notes.includes(note) ? note : findEqualNote(event.notes, note);
+      const notes = event.notes.filter((other) => other !== removed);
+      isErased = notes.length === 0;
+      if (isErased) eraseEvent(draft, address, event);
+      else draft.updateEvent(address, () => ({ ...event, notes }));
+    }
+    const isStillEntry = selection.kind === 'entry' && !isErased;
+    return isStillEntry ? setField(selection, 'noteIndex', undefined) : createCursor(selection.address);
+  });
+}
+
+/** One tap with the Chord switch on: adds the note and selects it, or takes it out if the chord has it. */
+export function toggleChordNote(
+  score: Score,
+  selection: Selection,
+  input: NoteInput,
+  duration: Duration,
+): Edit {
+  const { partId, measureIndex } = selection.address;
+  const note = createInputNote(input, getPart(score, partId), score.measures[measureIndex]);
+  const chordNotes = findSelectedNote(score, selection)?.event.notes ?? [];
+  const present = getSelectedGraceIndex(selection) === undefined && findEqualNote(chordNotes, note);
+  if (present && (note.string === undefined || note.string === (present.string ?? note.string))) {
+    return removeChordNote(score, selection, present);
+  }
+  const edit = addChordNotes(score, selection, [input], duration);
+  const notes = findSelectedNote(edit.score, edit.selection)?.event.notes ?? [];
+  const noteIndex = notes.findIndex((other) => findEqualNote([note], other));
+  if (notes.length < 2 || noteIndex < 0 || edit.selection.kind !== 'entry') return edit;
+  return { ...edit, selection: { ...edit.selection, noteIndex } };
+}
