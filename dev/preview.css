@@ -15,8 +15,6 @@ textarea:focus {
 [role='tablist'][aria-label='Main'] {
   top: auto !important;
   bottom: 16px;
-  z-index: auto !important;
-  order: 1;
   height: 56px !important;
   border: 1px solid #2a2a2a;
   border-radius: 28px !important;
@@ -24,4 +22,30 @@ textarea:focus {
 
 [role='tablist'][aria-label='Main'] [role='tab'] {
   border-radius: 23px;
+}
+
+/* A form sheet gets the dimmed backdrop, grabber and tablet size that it has on a device. */
+:root {
+  --expo-router-modal-overlay-background: rgba(0, 0, 0, 0.6);
+  --expo-router-modal-border: 1px solid #2a2a2a;
+  --expo-router-modal-max-width: 620px;
+  --expo-router-modal-height: min(860px, 94dvh);
+}
+
+[data-vaul-drawer] [data-presentation]::before {
+  content: '';
+  position: absolute;
+  z-index: 1;
+  top: 6px;
+  left: calc(50% - 18px);
+  width: 36px;
+  height: 5px;
+  border-radius: 3px;
+  background: #555566;
+}
+
+@media (pointer: coarse) {
+  :focus-visible {
+    outline: none !important;
+  }
 }

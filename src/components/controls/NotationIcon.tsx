@@ -2,10 +2,8 @@ import { View } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 
 import { MUSIC_GLYPHS, type MusicGlyphName } from '@/src/engraving/fonts/musicGlyphs.generated';
+import { STAFF_SPACES_PER_EM } from '@/src/engraving/fonts/types';
 import { colors, fontFamilies } from '@/src/theme';
-
-/** SMuFL sets the em of a music font to four staff spaces. */
-const SPACES_PER_EM = 4;
 
 export interface NotationIconProps {
   glyph: MusicGlyphName;
@@ -27,7 +25,7 @@ export function NotationIcon({ glyph, staffSpace = 7, color = 'text' }: Notation
           x={1 - left * staffSpace}
           y={1 - top * staffSpace}
           fontFamily={fontFamilies.music}
-          fontSize={staffSpace * SPACES_PER_EM}
+          fontSize={staffSpace * STAFF_SPACES_PER_EM}
           fill={colors[color]}
         >
           {String.fromCodePoint(codePoint)}

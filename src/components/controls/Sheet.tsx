@@ -72,7 +72,13 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { flex: 1, backgroundColor: colors.screen },
+  sheet: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    backgroundColor: colors.screen,
+  },
   header: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.card },
   title: { flex: 1 },
   leadingTitle: { marginLeft: spacing.screen },
