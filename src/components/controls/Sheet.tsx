@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     flex: 1,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    marginHorizontal: 'auto',
     backgroundColor: colors.screen,
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.card },
