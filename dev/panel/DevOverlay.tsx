@@ -1,6 +1,7 @@
 import { useDevHandle } from '../devHandle';
+import { FakeAdView } from '../plan/FakeAdView';
 
 export function DevOverlay() {
   useDevHandle();
-  return null;
+  return <FakeAdView />;
 }
