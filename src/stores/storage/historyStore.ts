@@ -1,0 +1,52 @@
+import { createStore } from 'zustand';
+
+import { UnreadableFileError } from '@/src/formats/unreadableFileError';
+import type { Score } from '@/src/score/types';
+import type { Autosave } from '@/src/storage/autosave';
+import type { ScoreRepository } from '@/src/storage/scoreRepository';
+import type { Version } from '@/src/storage/versionRows';
+
+/** An action that rejects has changed nothing. `describeStorageFailure` words its error for the user. */
+export interface HistoryState {
+  /** Counts the committed writes, so that a screen knows when to read again. */
+  readonly revision: number;
+  /** Newest first. */
+  listVersions(scoreId: string): Promise<Version[]>;
+  /** Rejects with an `UnreadableFileError` when the snapshot is damaged. */
+  readVersion(scoreId: string, versionId: string): Promise<Score>;
+  findLatestReadableVersion(scoreId: string): Promise<Version | null>;
+  /** Keeps the current state as a version, then makes the given version current as a new one. */
+  restoreVersion(scoreId: string, versionId: string): Promise<void>;
+  labelVersion(scoreId: string, versionId: string, label: string): Promise<void>;
+  /** Adds the current state as a version named `label`. */
+  saveNamedVersion(scoreId: string, label: string): Promise<void>;
+}
+
+export type HistoryStore = ReturnType<typeof createHistoryStore>;
+
+export function createHistoryStore(repository: ScoreRepository, autosave: Autosave) {
+  const store = createStore<HistoryState>(() => ({
+    revision: 0,
+    listVersions: (scoreId) => repository.listVersions(scoreId),
+    readVersion: (scoreId, versionId) => repository.readVersion(scoreId, versionId),
+    async findLatestReadableVersion(scoreId) {
+      for (const version of await repository.listVersions(scoreId)) {
+        try {
+          await repository.readVersion(scoreId, version.id);
+          return version;
+        } catch (error) {
+          if (!(error instanceof UnreadableFileError)) throw error;
+        }
+      }
+      return null;
+    },
+    async restoreVersion(scoreId, versionId) {
+      const score = await repository.readVersion(scoreId, versionId);
+      await autosave.replaceScore(score, 'restored', 'beforeRestore');
+    },
+    labelVersion: (scoreId, versionId, label) => repository.labelVersion(scoreId, versionId, label),
+    saveNamedVersion: (scoreId, label) => autosave.saveNamedVersion(scoreId, label),
+  }));
+  repository.addChangeListener(() => store.setState(({ revision }) => ({ revision: revision + 1 })));
+  return store;
+}
