@@ -18,21 +18,27 @@ export type Command<Arguments extends unknown[] = []> = (
   ...commandArguments: Arguments
 ) => Edit;
 
-export type CommandResult = Edit | { readonly refusal: string };
+export interface Refusal {
+  readonly refusal: string;
+}
 
 /** An edit that cannot be made. `message` is shown to the user. */
 export class EditRefusal extends Error {}
+
+export function catchRefusal<Result>(compute: () => Result): Result | Refusal {
+  try {
+    return compute();
+  } catch (error) {
+    if (error instanceof EditRefusal) return { refusal: error.message };
+    throw error;
+  }
+}
 
 /** Runs `command` on `state` and returns its edit or its refusal. */
 export function applyCommand<Arguments extends unknown[]>(
   state: EditState,
   command: Command<Arguments>,
   ...commandArguments: Arguments
-): CommandResult {
-  try {
-    return command(state.score, state.selection, ...commandArguments);
-  } catch (error) {
-    if (error instanceof EditRefusal) return { refusal: error.message };
-    throw error;
-  }
+): Edit | Refusal {
+  return catchRefusal(() => command(state.score, state.selection, ...commandArguments));
 }

@@ -44,6 +44,11 @@ export function writeTempo(score: Score, position: ScorePosition, { text, bpm }:
   });
 }
 
-export function setTempo(score: Score, selection: Selection, tempo: TempoText): Edit {
-  return { score: writeTempo(score, selection.address, tempo), selection };
+export function setTempo(
+  score: Score,
+  selection: Selection,
+  position: ScorePosition,
+  tempo: TempoText,
+): Edit {
+  return { score: writeTempo(score, position, tempo), selection };
 }

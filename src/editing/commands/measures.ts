@@ -1,0 +1,132 @@
+import { ZERO } from '@/src/score/fraction';
+import { createId } from '@/src/score/id';
+import { createFollowingMeasure } from '@/src/score/measure';
+import type { Measure, Score, SystemDirection } from '@/src/score/types';
+import { EditRefusal, type Edit } from '../command';
+import { checkMeasureCount, type ScoreDraft } from '../draft';
+import { editScore } from '../editScore';
+import { mergeByOffset, removeItems, setField } from '../fields';
+import {
+  createCursor,
+  getMeasureEnd,
+  getSelectedMeasures,
+  moveAddress,
+  type MeasureRange,
+  type Selection,
+} from '../selection';
+import { listSpannerEnds, moveSpannerEnd } from '../spannerEnds';
+
+function isOpeningTempo(direction: SystemDirection): boolean {
+  return direction.kind === 'tempo' && direction.offset.numerator === 0;
+}
+
+/** Returns an empty measure with the signatures and clefs that `measure` starts with. */
+function createPrecedingMeasure(measure: Measure): Measure {
+  const parts = Object.entries(measure.parts).map(([partId, part]) => {
+    const staves = part.staves.map((staff) => setField(staff, 'clefChanges', undefined));
+    return [partId, { ...part, staves }] as const;
+  });
+  return createFollowingMeasure({ ...measure, parts: Object.fromEntries(parts) });
+}
+
+/** Inserts `count` empty measures at `measureIndex`. The opening tempo stays at the start of the score. */
+export function insertEmptyMeasures(draft: ScoreDraft, measureIndex: number, count: number): void {
+  const { measures } = draft;
+  checkMeasureCount(measures.length + count);
+  if (measureIndex === measures.length) return draft.extendTo(measureIndex + count - 1);
+  const next = measures[measureIndex];
+  const previous: Measure | undefined = measures[measureIndex - 1];
+  const isInsideVolta = previous?.voltaPasses?.join() === next.voltaPasses?.join();
+  const empty = previous ? createFollowingMeasure(previous) : createPrecedingMeasure(next);
+  const template = setField(empty, 'voltaPasses', isInsideVolta && next.voltaPasses);
+  const inserted = Array.from({ length: count }, () => ({ ...template, id: createId() }));
+  if (!previous) {
+    inserted[0] = setField(inserted[0], 'directions', next.directions?.filter(isOpeningTempo));
+    draft.updateMeasure(0, (first) =>
+      setField(first, 'directions', removeItems(first.directions, isOpeningTempo)),
+    );
+  }
+  draft.spliceMeasures(measureIndex, 0, inserted);
+}
+
+function insertAndSelect(score: Score, selection: Selection, measureIndex: number, count: number): Edit {
+  return editScore(score, selection, (draft) => {
+    insertEmptyMeasures(draft, measureIndex, count);
+    return createCursor(moveAddress(selection.address, { measureIndex, offset: ZERO }));
+  });
+}
+
+/** Inserts empty measures before or after the selected ones, and moves the cursor to the first. */
+export function insertMeasures(
+  score: Score,
+  selection: Selection,
+  side: 'before' | 'after',
+  count = 1,
+): Edit {
+  const { firstIndex, lastIndex } = getSelectedMeasures(selection);
+  return insertAndSelect(score, selection, side === 'before' ? firstIndex : lastIndex + 1, count);
+}
+
+/** Adds empty measures at the end of the score, and moves the cursor to the first. */
+export function appendMeasures(score: Score, selection: Selection, count = 1): Edit {
+  return insertAndSelect(score, selection, score.measures.length, count);
+}
+
+/** Moves the end of each slur or line that reaches out of `range` to the nearest measure that stays. */
+function shortenCrossingSpanners(draft: ScoreDraft, { firstIndex, lastIndex }: MeasureRange): void {
+  for (const { id: partId } of draft.original.parts) {
+    const ends = draft.measures
+      .slice(firstIndex, lastIndex + 1)
+      .flatMap((_, index) => listSpannerEnds(draft.measures, firstIndex + index, partId));
+    const endCounts = new Map<string, number>();
+    for (const { marker } of ends) endCounts.set(marker.id, (endCounts.get(marker.id) ?? 0) + 1);
+    for (const end of ends.filter(({ marker }) => endCounts.get(marker.id) === 1)) {
+      const position =
+        end.marker.edge === 'start'
+          ? { measureIndex: lastIndex + 1, offset: ZERO }
+          : getMeasureEnd(draft, firstIndex - 1);
+      moveSpannerEnd(draft, end, moveAddress(end.address, position));
+    }
+  }
+}
+
+/** Gives the new first measure the tempo that was in force there. */
+function keepOpeningTempo(draft: ScoreDraft, removed: readonly Measure[]): void {
+  const tempo = removed
+    .flatMap((measure) => measure.directions ?? [])
+    .filter(
+      (direction) => direction.kind === 'tempo' && (direction.metronome || direction.offset.numerator === 0),
+    )
+    .reduce<SystemDirection | undefined>((merged, direction) => ({ ...merged, ...direction }), undefined);
+  draft.updateMeasure(0, (first) => {
+    const own = first.directions?.filter(isOpeningTempo) ?? [];
+    if (!tempo) return first;
+    const opening = own.reduce((merged, direction) => ({ ...merged, ...direction }), {
+      ...tempo,
+      offset: ZERO,
+    });
+    return {
+      ...first,
+      directions: mergeByOffset([opening], removeItems(first.directions, isOpeningTempo) ?? []),
+    };
+  });
+}
+
+export function removeMeasures(draft: ScoreDraft, range: MeasureRange): void {
+  const { firstIndex, lastIndex } = range;
+  const removed = draft.measures.slice(firstIndex, lastIndex + 1);
+  if (removed.length === draft.measures.length) throw new EditRefusal('A score needs at least one measure');
+  shortenCrossingSpanners(draft, range);
+  draft.spliceMeasures(firstIndex, removed.length, []);
+  if (firstIndex === 0) keepOpeningTempo(draft, removed);
+}
+
+/** Removes the selected measures from every part. */
+export function deleteMeasures(score: Score, selection: Selection): Edit {
+  const range = getSelectedMeasures(selection);
+  return editScore(score, selection, (draft) => {
+    removeMeasures(draft, range);
+    const measureIndex = Math.min(range.firstIndex, draft.measures.length - 1);
+    return createCursor(moveAddress(selection.address, { measureIndex, offset: ZERO }));
+  });
+}

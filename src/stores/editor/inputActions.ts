@@ -1,0 +1,63 @@
+import { changeDuration } from '@/src/editing/commands/duration';
+import { addChordNotes, enterNotes, enterRest, toggleChordNote } from '@/src/editing/commands/entry';
+import { selectVoice } from '@/src/editing/commands/navigation';
+import type { NoteInput } from '@/src/editing/noteInput';
+import { findSelectedNote, getSelectedGraceIndex } from '@/src/editing/selectedEvents';
+import { MAX_DOT_COUNT } from '@/src/score/limits';
+import type { Duration } from '@/src/score/types';
+
+import { getEditState, type EditorSlice, type InputActions } from './editorState';
+
+const NOTE_GESTURE_ID = 'note';
+
+export const createInputActions: EditorSlice<InputActions> = (set, get) => {
+  function applyPitchSwitch(inputs: readonly NoteInput[]): NoteInput[] {
+    return inputs.map((input) =>
+      input.kind === 'key' ? { isWritten: get().isWrittenInput, ...input } : input,
+    );
+  }
+
+  function setDuration(duration: Duration): void {
+    const state = getEditState(get());
+    if (!state) return;
+    const { score, selection } = state;
+    const isOnTappedNote = selection.kind === 'cursor' && findSelectedNote(score, selection) !== undefined;
+    if (isOnTappedNote || getSelectedGraceIndex(selection) !== undefined)
+      get().runCommand(changeDuration, duration);
+    else set({ duration });
+  }
+
+  return {
+    enterNotes(inputs) {
+      const { duration, isChordMode, endGesture, runGestureCommand } = get();
+      const notes = applyPitchSwitch(inputs);
+      endGesture();
+      if (!isChordMode) runGestureCommand(NOTE_GESTURE_ID, enterNotes, notes, duration);
+      else if (notes.length === 1) runGestureCommand(NOTE_GESTURE_ID, toggleChordNote, notes[0], duration);
+      else runGestureCommand(NOTE_GESTURE_ID, addChordNotes, notes, duration);
+    },
+
+    addHeldNotes(inputs) {
+      get().runGestureCommand(NOTE_GESTURE_ID, addChordNotes, applyPitchSwitch(inputs), get().duration);
+    },
+
+    enterRest() {
+      get().runCommand(enterRest, get().duration);
+    },
+
+    chooseDuration: (base) => setDuration({ base, dots: 0 }),
+
+    cycleDots() {
+      const { base, dots } = get().duration;
+      setDuration({ base, dots: (dots + 1) % (MAX_DOT_COUNT + 1) });
+    },
+
+    setVoice(voiceNumber) {
+      get().runCommand(selectVoice, voiceNumber);
+    },
+
+    setChordMode: (isChordMode) => set({ isChordMode }),
+
+    setWrittenInput: (isWrittenInput) => set({ isWrittenInput }),
+  };
+};
