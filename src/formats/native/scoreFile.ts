@@ -1,11 +1,10 @@
 // A score file is gzip-compressed JSON Lines: a header, then one line for each measure.
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { Gunzip, Gzip, strToU8, ZipPassThrough } from 'fflate';
+import { Gunzip, Gzip, strToU8 } from 'fflate';
 import { z } from 'zod';
 import { findInvariantViolations } from '@/src/score/invariants';
 import { runSubtask, type Task } from '@/src/score/task';
 import type { Measure, Part, Score } from '@/src/score/types';
-import { inflateChunks } from '../inflation';
+import { concatenateChunks, decodeChunks, inflateChunks } from '../byteChunks';
 import { checkMeasureCount, checkPartCount } from '../limits';
 import { createDamageError, FOREIGN_FILE_MESSAGE, UnreadableFileError } from '../unreadableFileError';
 import { scoreHeaderSchema, storedMeasureSchema, type StoredMeasure } from './scoreSchema';
@@ -37,16 +36,6 @@ function encodeLine(value: object): Uint8Array {
   return strToU8(`${JSON.stringify(value, sortKeys)}\n`);
 }
 
-function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
 /** Returns the bytes of a `.stavelet` file. Equal scores give equal bytes. */
 export function* encodeScoreFile(score: Score): Task<Uint8Array> {
   const { measures, ...header } = score;
@@ -66,27 +55,13 @@ function readStoredChecksum(bytes: Uint8Array): number {
 }
 
 function* readLines(bytes: Uint8Array): Task<string[]> {
-  const chunks = yield* runSubtask(
-    inflateChunks(bytes, (addChunk) => new Gunzip(addChunk)),
-    0,
-    0.5,
-  );
-  // Gunzip does not verify the checksum, and this stream is the one that exposes fflate's CRC-32.
-  const checksum = new ZipPassThrough(FORMAT_NAME);
-  checksum.ondata = () => {};
-  const decoder = new TextDecoder();
-  const lines = [''];
-  for (const [index, chunk] of chunks.entries()) {
-    checksum.push(chunk, index === chunks.length - 1);
-    const [continuation, ...newLines] = decoder.decode(chunk, { stream: true }).split('\n');
-    lines[lines.length - 1] += continuation;
-    for (const line of newLines) lines.push(line);
-    yield 0.5 + (index + 1) / chunks.length / 2;
-  }
-  if (chunks.length === 0 || checksum.crc !== readStoredChecksum(bytes)) {
+  const inflation = inflateChunks(bytes, (addChunk) => new Gunzip(addChunk));
+  const { chunks, checksum } = yield* runSubtask(inflation, 0, 0.8);
+  if (chunks.length === 0 || checksum !== readStoredChecksum(bytes)) {
     throw createDamageError('the CRC-32 of the content differs from the gzip trailer');
   }
-  return lines.filter((line) => line.trim() !== '');
+  const text = yield* runSubtask(decodeChunks(chunks, 'utf-8'), 0.8, 1);
+  return text.trimEnd().split('\n');
 }
 
 function parseLine<Value>(line: string, schema: z.ZodType<Value>): Value {
@@ -97,7 +72,7 @@ function parseLine<Value>(line: string, schema: z.ZodType<Value>): Value {
   }
 }
 
-function checkVersion(headerLine = ''): void {
+function checkVersion(headerLine: string): void {
   if (!headerLine.includes(`"${FORMAT_NAME}"`)) throw new UnreadableFileError(FOREIGN_FILE_MESSAGE);
   if (parseLine(headerLine, versionSchema).version > SCORE_FILE_VERSION) {
     throw new UnreadableFileError('It was saved by a newer version of Stavelet. Update the app to open it.');

@@ -1,0 +1,52 @@
+import { checkVoice } from '@/src/score/invariants/voiceViolations';
+import type { Task } from '@/src/score/task';
+import { findTieTarget } from '@/src/score/ties';
+import type { Measure, Note, Part, Voice, VoiceAddress } from '@/src/score/types';
+import { createDamageError } from '../../unreadableFileError';
+import type { Mutable } from './items';
+import type { LossCounter } from './losses';
+
+const MEASURES_PER_STEP = 16;
+
+function rejectViolation(message: string): never {
+  throw createDamageError(message);
+}
+
+function dropLooseTies(
+  measures: readonly Measure[],
+  measureIndex: number,
+  address: VoiceAddress,
+  voice: Voice,
+): number {
+  let droppedCount = 0;
+  for (const event of voice.events) {
+    for (const note of event.notes as Mutable<Note>[]) {
+      if (
+        !note.tieNext ||
+        findTieTarget(measures, { ...address, measureIndex, offset: event.offset }, event, note)
+      )
+        continue;
+      delete note.tieNext;
+      droppedCount++;
+    }
+  }
+  return droppedCount;
+}
+
+/**
+ * Drops the ties of `part` that reach no note. Refuses a file whose tuplets are so irregular that
+ * their arithmetic is no longer exact.
+ */
+export function* finishPart(part: Part, measures: readonly Measure[], losses: LossCounter): Task<void> {
+  for (let measureIndex = 0; measureIndex < measures.length; measureIndex++) {
+    const measure = measures[measureIndex];
+    measure.parts[part.id].staves.forEach(({ voices }, staffIndex) => {
+      for (const voice of voices) {
+        if (voice.tuplets) checkVoice(voice, measure, part, rejectViolation);
+        const address = { partId: part.id, staffIndex, voiceNumber: voice.number };
+        losses.add('unfinishedTie', dropLooseTies(measures, measureIndex, address, voice));
+      }
+    });
+    if (measureIndex % MEASURES_PER_STEP === 0) yield measureIndex / measures.length;
+  }
+}

@@ -1,0 +1,57 @@
+import type { BarlineStyle } from '@/src/score/types';
+import { MAX_PASS_COUNT } from '../../limits';
+import { BARLINE_NAMES, invertNames } from '../vocabulary';
+import type { BarlineItem } from './items';
+import type { Loss } from './losses';
+import { findChild, getChildText, parseInteger, type XmlElement } from './xmlElement';
+
+const DEFAULT_REPEAT_COUNT = 2;
+const PASS_RANGE_PATTERN = /(\d+)(?:\.?\s*[-–]\s*(\d+))?/g;
+const STYLES_BY_NAME = new Map<string, BarlineStyle>([
+  ...invertNames(BARLINE_NAMES),
+  ['dotted', 'dashed'],
+  ['heavy', 'final'],
+  ['heavy-heavy', 'final'],
+]);
+
+/** Parses a list such as "1, 2" or "1.-3.". */
+function parsePasses(text = ''): number[] | undefined {
+  const passes = new Set<number>();
+  for (const [, first, last = first] of text.matchAll(PASS_RANGE_PATTERN)) {
+    const lastPass = Math.min(Number(last), MAX_PASS_COUNT);
+    for (let pass = Math.max(1, Number(first)); pass <= lastPass; pass++) passes.add(pass);
+  }
+  return passes.size > 0 ? [...passes].sort((left, right) => left - right) : undefined;
+}
+
+function readRepeatCount({ attributes: { times } }: XmlElement, losses: Loss[]): number {
+  const count = parseInteger(times, 1, MAX_PASS_COUNT);
+  if (times !== undefined && count === undefined) losses.push('repeatCount');
+  return count ?? DEFAULT_REPEAT_COUNT;
+}
+
+export function readBarline(element: XmlElement): BarlineItem {
+  const losses: Loss[] = [];
+  const { location } = element.attributes;
+  const repeat = findChild(element, 'repeat');
+  const ending = findChild(element, 'ending');
+  const isEndingStart = ending?.attributes.type === 'start';
+  const endingPasses = isEndingStart
+    ? (parsePasses(ending.attributes.number) ?? parsePasses(ending.text))
+    : undefined;
+  if (isEndingStart && !endingPasses) losses.push('ending');
+  if (findChild(element, 'fermata')) losses.push('barlineFermata');
+  if (location === 'middle') losses.push('innerBarline');
+  const hasStyle = location !== 'middle' && !repeat;
+  return {
+    kind: 'barline',
+    losses,
+    isLeft: location === 'left',
+    style: hasStyle ? STYLES_BY_NAME.get(getChildText(element, 'bar-style')) : undefined,
+    hasRepeatStart: repeat?.attributes.direction === 'forward',
+    repeatCount: repeat?.attributes.direction === 'backward' ? readRepeatCount(repeat, losses) : undefined,
+    endingPasses,
+    hasEndingStop: ending !== undefined && !isEndingStart,
+    signs: (['segno', 'coda'] as const).filter((sign) => findChild(element, sign)),
+  };
+}
