@@ -1,0 +1,160 @@
+import type { Measure, NavigationMark } from '@/src/score/types';
+
+/** Both ends included. */
+export interface MeasureRange {
+  readonly startIndex: number;
+  readonly endIndex: number;
+}
+
+interface Volta {
+  readonly passes: readonly number[];
+  /** The highest pass of this and the following endings. */
+  readonly finalPass: number;
+}
+
+/** A D.C. or D.S. that has been taken. */
+interface Jump {
+  readonly mark: NavigationMark;
+  readonly measureIndex: number;
+}
+
+const MAX_PASS_COUNT = 100;
+
+function hasMark(measure: Measure, mark: NavigationMark): boolean {
+  return measure.navigationMarks?.includes(mark) ?? false;
+}
+
+function isJumpMark(mark: NavigationMark): boolean {
+  return mark.startsWith('daCapo') || mark.startsWith('dalSegno');
+}
+
+function findIndexBackward(measures: readonly Measure[], from: number, test: (measure: Measure) => boolean) {
+  let index = from;
+  while (index >= 0 && !test(measures[index])) index--;
+  return index;
+}
+
+/** Returns the passes that play each measure, correcting two ways in which brackets are drawn. */
+function getVoltaPasses(measures: readonly Measure[]): Measure['voltaPasses'][] {
+  const passLists = measures.map((measure) => measure.voltaPasses);
+  for (let index = 1; index < measures.length; index++) {
+    if (!passLists[index]) continue;
+    const previous = measures[index - 1];
+    if (previous.repeatCount && !previous.voltaPasses) {
+      // The bracket of the preceding ending stops short of its repeat sign.
+      const bracketEnd = findIndexBackward(
+        measures,
+        index - 2,
+        (measure) => !!(measure.voltaPasses ?? measure.hasRepeatStart ?? measure.repeatCount),
+      );
+      const isSameSection = !measures.slice(bracketEnd + 1, index).some((measure) => measure.hasRepeatStart);
+      if (passLists[bracketEnd] && !measures[bracketEnd].repeatCount && isSameSection) {
+        passLists.fill(passLists[bracketEnd], bracketEnd + 1, index);
+      }
+    }
+    if (measures[index].hasRepeatStart && previous.voltaPasses) {
+      // A last ending that opens the next section plays on every pass of that section.
+      const bracket = String(passLists[index]);
+      for (let next = index; String(passLists[next]) === bracket; next++) passLists[next] = undefined;
+    }
+  }
+  return passLists;
+}
+
+function getVoltas(measures: readonly Measure[]): (Volta | undefined)[] {
+  const passLists = getVoltaPasses(measures);
+  return passLists.map((passes, index) => {
+    if (!passes) return undefined;
+    let finalPass = 1;
+    for (let next = index; passLists[next] ?? measures[next]?.voltaPasses; next++) {
+      finalPass = Math.max(finalPass, ...(measures[next].voltaPasses ?? []));
+    }
+    return { passes, finalPass };
+  });
+}
+
+/** Returns the segno, or else the start of the movement: a final barline without Fine ends a movement. */
+function findJumpTarget(measures: readonly Measure[], { mark, measureIndex }: Jump): number {
+  const segnoIndex = findIndexBackward(measures, measureIndex, (measure) => hasMark(measure, 'segno'));
+  if (mark.startsWith('dalSegno') && segnoIndex >= 0) return segnoIndex;
+  const endsMovement = (measure: Measure) => measure.barline === 'final' && !hasMark(measure, 'fine');
+  return findIndexBackward(measures, measureIndex - 1, endsMovement) + 1;
+}
+
+/** Returns where play continues when the music after `jump` ends at `index`, or `undefined` if it goes on. */
+function findJumpExit(measures: readonly Measure[], jump: Jump, index: number): number | undefined {
+  const afterJumpIndex = jump.measureIndex + 1;
+  if (hasMark(measures[index], 'fine') && !jump.mark.endsWith('AlCoda')) {
+    const { barline, repeatCount } = measures[jump.measureIndex];
+    const isFollowedByMovement = barline === 'final' || repeatCount !== undefined;
+    return isFollowedByMovement ? afterJumpIndex : measures.length;
+  }
+  if (hasMark(measures[index], 'toCoda') && !jump.mark.endsWith('AlFine')) {
+    const codaIndex = measures.findIndex((measure, other) => other > index && hasMark(measure, 'coda'));
+    return codaIndex >= 0 ? codaIndex : afterJumpIndex;
+  }
+  return index >= jump.measureIndex ? index + 1 : undefined;
+}
+
+/**
+ * Returns the measure indexes in the order of performance. A repeat without a start sign goes back
+ * to the end of the previous repeated section. After D.C. or D.S., repeats are not taken and the
+ * last ending plays. Each jump is taken once, so every structure ends.
+ */
+export function getPlayOrder(measures: readonly Measure[]): number[] {
+  const voltas = getVoltas(measures);
+  const order: number[] = [];
+  const takenJumpIndexes = new Set<number>();
+  let jump: Jump | undefined;
+  let sectionStart = 0;
+  let pass = 1;
+  let index = 0;
+  while (index < measures.length) {
+    const measure = measures[index];
+    const volta = voltas[index];
+    const previous = measures[index - 1];
+    const followsSection =
+      !volta && (voltas[index - 1] || previous?.repeatCount || previous?.barline === 'final');
+    if (index > sectionStart && (measure.hasRepeatStart || followsSection)) [sectionStart, pass] = [index, 1];
+    if (volta && !volta.passes.includes(jump ? volta.finalPass : pass)) {
+      index++;
+      continue;
+    }
+    order.push(index);
+    const passCount = measure.repeatCount ? Math.max(measure.repeatCount, volta?.finalPass ?? 1) : 1;
+    const jumpMark = takenJumpIndexes.has(index) ? undefined : measure.navigationMarks?.find(isJumpMark);
+    const exitIndex = jump && findJumpExit(measures, jump, index);
+    if (!jump && pass < Math.min(passCount, MAX_PASS_COUNT)) {
+      [index, pass] = [sectionStart, pass + 1];
+    } else if (jumpMark) {
+      takenJumpIndexes.add(index);
+      jump = { mark: jumpMark, measureIndex: index };
+      index = findJumpTarget(measures, jump);
+    } else if (exitIndex !== undefined) {
+      jump = undefined;
+      [index, sectionStart, pass] = [exitIndex, exitIndex, voltas[exitIndex]?.finalPass ?? 1];
+    } else {
+      index++;
+    }
+  }
+  return order;
+}
+
+/** Returns the measure indexes of `range` in written order, ignoring repeats. */
+export function getRangeOrder({ startIndex, endIndex }: MeasureRange): number[] {
+  return Array.from({ length: endIndex - startIndex + 1 }, (_, position) => startIndex + position);
+}
+
+/** Returns where the measures of `range` are after an edit, or `null` if all of them were deleted. */
+export function remapRange(
+  range: MeasureRange,
+  oldMeasures: readonly Measure[],
+  newMeasures: readonly Measure[],
+): MeasureRange | null {
+  const ids = new Set(oldMeasures.slice(range.startIndex, range.endIndex + 1).map((measure) => measure.id));
+  const isInRange = (measure: Measure) => ids.has(measure.id);
+  const startIndex = newMeasures.findIndex(isInRange);
+  if (startIndex < 0) return null;
+  const endIndex = findIndexBackward(newMeasures, newMeasures.length - 1, isInRange);
+  return startIndex === range.startIndex && endIndex === range.endIndex ? range : { startIndex, endIndex };
+}
