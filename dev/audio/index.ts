@@ -1,5 +1,12 @@
+import { Platform } from 'react-native';
+
+import { createDeviceAudioServices } from '@/src/services/audio';
 import type { AudioServices } from '@/src/types/audioServices';
 
+import { createBrowserAudioServices } from './browserAudioServices';
+import { createLoggingSamplePlayer } from './loggingSamplePlayer';
+
 export function createDevAudioServices(): AudioServices {
-  return {};
+  const services = Platform.OS === 'web' ? createBrowserAudioServices() : createDeviceAudioServices();
+  return { ...services, samplePlayer: createLoggingSamplePlayer(services.samplePlayer) };
 }
