@@ -21,6 +21,8 @@ export interface DevSettings {
   readonly isAdFailing: boolean;
   readonly purchaseOutcome: (typeof PURCHASE_OUTCOMES)[number];
   readonly driveFailure: (typeof DRIVE_FAILURES)[number];
+  /** The Google account that sign-in chooses. Each account has its own files on the fake Drive. */
+  readonly driveAccount: string;
 }
 
 export const devSettings = createStore<DevSettings>(() => ({
@@ -29,4 +31,5 @@ export const devSettings = createStore<DevSettings>(() => ({
   isAdFailing: false,
   purchaseOutcome: 'succeed',
   driveFailure: 'none',
+  driveAccount: 'musician@stavelet.example',
 }));

@@ -7,5 +7,7 @@ const config = applySharedMetroSettings(getDefaultConfig(__dirname));
 config.watchFolders.push(require('node:path').join(__dirname, '..'));
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
+config.server.enhanceMiddleware = (middleware) =>
+  require('tsx/cjs/api').require('./server/middleware.ts', __filename).addDevRoutes(middleware);
 
 module.exports = config;

@@ -1,0 +1,57 @@
+import { Directory, File, FileMode } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { getUnusedFileName } from '@/src/jobs/fileName';
+import { runTask } from '@/src/score/runTask';
+import type { Task } from '@/src/score/task';
+import type { FileDestinations } from '@/src/types/filesServices';
+
+const COPY_CHUNK_BYTES = 256 * 1024;
+
+/** The codes with which the Android and iOS directory pickers and the iOS print dialog report Cancel. */
+const CANCELLATION_CODES: readonly unknown[] = [
+  'ERR_PICKER_CANCELLED',
+  'ERR_FILE_PICKING_CANCELLED',
+  'ERR_PRINT_INCOMPLETE',
+];
+
+function ignoreCancellation(error: { code?: string }): undefined {
+  if (!CANCELLATION_CODES.includes(error.code)) throw error;
+}
+
+/** `File.copy` deletes an existing destination first, which invalidates a new Android document. */
+function* copyContent(source: File, destination: File): Task<void> {
+  const byteCount = source.size;
+  const writer = destination.open(FileMode.WriteOnly);
+  const reader = source.open(FileMode.ReadOnly);
+  try {
+    for (let offset = 0; offset < byteCount; offset += COPY_CHUNK_BYTES) {
+      writer.writeBytes(reader.readBytes(Math.min(COPY_CHUNK_BYTES, byteCount - offset)));
+      yield offset / byteCount;
+    }
+  } finally {
+    reader.close();
+    writer.close();
+  }
+}
+
+export const deviceFileDestinations: FileDestinations = {
+  shareFile: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
+
+  printFile: ({ uri }) => printAsync({ uri }).catch(ignoreCancellation),
+
+  async saveFile({ uri, name, mimeType }) {
+    const directory = await Directory.pickDirectoryAsync().catch(ignoreCancellation);
+    if (!directory) return false;
+    const usedNames = directory.list().map((entry) => entry.name);
+    const destination = directory.createFile(getUnusedFileName(name, usedNames), mimeType);
+    try {
+      await runTask(copyContent(new File(uri), destination));
+    } catch (error) {
+      destination.delete();
+      throw error;
+    }
+    return true;
+  },
+};
