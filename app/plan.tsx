@@ -1,5 +1,1 @@
-import { Sheet } from '@/src/components/controls/Sheet';
-
-export default function PlanRoute() {
-  return <Sheet title="Plan">{null}</Sheet>;
-}
+export { PlanSheet as default } from '@/src/components/plan/PlanSheet';

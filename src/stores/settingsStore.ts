@@ -5,8 +5,8 @@ import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/score/limits';
 import { readStoredValue, writeStoredValue } from '@/src/storage/storedValue';
 import type { Services } from '@/src/types/services';
 
-export const MIN_SNAPSHOT_INTERVAL_MIN = 1;
-export const MAX_SNAPSHOT_INTERVAL_MIN = 60;
+const MIN_SNAPSHOT_INTERVAL_MIN = 1;
+const MAX_SNAPSHOT_INTERVAL_MIN = 60;
 
 const STORAGE_KEY = 'settings';
 

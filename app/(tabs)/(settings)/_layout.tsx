@@ -8,6 +8,7 @@ export default function SettingsLayout() {
   return (
     <Stack screenOptions={stackScreenOptions}>
       <Stack.Screen name="settings" options={{ title: 'Settings', headerShown: false }} />
+      <Stack.Screen name="licenses" options={{ title: 'Open-source licences' }} />
     </Stack>
   );
 }

@@ -1,5 +1,1 @@
-import { TabScreen } from '@/src/components/controls/TabScreen';
-
-export default function SettingsRoute() {
-  return <TabScreen title="Settings">{null}</TabScreen>;
-}
+export { SettingsScreen as default } from '@/src/components/settings/SettingsScreen';

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { getUptimeAsync } from 'expo-device';
 
 import type { PlanServices } from '@/src/types/planServices';
 
+import { BUGSNAG_NOTIFY_URL, startCrashReporter } from './crashReporter';
 import { deviceSecureStorage } from './secureStorage';
 import { unconfiguredAds, unconfiguredBilling } from './unconfigured';
 
@@ -10,7 +12,10 @@ export function createDevicePlanServices(): PlanServices {
   return {
     ads: unconfiguredAds,
     billing: unconfiguredBilling,
-    crashReporter: { reportError: console.error },
+    crashReporter: startCrashReporter({
+      apiKey: Constants.expoConfig?.extra?.bugsnag?.apiKey,
+      notifyUrl: BUGSNAG_NOTIFY_URL,
+    }),
     secureStorage: deviceSecureStorage,
     settingsStorage: AsyncStorage,
     getUptimeMs: getUptimeAsync,
