@@ -1,5 +1,1 @@
-import { Sheet } from '@/src/components/controls/Sheet';
-
-export default function NewScoreRoute() {
-  return <Sheet title="NewScore">{null}</Sheet>;
-}
+export { NewScoreSheet as default } from '@/src/components/new-score/NewScoreSheet';

@@ -1,5 +1,8 @@
-import { Sheet } from '@/src/components/controls/Sheet';
+import { useLocalSearchParams } from 'expo-router';
+
+import { InstrumentsSheet } from '@/src/components/instruments/InstrumentsSheet';
 
 export default function InstrumentsRoute() {
-  return <Sheet title="Instruments">{null}</Sheet>;
+  const { scoreId } = useLocalSearchParams<{ scoreId: string }>();
+  return <InstrumentsSheet scoreId={scoreId} />;
 }
