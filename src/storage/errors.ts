@@ -20,7 +20,7 @@ export const STORAGE_FULL_MESSAGE = 'Storage full — free space to keep saving'
 
 /** Returns what to tell the user when a Library or History action rejects with `error`. */
 export function describeStorageFailure(error: unknown): string {
-  if (error instanceof DamagedScoreError) return 'This score is damaged. Open it to recover a saved version.';
+  if (error instanceof DamagedScoreError) return 'This score is damaged. Open it to recover a version.';
   return classifyStorageFailure(error) === 'storageFull'
     ? STORAGE_FULL_MESSAGE
     : 'The change could not be saved. Try again.';

@@ -8,6 +8,7 @@ export const MIGRATIONS: readonly string[] = [
     title TEXT NOT NULL,
     composer TEXT NOT NULL,
     instrument_summary TEXT NOT NULL,
+    signature_summary TEXT NOT NULL,
     search_text TEXT NOT NULL,
     measure_count INTEGER NOT NULL,
     created_at INTEGER NOT NULL,

@@ -2,7 +2,7 @@ import type { Score } from '@/src/score/types';
 import type { SqlConnection } from '@/src/types/storageServices';
 
 import { Database } from './database';
-import { MissingRecordError } from './errors';
+import { DamagedScoreError, MissingRecordError } from './errors';
 import { selectMusic, writeMusic } from './musicRows';
 import type { ScoreSummary } from './scoreSummary';
 import { decodeSnapshot, encodeSnapshot } from './snapshots';
@@ -29,7 +29,8 @@ export type ChangeListener = (scoreId: string, summary: ScoreSummary | null) => 
 /** The stored scores and versions. Each method that writes is one transaction. */
 export class ScoreRepository {
   private readonly database: Database;
-  private readonly listeners: ChangeListener[] = [];
+  private readonly changeListeners: ChangeListener[] = [];
+  private readonly damageListeners: ((scoreId: string) => void)[] = [];
 
   constructor(connection: SqlConnection) {
     this.database = new Database(connection);
@@ -37,7 +38,12 @@ export class ScoreRepository {
 
   /** Calls `listener` after every committed change to a score or its versions. */
   addChangeListener(listener: ChangeListener): void {
-    this.listeners.push(listener);
+    this.changeListeners.push(listener);
+  }
+
+  /** Calls `listener` when reading a score finds it damaged. */
+  addDamageListener(listener: (scoreId: string) => void): void {
+    this.damageListeners.push(listener);
   }
 
   listSummaries(): Promise<ScoreSummary[]> {
@@ -53,7 +59,12 @@ export class ScoreRepository {
     return this.database.read(async (connection) => {
       const summary = await selectSummary(connection, scoreId);
       if (!summary) throw new MissingRecordError(`scoreId ${scoreId} is not in the database`);
-      return { score: await selectMusic(connection, scoreId), summary };
+      try {
+        return { score: await selectMusic(connection, scoreId), summary };
+      } catch (error) {
+        if (error instanceof DamagedScoreError) this.damageListeners.forEach((listener) => listener(scoreId));
+        throw error;
+      }
     });
   }
 
@@ -111,7 +122,7 @@ export class ScoreRepository {
       await change(connection);
       return selectSummary(connection, scoreId);
     });
-    for (const listener of this.listeners) listener(scoreId, summary);
+    for (const listener of this.changeListeners) listener(scoreId, summary);
   }
 }
 

@@ -1,4 +1,6 @@
 import { INSTRUMENTS } from '@/src/score/instruments';
+import { formatKey } from '@/src/score/key';
+import { formatTimeSignature } from '@/src/score/meter';
 import type { Part, Score } from '@/src/score/types';
 
 /** What the Library shows of a score. Times are milliseconds since the epoch. */
@@ -7,6 +9,7 @@ export interface ScoreSummary {
   readonly title: string;
   readonly composer: string;
   readonly instrumentSummary: string;
+  readonly signatureSummary: string;
   readonly searchText: string;
   readonly measureCount: number;
   readonly createdAt: number;
@@ -16,6 +19,8 @@ export interface ScoreSummary {
   /** Whether the score was edited after its latest version. */
   readonly hasUnversionedEdits: boolean;
 }
+
+const MAX_LISTED_INSTRUMENT_COUNT = 3;
 
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 
@@ -55,12 +60,21 @@ export function searchSummaries(summaries: readonly ScoreSummary[], query: strin
   return summaries.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
 }
 
-/** Returns text such as "Violin ×2, Viola, Cello". */
+/** Returns text such as "Violin ×2, Viola, Cello" or "Flute, Oboe, Bassoon +2". */
 export function summarizeInstruments(parts: readonly Part[]): string {
   const partCounts = new Map<string, number>();
   for (const part of parts) {
     const name = INSTRUMENTS[part.instrument].name + (part.staffType === 'tabLinked' ? ' with TAB' : '');
     partCounts.set(name, (partCounts.get(name) ?? 0) + 1);
   }
-  return Array.from(partCounts, ([name, count]) => (count > 1 ? `${name} ×${count}` : name)).join(', ');
+  const listed = [...partCounts].slice(0, MAX_LISTED_INSTRUMENT_COUNT);
+  const text = listed.map(([name, count]) => (count > 1 ? `${name} ×${count}` : name)).join(', ');
+  const unlistedPartCount = listed.reduce((remaining, [, count]) => remaining - count, parts.length);
+  return unlistedPartCount > 0 ? `${text} +${unlistedPartCount}` : text;
+}
+
+/** Returns the opening key and time signature, such as "G major · 3/4". Drums have no key. */
+export function summarizeSignatures({ parts, measures: [{ key, timeSignature }] }: Score): string {
+  const meter = formatTimeSignature(timeSignature);
+  return parts.every((part) => part.staffType === 'percussion') ? meter : `${formatKey(key)} · ${meter}`;
 }

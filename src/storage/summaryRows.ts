@@ -1,13 +1,19 @@
 import type { Score } from '@/src/score/types';
 import type { SqlConnection } from '@/src/types/storageServices';
 
-import { createSearchText, summarizeInstruments, type ScoreSummary } from './scoreSummary';
+import {
+  createSearchText,
+  summarizeInstruments,
+  summarizeSignatures,
+  type ScoreSummary,
+} from './scoreSummary';
 
 type SummaryRow = Omit<ScoreSummary, 'hasUnversionedEdits'> & { readonly hasUnversionedEdits: number };
 
 const SELECT_SUMMARIES = `
-  SELECT id, title, composer, instrument_summary AS instrumentSummary, search_text AS searchText,
-    measure_count AS measureCount, created_at AS createdAt, updated_at AS updatedAt,
+  SELECT id, title, composer, instrument_summary AS instrumentSummary,
+    signature_summary AS signatureSummary, search_text AS searchText, measure_count AS measureCount,
+    created_at AS createdAt, updated_at AS updatedAt,
     current_version_id AS currentVersionId, has_unversioned_edits AS hasUnversionedEdits
   FROM scores`;
 
@@ -32,17 +38,19 @@ export async function selectSummary(
 export async function upsertSummary(connection: SqlConnection, score: Score): Promise<void> {
   const now = Date.now();
   await connection.query(
-    `INSERT INTO scores (id, title, composer, instrument_summary, search_text, measure_count, created_at,
-       updated_at, has_unversioned_edits)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, 1)
+    `INSERT INTO scores (id, title, composer, instrument_summary, signature_summary, search_text,
+       measure_count, created_at, updated_at, has_unversioned_edits)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, 1)
      ON CONFLICT (id) DO UPDATE SET title = excluded.title, composer = excluded.composer,
-       instrument_summary = excluded.instrument_summary, search_text = excluded.search_text,
-       measure_count = excluded.measure_count, updated_at = excluded.updated_at, has_unversioned_edits = 1`,
+       instrument_summary = excluded.instrument_summary, signature_summary = excluded.signature_summary,
+       search_text = excluded.search_text, measure_count = excluded.measure_count,
+       updated_at = excluded.updated_at, has_unversioned_edits = 1`,
     [
       score.id,
       score.title,
       score.composer,
       summarizeInstruments(score.parts),
+      summarizeSignatures(score),
       createSearchText(score),
       score.measures.length,
       now,

@@ -1,5 +1,5 @@
-import { TabScreen } from '@/src/components/controls/TabScreen';
+import { LibraryScreen } from '@/src/components/library/LibraryScreen';
 
 export default function LibraryRoute() {
-  return <TabScreen title="Library">{null}</TabScreen>;
+  return <LibraryScreen />;
 }

@@ -13,6 +13,8 @@ export interface LibraryState {
   readonly status: 'loading' | 'ready' | 'failed';
   /** Last edited first. After `loadSummaries` it follows every write. */
   readonly summaries: readonly ScoreSummary[];
+  /** The scores that were found damaged when they were read. */
+  readonly damagedScoreIds: readonly string[];
   loadSummaries(): Promise<void>;
   /** Returns null when no score has the id. */
   findSummary(scoreId: string): Promise<ScoreSummary | null>;
@@ -50,6 +52,7 @@ export function createLibraryStore(repository: ScoreRepository, autosave: Autosa
   const store = createStore<LibraryState>((set, get) => ({
     status: 'loading',
     summaries: [],
+    damagedScoreIds: [],
     async loadSummaries() {
       try {
         set({ status: 'ready', summaries: await repository.listSummaries() });
@@ -78,8 +81,12 @@ export function createLibraryStore(repository: ScoreRepository, autosave: Autosa
       const olderIndex = summaries.findIndex(({ updatedAt }) => updatedAt <= summary.updatedAt);
       summaries.splice(olderIndex === -1 ? summaries.length : olderIndex, 0, summary);
     }
-    store.setState({ summaries });
+    const damagedScoreIds = store.getState().damagedScoreIds.filter((id) => id !== scoreId);
+    store.setState({ summaries, damagedScoreIds });
   });
+  repository.addDamageListener((scoreId) =>
+    store.setState(({ damagedScoreIds }) => ({ damagedScoreIds: [...damagedScoreIds, scoreId] })),
+  );
 
   return store;
 }

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+
+import { ActionMenu } from '@/src/components/controls/ActionMenu';
+import { AppDialog } from '@/src/components/controls/AppDialog';
+import { Button } from '@/src/components/controls/Button';
+import { ConfirmDialog } from '@/src/components/controls/ConfirmDialog';
+import { ProgressView } from '@/src/components/controls/ProgressView';
+import { TextPromptDialog } from '@/src/components/controls/TextPromptDialog';
+import { useStores } from '@/src/hooks/useAppContext';
+import type { StorageAction } from '@/src/hooks/useStorageAction';
+import { titleSchema } from '@/src/score/fieldSchemas';
+import type { ScoreSummary } from '@/src/storage/scoreSummary';
+
+import { ScoreRecovery } from './ScoreRecovery';
+
+export interface ScoreDialogState {
+  readonly kind: 'menu' | 'rename' | 'duplicate' | 'delete' | 'recover';
+  readonly summary: ScoreSummary;
+}
+
+export interface ScoreDialogProps {
+  dialog: ScoreDialogState;
+  action: StorageAction;
+  onChangeDialog: (dialog: ScoreDialogState | null) => void;
+}
+
+/** The menu of a Library card, and the dialogs that follow from it. */
+export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog }: ScoreDialogProps) {
+  const { library } = useStores();
+  const closeDialog = () => onChangeDialog(null);
+  const showDialog = (nextKind: ScoreDialogState['kind']) => onChangeDialog({ kind: nextKind, summary });
+  const duplicateScore = () => {
+    showDialog('duplicate');
+    return library.getState().duplicateScore(summary.id).finally(closeDialog);
+  };
+
+  switch (kind) {
+    case 'menu':
+      return (
+        <ActionMenu
+          title={summary.title}
+          onDismiss={closeDialog}
+          actions={[
+            { title: 'Rename', icon: 'edit', onPress: () => showDialog('rename') },
+            { title: 'Duplicate', icon: 'copy', onPress: () => action.runAction(duplicateScore) },
+            {
+              title: 'Version History',
+              icon: 'history',
+              onPress: () =>
+                router.navigate({ pathname: '/score/[scoreId]/history', params: { scoreId: summary.id } }),
+            },
+            { title: 'Delete', icon: 'delete', isDestructive: true, onPress: () => showDialog('delete') },
+          ]}
+        />
+      );
+    case 'rename':
+      return (
+        <TextPromptDialog
+          title="Rename score"
+          label="Title"
+          initialText={summary.title}
+          schema={titleSchema}
+          submitLabel="Rename"
+          onSubmit={(title) =>
+            action.runAction(() => library.getState().renameScore(summary.id, title).then(closeDialog))
+          }
+          onCancel={closeDialog}
+        />
+      );
+    case 'duplicate':
+      return (
+        <AppDialog title={summary.title} onDismiss={() => {}}>
+          <ProgressView label="Making a copy…" />
+        </AppDialog>
+      );
+    case 'delete':
+      return (
+        <ConfirmDialog
+          title={`Delete “${summary.title}”?`}
+          message="The score and all its versions will be removed from this device. This cannot be undone."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() =>
+            action.runAction(() => library.getState().deleteScore(summary.id).finally(closeDialog))
+          }
+          onCancel={closeDialog}
+        />
+      );
+    case 'recover':
+      return (
+        <AppDialog
+          title={`“${summary.title}” is damaged`}
+          onDismiss={closeDialog}
+          actions={<Button label="Not now" variant="text" onPress={closeDialog} />}
+        >
+          <ScoreRecovery scoreId={summary.id} onRecovered={closeDialog} />
+        </AppDialog>
+      );
+  }
+}
