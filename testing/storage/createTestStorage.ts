@@ -51,3 +51,28 @@ export function writeMeasure(score: Score, measureIndex: number, voiceText: stri
     })),
   );
 }
+
+/** Returns a list that receives every statement from now on. */
+export function recordStatements(database: TestConnection): string[] {
+  const statements: string[] = [];
+  database.onStatement = (sql) => void statements.push(sql);
+  return statements;
+}
+
+/** Fails every later statement that matches `pattern`. Returns a function that ends the failures. */
+export function failStatements(database: TestConnection, pattern: RegExp, message = 'disk I/O error') {
+  database.onStatement = (sql) => {
+    if (pattern.test(sql)) throw new Error(message);
+  };
+  return () => {
+    database.onStatement = () => {};
+  };
+}
+
+/** Returns storage that holds `score`, with an open session. */
+export async function openTestScore(score = buildMelody()) {
+  const storage = await createTestStorage();
+  await storage.library.addScore(score);
+  const onReplace = jest.fn<void, [Score | null]>();
+  return { storage, onReplace, ...(await storage.openSession(score.id, onReplace)) };
+}
