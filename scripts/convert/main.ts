@@ -1,7 +1,8 @@
+import { AUDIO_FORMATS } from './audioFormats';
 import { convertFiles } from './convertFiles';
 import { SCORE_FORMATS } from './scoreFormats';
 
-const CONVERTERS = { ...SCORE_FORMATS };
+const CONVERTERS = { ...SCORE_FORMATS, ...AUDIO_FORMATS };
 
 void convertFiles(process.argv.slice(2), CONVERTERS, console).then((exitCode) => {
   process.exitCode = exitCode;
