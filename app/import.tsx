@@ -1,5 +1,8 @@
-import { Sheet } from '@/src/components/controls/Sheet';
+import { useLocalSearchParams } from 'expo-router';
+
+import { ImportSheet } from '@/src/components/import/ImportSheet';
 
 export default function ImportRoute() {
-  return <Sheet title="Import">{null}</Sheet>;
+  const { file } = useLocalSearchParams<{ file?: string }>();
+  return <ImportSheet fileParameter={file} />;
 }

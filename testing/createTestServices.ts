@@ -15,6 +15,6 @@ export async function createTestServices() {
     ...createTestFilesServices(),
     ...createTestPlanServices(),
     ...(await createTestStorageServices()),
-    connectivity: { isOnline: jest.fn(async () => true) },
+    connectivity: { isOnline: jest.fn(async (): Promise<boolean> => true) },
   } satisfies Services;
 }

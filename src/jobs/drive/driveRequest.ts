@@ -5,7 +5,8 @@ export const DRIVE_TIMEOUT_MS = 30_000;
 
 const HTTP_UNAUTHORIZED = 401;
 
-export type DriveFailure = 'offline' | 'denied' | 'signedOut' | 'tooLarge' | 'failed';
+export type DriveFailure =
+  'notConfigured' | 'offline' | 'denied' | 'signedOut' | 'unauthorized' | 'tooLarge' | 'failed';
 
 export class DriveError extends Error {
   override readonly name = 'DriveError';
@@ -26,7 +27,11 @@ export interface DriveRequest {
   readonly body?: { readonly contentType: string; readonly content: string | Uint8Array };
 }
 
-export async function checkOnline({ connectivity }: DriveRequestServices): Promise<void> {
+export async function checkAvailability({
+  connectivity,
+  googleAuthorization,
+}: DriveRequestServices): Promise<void> {
+  if (!googleAuthorization.isConfigured()) throw new DriveError('notConfigured', 'no OAuth client id is set');
   if (!(await connectivity.isOnline())) throw new DriveError('offline', 'the device has no connection');
 }
 
@@ -47,11 +52,11 @@ async function fetchAuthorized(services: DriveRequestServices, request: DriveReq
 }
 
 async function fetchContent(services: DriveRequestServices, request: DriveRequest, signal: AbortSignal) {
-  await checkOnline(services);
+  await checkAvailability(services);
   let response = await fetchAuthorized(services, request, signal);
   if (response.status === HTTP_UNAUTHORIZED) response = await fetchAuthorized(services, request, signal);
   if (response.ok) return new Uint8Array(await response.arrayBuffer());
-  const failure = response.status === HTTP_UNAUTHORIZED ? 'signedOut' : 'failed';
+  const failure = response.status === HTTP_UNAUTHORIZED ? 'unauthorized' : 'failed';
   throw new DriveError(failure, `${request.path} returned status ${response.status}`);
 }
 

@@ -38,7 +38,7 @@ const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 const COPY_SUFFIX_PATTERN = / copy( \d+)?$/;
 
 /** Returns the first of "Title copy", "Title copy 2" and so on that no score has. */
-function createCopyTitle(title: string, summaries: readonly ScoreSummary[]): string {
+export function createCopyTitle(title: string, summaries: readonly ScoreSummary[]): string {
   const usedTitles = new Set(summaries.map((summary) => summary.title));
   for (let copyNumber = 1; ; copyNumber++) {
     const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;

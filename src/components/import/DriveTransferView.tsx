@@ -1,0 +1,48 @@
+import { Button } from '@/src/components/controls/Button';
+import { ProgressView } from '@/src/components/controls/ProgressView';
+import { StatusView } from '@/src/components/controls/StatusView';
+import { formatFullTime } from '@/src/components/library/timeText';
+import { useStores } from '@/src/hooks/useAppContext';
+import type { DriveTransfer } from '@/src/stores/driveStore';
+
+import { DriveFailureView } from './DriveFailureView';
+
+export interface DriveTransferViewProps {
+  transfer: DriveTransfer;
+}
+
+export function DriveTransferView({ transfer }: DriveTransferViewProps) {
+  const { resolveConflict, retryTransfer, closeTransfer } = useStores().drive.getState();
+  switch (transfer.status) {
+    case 'uploading':
+      return (
+        <ProgressView label="Saving to Google Drive">
+          <Button label="Cancel" variant="secondary" onPress={closeTransfer} />
+        </ProgressView>
+      );
+    case 'saved':
+      return (
+        <StatusView
+          icon="checkCircle"
+          title="Saved to Drive"
+          message={`On your other device, open Import and choose “${transfer.file.name}”.`}
+        />
+      );
+    case 'conflict': {
+      const { name, modifiedTime } = transfer.file;
+      return (
+        <StatusView
+          icon="cloudUpload"
+          title="Drive has a different version"
+          message={`“${name}” was saved on ${formatFullTime(Date.parse(modifiedTime))}, and this device does not have those changes.`}
+        >
+          <Button label="Keep both" onPress={() => void resolveConflict('keepBoth')} />
+          <Button label="Replace on Drive" variant="danger" onPress={() => void resolveConflict('replace')} />
+          <Button label="Cancel" variant="text" onPress={closeTransfer} />
+        </StatusView>
+      );
+    }
+    case 'failed':
+      return <DriveFailureView failure={transfer.failure} onRetry={() => void retryTransfer()} />;
+  }
+}
