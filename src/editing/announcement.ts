@@ -15,6 +15,7 @@ import type {
   Score,
   ScorePosition,
 } from '@/src/score/types';
+import { describeMark } from './markNames';
 import { getSelectedNotes } from './selectedEvents';
 import type { RangeSelection, Selection } from './selection';
 import { getPaddedEventAt } from './traversal';
@@ -79,6 +80,9 @@ export function describeSelection(score: Score, selection: Selection, isConcertP
   const { address } = selection;
   const part = getPart(score, address.partId);
   const location = `${describeVoice(part, address)}, ${describePosition(score, address)}`;
+  if (selection.kind === 'mark' && selection.mark.kind !== 'graceNote') {
+    return `${location}, ${describeMark(score, address, selection.mark, isConcertPitch)}`;
+  }
   const { event } = getPaddedEventAt(score.measures, address);
   const notes = getSelectedNotes(score, selection);
   if (notes.length === 0) {

@@ -74,6 +74,11 @@ export function moveAddress(address: EventAddress, { measureIndex, offset }: Sco
   return { partId, staffIndex, voiceNumber, measureIndex, offset };
 }
 
+/** Returns a cursor at the start of a measure, in the voice of `selection`. */
+export function createMeasureCursor(selection: Selection, measureIndex: number): CursorSelection {
+  return createCursor(moveAddress(selection.address, { measureIndex, offset: ZERO }));
+}
+
 export function createStartCursor(score: Score, view: ScoreViewOptions): CursorSelection {
   const partId = getVisibleParts(score, view)[0].id;
   return createCursor({ partId, staffIndex: 0, voiceNumber: 1, measureIndex: 0, offset: ZERO });

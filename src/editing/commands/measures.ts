@@ -7,7 +7,7 @@ import { checkMeasureCount, type ScoreDraft } from '../draft';
 import { editScore } from '../editScore';
 import { mergeByOffset, removeItems, setField } from '../fields';
 import {
-  createCursor,
+  createMeasureCursor,
   getMeasureEnd,
   getSelectedMeasures,
   moveAddress,
@@ -52,7 +52,7 @@ export function insertEmptyMeasures(draft: ScoreDraft, measureIndex: number, cou
 function insertAndSelect(score: Score, selection: Selection, measureIndex: number, count: number): Edit {
   return editScore(score, selection, (draft) => {
     insertEmptyMeasures(draft, measureIndex, count);
-    return createCursor(moveAddress(selection.address, { measureIndex, offset: ZERO }));
+    return createMeasureCursor(selection, measureIndex);
   });
 }
 
@@ -127,6 +127,6 @@ export function deleteMeasures(score: Score, selection: Selection): Edit {
   return editScore(score, selection, (draft) => {
     removeMeasures(draft, range);
     const measureIndex = Math.min(range.firstIndex, draft.measures.length - 1);
-    return createCursor(moveAddress(selection.address, { measureIndex, offset: ZERO }));
+    return createMeasureCursor(selection, measureIndex);
   });
 }

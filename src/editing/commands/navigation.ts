@@ -6,6 +6,7 @@ import { editScore } from '../editScore';
 import { findSelectedNote } from '../selectedEvents';
 import {
   createCursor,
+  createMeasureCursor,
   createMeasureRange,
   findStaffIndex,
   getMeasureEnd,
@@ -95,7 +96,7 @@ export function selectMeasure(score: Score, selection: Selection, measureNumber:
       `Choose a measure from ${firstNumber} to ${firstNumber + score.measures.length - 1}`,
     );
   }
-  return { score, selection: createCursor(moveAddress(selection.address, { measureIndex, offset: ZERO })) };
+  return { score, selection: createMeasureCursor(selection, measureIndex) };
 }
 
 /** Selects every measure of the part `partId`, or of the full score. */

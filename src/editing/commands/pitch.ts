@@ -1,22 +1,29 @@
 import { getKeyAlter, spellInKey } from '@/src/score/key';
 import { getFretPositions, assignFretPositions } from '@/src/score/fretboard';
 import { getPart } from '@/src/score/parts';
-import { createNaturalPitch, getDiatonicIndex, getMidiKey, spellOnStep } from '@/src/score/pitch';
+import {
+  createNaturalPitch,
+  getDiatonicIndex,
+  getMidiKey,
+  spellOnStep,
+  STEPS_PER_OCTAVE,
+} from '@/src/score/pitch';
 import { findTieTarget } from '@/src/score/ties';
 import { getStaffNotation, invertInterval, transposePitch } from '@/src/score/transposition';
-import type { EventAddress, Measure, Note, Part, Pitch, Score } from '@/src/score/types';
+import type { EventAddress, Measure, Note, Part, Pitch, Score, ScoreEvent } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
 import type { ScoreDraft } from '../draft';
 import { editScore } from '../editScore';
 import { setField } from '../fields';
-import { mapChordNotes, mapEventNotes, mapGraceNotes, setNotePitch } from '../notes';
+import { checkMidiKey, mapChordNotes, mapEventNotes, mapGraceNotes, setNotePitch, sortNotes } from '../notes';
 import {
   getSelectedGraceIndex,
   getSelectedNotes,
+  getSelectedPieces,
   requireSelectedNote,
   updateRangeEvents,
 } from '../selectedEvents';
-import { getSelectedNoteIndex, type Selection } from '../selection';
+import { createCursor, getSelectedNoteIndex, type Selection } from '../selection';
 import { findEqualNote, findEventAt, findEventEndingAt, type LocatedEvent } from '../traversal';
 
 export type PitchUnit = 'semitone' | 'step' | 'octave';
@@ -136,6 +143,32 @@ export function movePitch(score: Score, selection: Selection, unit: PitchUnit, d
     if (unit === 'step') return moveBySteps(pitch, direction, measure.key.fifths);
     return spellInKey(getMidiKey(pitch) + direction, measure.key);
   });
+}
+
+/** Adds to each selected chord the note `stepCount` steps above its top, or below its bottom when negative. */
+export function addInterval(score: Score, selection: Selection, stepCount: number): Edit {
+  const addNote = (event: ScoreEvent, measure: Measure): ScoreEvent => {
+    const edge = event.notes.at(stepCount > 0 ? -1 : 0);
+    if (!edge || edge.drumKey !== undefined) return event;
+    const inKey = moveBySteps(edge.pitch, stepCount, measure.key.fifths);
+    const pitch = stepCount % STEPS_PER_OCTAVE === 0 ? { ...inKey, alter: edge.pitch.alter } : inKey;
+    checkMidiKey(getMidiKey(pitch));
+    return {
+      ...event,
+      notes: sortNotes([...event.notes, setField<Note, 'tieNext'>({ pitch }, 'tieNext', edge.tieNext)]),
+    };
+  };
+  const edit = editScore(score, selection, (draft) => {
+    if (selection.kind === 'range') return updateRangeEvents(draft, selection, addNote);
+    for (const { address } of getSelectedPieces(score, selection)) {
+      draft.updateEvent(address, (event) => addNote(event, score.measures[address.measureIndex]));
+    }
+    return selection.kind === 'entry'
+      ? setField(selection, 'noteIndex', undefined)
+      : createCursor(selection.address);
+  });
+  if (edit.score === score) throw new EditRefusal('Select a pitched note first');
+  return edit;
 }
 
 /** Gives the selected notes the accidental `alter`, -2..2, on the step that the view shows. */

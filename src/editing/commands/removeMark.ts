@@ -42,24 +42,31 @@ function isKeyOf<Table extends object>(table: Table, key: PropertyKey): key is k
   return key in table;
 }
 
-/** Removes one grace note and its slur, and renumbers the slurs of the grace notes after it. */
+/** Adds `shift` to the `graceIndex` of the slurs on the grace notes at `address`, from `firstIndex` on. */
+export function shiftGraceSlurs(
+  draft: ScoreDraft,
+  address: EventAddress,
+  firstIndex: number,
+  shift: number,
+): void {
+  draft.updateStaff(address.measureIndex, address, (staff) => {
+    const markers = mapItems(staff.spannerMarkers ?? [], (marker) => {
+      const { graceIndex = -1, voiceNumber, offset } = marker;
+      const isOnEvent = voiceNumber === address.voiceNumber && areFractionsEqual(offset, address.offset);
+      return isOnEvent && graceIndex >= firstIndex ? { ...marker, graceIndex: graceIndex + shift } : marker;
+    });
+    return setField(staff, 'spannerMarkers', markers);
+  });
+}
+
+/** Removes one grace note and its slurs. */
 export function removeGraceNote(draft: ScoreDraft, address: EventAddress, graceIndex: number): void {
   const ends = findSpannerEndsAt({ ...draft.original, measures: draft.measures }, address);
   const slurs = new Map(
     ends.filter((end) => end.marker.graceIndex === graceIndex).map((end) => [end.marker.id, end]),
   );
   slurs.forEach((end) => removeSpanner(draft, end));
-  draft.updateStaff(address.measureIndex, address, (staff) => {
-    const markers = mapItems(staff.spannerMarkers ?? [], (marker) => {
-      const { graceIndex: index = -1, voiceNumber, offset } = marker;
-      const isLater =
-        index > graceIndex &&
-        voiceNumber === address.voiceNumber &&
-        areFractionsEqual(offset, address.offset);
-      return isLater ? { ...marker, graceIndex: index - 1 } : marker;
-    });
-    return setField(staff, 'spannerMarkers', markers);
-  });
+  shiftGraceSlurs(draft, address, graceIndex + 1, -1);
   draft.updateEvent(address, (event) => {
     const { graceNotes = [], trailingGraceNotes = [] } = event;
     const leading = graceNotes.filter((_, index) => index !== graceIndex);
@@ -69,7 +76,7 @@ export function removeGraceNote(draft: ScoreDraft, address: EventAddress, graceI
 }
 
 /** Updates the measure at `measureIndex` and its neighbours on both sides that have the same `getValue`. */
-export function updateEqualMeasures(
+function updateEqualMeasures(
   draft: ScoreDraft,
   measureIndex: number,
   getValue: (measure: Measure) => unknown,

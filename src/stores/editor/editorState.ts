@@ -12,6 +12,20 @@ export interface UndoStep {
   readonly after: EditState;
 }
 
+export type PaletteCategoryId =
+  | 'text'
+  | 'dynamics'
+  | 'marks'
+  | 'lines'
+  | 'tuplets'
+  | 'repeats'
+  | 'measures'
+  | 'key'
+  | 'time'
+  | 'clef'
+  | 'chords'
+  | 'remove';
+
 export interface EditorData {
   readonly status: 'closed' | 'opening' | 'ready' | 'notFound' | 'unreadable';
   /** The score that `status` describes. */
@@ -30,6 +44,8 @@ export interface EditorData {
   readonly isWrittenInput: boolean;
   /** Outlasts the open score, so that music can be pasted into another. */
   readonly clipboard: Clipboard | null;
+  /** The Palette reopens where it was left. */
+  readonly paletteCategoryId: PaletteCategoryId;
   /** Present while the text entry bar replaces the controls. */
   readonly textEntry: TextEntry | null;
   /** Why the text entry could not be finished. */
@@ -42,7 +58,7 @@ export interface DocumentActions {
   openScore(scoreId: string): Promise<void>;
   /** Saves, stops playback and clears the undo steps. With `scoreId`, only if that score is the open one. */
   closeScore(scoreId?: string): Promise<void>;
-  /** Shows a restored version of the open score, as one undo step. The saving store calls it. */
+  /** Shows a restored version of the open score and clears the undo steps. The saving store calls it. */
   replaceScore(score: Score): void;
 }
 
@@ -102,9 +118,9 @@ export type EditorState = EditorData &
   CommandActions &
   InputActions &
   ClipboardActions &
-  TextEntryActions;
+  TextEntryActions & { setPaletteCategory(categoryId: PaletteCategoryId): void };
 
-export const CLOSED_EDITOR: Omit<EditorData, 'clipboard'> = {
+export const CLOSED_EDITOR: Omit<EditorData, 'clipboard' | 'paletteCategoryId'> = {
   status: 'closed',
   scoreId: null,
   score: null,

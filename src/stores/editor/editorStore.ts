@@ -4,6 +4,7 @@ import { createCursor, createStartCursor } from '@/src/editing/selection';
 import { FULL_SCORE_VIEW } from '@/src/score/parts';
 import type { EditingSession } from '@/src/storage/workingCopy';
 
+import type { PlaybackStore } from '../playbackStore';
 import type { SavingStore } from '../storage/savingStore';
 import { createClipboardActions } from './clipboardActions';
 import { createCommandActions, showState } from './commandActions';
@@ -13,12 +14,13 @@ import { createTextEntryActions } from './textEntryActions';
 
 export interface EditorDependencies {
   readonly saving: SavingStore;
+  readonly playback: PlaybackStore;
 }
 
 export type EditorStore = ReturnType<typeof createEditorStore>;
 
 /** Holds the open score. `src/editing/selection.ts` describes the entry model that its actions follow. */
-export function createEditorStore({ saving }: EditorDependencies) {
+export function createEditorStore({ saving, playback }: EditorDependencies) {
   let session: EditingSession | null = null;
   /** Changes on every open and close, so that a score that arrives late is closed again. */
   let generation = 0;
@@ -26,6 +28,8 @@ export function createEditorStore({ saving }: EditorDependencies) {
   const store = createStore<EditorState>((set, get) => ({
     ...CLOSED_EDITOR,
     clipboard: null,
+    paletteCategoryId: 'dynamics',
+    setPaletteCategory: (paletteCategoryId) => set({ paletteCategoryId }),
     ...createCommandActions(set, get),
     ...createInputActions(set, get),
     ...createClipboardActions(set, get),
@@ -63,13 +67,18 @@ export function createEditorStore({ saving }: EditorDependencies) {
     },
 
     replaceScore(score) {
-      get().runCommand((_score, selection) => ({ score, selection: createCursor(selection.address) }));
+      const { selection, endGesture } = get();
+      if (!selection) return;
+      endGesture();
+      const shown = showState(get(), { score, selection: createCursor(selection.address) });
+      set({ ...shown, undoSteps: [], redoSteps: [], textEntry: null, textEntryError: null });
     },
   }));
 
   store.subscribe(({ score }, previous) => {
     if (score === previous.score) return;
     if (score) session?.save(score);
+    playback.getState().setScore(score);
   });
 
   return store;

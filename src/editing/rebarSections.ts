@@ -1,0 +1,58 @@
+import { compareFractions } from '@/src/score/fraction';
+import { getMeasureLength, getMetricOffset } from '@/src/score/measure';
+import type { Fraction, Measure } from '@/src/score/types';
+import { isAtMeasureStart } from './commands/measureMarks';
+import type { MeasureRange } from './selection';
+
+/** Measures that are re-barred together. */
+export interface Section extends MeasureRange {
+  /** A pickup keeps its length. */
+  readonly isPickup: boolean;
+}
+
+function isNotationContinued(left: Measure, right: Measure): boolean {
+  return Object.entries(left.parts).every(([partId, { staves, transposition }]) => {
+    const next = right.parts[partId];
+    return (
+      transposition?.chromatic === next.transposition?.chromatic &&
+      staves.every((staff, index) => staff.keyOverrideFifths === next.staves[index].keyOverrideFifths)
+    );
+  });
+}
+
+/** Returns whether the barline between two measures carries something that must stay between the same notes. */
+function isFixedBarline(left: Measure, right: Measure): boolean {
+  return (
+    left.repeatCount !== undefined ||
+    left.barline !== undefined ||
+    right.hasRepeatStart === true ||
+    (left.navigationMarks ?? []).some((mark) => !isAtMeasureStart(mark)) ||
+    (right.navigationMarks ?? []).some(isAtMeasureStart) ||
+    left.voltaPasses?.join() !== right.voltaPasses?.join() ||
+    left.key.fifths !== right.key.fifths ||
+    left.key.mode !== right.key.mode ||
+    !isNotationContinued(left, right)
+  );
+}
+
+/** Divides `range` at repeats, voltas, key changes and marked barlines, for new measures of `newLength`. */
+export function findSections(
+  measures: readonly Measure[],
+  range: MeasureRange,
+  newLength: Fraction,
+): Section[] {
+  const sections: Section[] = [];
+  let firstIndex = range.firstIndex;
+  for (let index = firstIndex; index <= range.lastIndex; index++) {
+    const measure = measures[index];
+    const isPickup =
+      index === firstIndex &&
+      getMetricOffset(measure, measures[index - 1]).numerator > 0 &&
+      compareFractions(getMeasureLength(measure), newLength) < 0;
+    if (isPickup || index === range.lastIndex || isFixedBarline(measure, measures[index + 1])) {
+      sections.push({ firstIndex, lastIndex: index, isPickup });
+      firstIndex = index + 1;
+    }
+  }
+  return sections;
+}
