@@ -43,7 +43,7 @@ interface Slice {
 
 /** Long enough to play through the re-engraving of an edit, short enough for the speed slider. */
 const LOOKAHEAD_SECONDS = 0.75;
-const START_DELAY_SECONDS = 0.08;
+export const START_DELAY_SECONDS = 0.08;
 const SLICE_SECONDS = 0.1;
 /** A note takes about twelve of the 1,024 entries in a phone's queue to the audio thread. */
 const MAX_BATCH_NOTE_COUNT = 64;

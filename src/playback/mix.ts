@@ -20,7 +20,7 @@ const SOLO_LINE_GAIN = 3.2;
 const CHORDAL_PART_NOTE_COUNT = 3;
 const AUDITION_GAIN = 2;
 const MAX_PAN = 0.5;
-const LIMITER_THRESHOLD = 0.8;
+export const LIMITER_THRESHOLD = 0.8;
 const LIMITER_CEILING = 0.98;
 
 export const METRONOME_CHANNEL: Channel = {
