@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Score } from '@/src/score/types';
 import type { Timers } from '@/src/types/storageServices';
 
-import { classifyStorageFailure, DamagedScoreError, type StorageFailure } from './errors';
+import { classifyStorageFailure, ignoreDamage, type StorageFailure } from './errors';
 import type { ScoreRepository } from './scoreRepository';
 import { encodeSnapshot } from './snapshots';
 import type { VersionKind } from './versionRows';
@@ -103,6 +103,7 @@ export class Autosave {
   replaceScore(score: Score, kind: VersionKind, replacedKind: VersionKind): Promise<void> {
     return this.versionMutex.runExclusive(async () => {
       const version = { kind, snapshot: await encodeSnapshot(score) };
+      // A damaged score has no state to keep.
       let replacedScore = await this.readScore(score.id).catch(ignoreDamage);
       // Compressing ahead fills the cache, so that `writeMutex` waits only if an edit arrives meanwhile.
       if (replacedScore) await encodeSnapshot(replacedScore);
@@ -241,10 +242,4 @@ export class Autosave {
 
 function captureFailure(write: Promise<void>): Promise<StorageFailure | null> {
   return write.then(() => null, classifyStorageFailure);
-}
-
-/** A damaged score has no state to keep. */
-function ignoreDamage(error: unknown): null {
-  if (error instanceof DamagedScoreError) return null;
-  throw error;
 }

@@ -5,6 +5,12 @@ export class DamagedScoreError extends Error {
   override readonly name = 'DamagedScoreError';
 }
 
+/** For `catch`: turns a `DamagedScoreError` into null and rethrows any other error. */
+export function ignoreDamage(error: unknown): null {
+  if (error instanceof DamagedScoreError) return null;
+  throw error;
+}
+
 export class MissingRecordError extends Error {
   override readonly name = 'MissingRecordError';
 }

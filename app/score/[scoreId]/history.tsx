@@ -1,5 +1,8 @@
-import { Sheet } from '@/src/components/controls/Sheet';
+import { useLocalSearchParams } from 'expo-router';
+
+import { HistorySheet } from '@/src/components/history/HistorySheet';
 
 export default function HistoryRoute() {
-  return <Sheet title="History">{null}</Sheet>;
+  const { scoreId } = useLocalSearchParams<{ scoreId: string }>();
+  return <HistorySheet scoreId={scoreId} />;
 }

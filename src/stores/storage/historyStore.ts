@@ -1,10 +1,20 @@
 import { createStore } from 'zustand';
 
 import { UnreadableFileError } from '@/src/formats/unreadableFileError';
+import { runTask } from '@/src/score/runTask';
 import type { Score } from '@/src/score/types';
 import type { Autosave } from '@/src/storage/autosave';
+import { ignoreDamage, MissingRecordError } from '@/src/storage/errors';
+import { compareScores, type ScoreDifference } from '@/src/storage/scoreDifference';
 import type { ScoreRepository } from '@/src/storage/scoreRepository';
 import type { Version } from '@/src/storage/versionRows';
+
+export interface VersionPreview {
+  readonly version: Version;
+  readonly score: Score;
+  /** Null when the current score is damaged. */
+  readonly difference: ScoreDifference | null;
+}
 
 /** An action that rejects has changed nothing. `describeStorageFailure` words its error for the user. */
 export interface HistoryState {
@@ -14,6 +24,8 @@ export interface HistoryState {
   listVersions(scoreId: string): Promise<Version[]>;
   /** Rejects with an `UnreadableFileError` when the snapshot is damaged. */
   readVersion(scoreId: string, versionId: string): Promise<Score>;
+  /** Reads a version and compares it with the current score. */
+  readPreview(scoreId: string, versionId: string): Promise<VersionPreview>;
   findLatestReadableVersion(scoreId: string): Promise<Version | null>;
   /** Keeps the current state as a version, then makes the given version current as a new one. */
   restoreVersion(scoreId: string, versionId: string): Promise<void>;
@@ -29,6 +41,14 @@ export function createHistoryStore(repository: ScoreRepository, autosave: Autosa
     revision: 0,
     listVersions: (scoreId) => repository.listVersions(scoreId),
     readVersion: (scoreId, versionId) => repository.readVersion(scoreId, versionId),
+    async readPreview(scoreId, versionId) {
+      const version = (await repository.listVersions(scoreId)).find(({ id }) => id === versionId);
+      if (!version)
+        throw new MissingRecordError(`versionId ${versionId} is not in the history of ${scoreId}`);
+      const score = await repository.readVersion(scoreId, versionId);
+      const current = await autosave.readScore(scoreId).catch(ignoreDamage);
+      return { version, score, difference: current && (await runTask(compareScores(score, current))) };
+    },
     async findLatestReadableVersion(scoreId) {
       for (const version of await repository.listVersions(scoreId)) {
         try {
