@@ -41,7 +41,7 @@ const SCORES_BY_AGE_HOURS = [
   [
     6,
     buildScore(
-      [{ instrument: 'guitar', hasLinkedTab: true, staves: ['A2/8 E3 A3 C4 E4 C4 | G2 D3 G3 B3 G4 B3'] }],
+      [{ instrument: 'guitar', hasLinkedTab: true, staves: ['A2/8 E3 A3 C4 E4 C4 | G2/8 D3 G3 B3 G4 B3'] }],
       {
         title: 'Study in A minor',
         key: { fifths: 0, mode: 'minor' },
