@@ -1,0 +1,111 @@
+import { convertToNumber } from '@/src/score/fraction';
+import { isCompoundMeter } from '@/src/score/meter';
+import type { TimeSignature, Tuplet } from '@/src/score/types';
+
+import { TIME_EPSILON } from '../numbers';
+import type { ChordLayout, PartInput, VoiceLayout } from './types';
+
+const EIGHTH = 1 / 8;
+const QUARTER = 1 / 4;
+
+/** Returns the index of the beat that contains `time`, where a beat is what one beam may span. */
+function getBeatIndex(time: number, timeSignature: TimeSignature): number {
+  const { numerator, denominator } = timeSignature;
+  const position = time + TIME_EPSILON;
+  if (denominator <= 4) return Math.floor(position / QUARTER);
+  const unitIndex = Math.floor(position * denominator);
+  if (numerator <= 3) return 0;
+  if (isCompoundMeter(timeSignature)) return Math.floor(unitIndex / 3);
+  // 5/8 is 3+2. Longer odd meters end with their group of three, as 7/8 is 2+2+3.
+  if (numerator === 5) return unitIndex < 3 ? 0 : 1;
+  return Math.min(Math.floor(unitIndex / 2), Math.floor(numerator / 2) - 1);
+}
+
+/** Returns the span that an unbroken run of eighth notes shares one beam over, or 0 for a beat. */
+function getEighthRunLength({ numerator, denominator }: TimeSignature): number {
+  if (denominator <= 2 || (denominator === 4 && numerator === 4)) return 2 * QUARTER;
+  return denominator === 4 && numerator % 3 === 0 ? 3 * QUARTER : 0;
+}
+
+function findOuterTuplet(tuplets: readonly Tuplet[], time: number): Tuplet | undefined {
+  return tuplets.find(({ offset, length }) => {
+    const startTime = convertToNumber(offset);
+    return time >= startTime && time < startTime + convertToNumber(length) - TIME_EPSILON;
+  });
+}
+
+function isPlainEighth(chord: ChordLayout): boolean {
+  return chord.flagCount === 1 && chord.length === EIGHTH;
+}
+
+/** Returns how many chords from `startIndex` on are eighths that exactly fill `runLength`, or 0. */
+function countEighthRun(chords: readonly ChordLayout[], startIndex: number, runLength: number): number {
+  const count = runLength / EIGHTH;
+  for (let step = 0; step < count; step++) {
+    const chord = chords[startIndex + step];
+    if (!chord || !isPlainEighth(chord) || chord.time !== chords[startIndex].time + step * EIGHTH) return 0;
+  }
+  return count;
+}
+
+/** Returns a value that is equal for the chords of `voice` that may share a beam. */
+function getBeamKey(
+  chord: ChordLayout,
+  voice: VoiceLayout,
+  metricTime: number,
+  timeSignature: TimeSignature,
+): number | Tuplet {
+  const tuplet = chord.source.duration.tuplet && findOuterTuplet(voice.tuplets, chord.time);
+  if (!tuplet) return getBeatIndex(chord.time + metricTime, timeSignature);
+  const startTime = convertToNumber(tuplet.offset) + metricTime;
+  const beatIndex = getBeatIndex(startTime, timeSignature);
+  const length = convertToNumber(tuplet.length);
+  const isInsideBeat =
+    length < QUARTER && getBeatIndex(startTime + length - 2 * TIME_EPSILON, timeSignature) === beatIndex;
+  return isInsideBeat ? beatIndex : tuplet;
+}
+
+function canJoin(previous: ChordLayout, chord: ChordLayout): boolean {
+  const isAdjacent = Math.abs(previous.time + previous.length - chord.time) < TIME_EPSILON;
+  return previous.flagCount > 0 && chord.flagCount > 0 && isAdjacent && previous.scale === chord.scale;
+}
+
+/** Splits `voice` into the groups that share a stem direction: beams, and single chords or rests. */
+export function groupByBeam(voice: VoiceLayout, input: PartInput): ChordLayout[][] {
+  const { timeSignature } = input.measure;
+  const { chords } = voice;
+  const metricTime = convertToNumber(input.metricOffset);
+  const runLength = getEighthRunLength(timeSignature);
+  const groups: ChordLayout[][] = [];
+  let previousKey: number | Tuplet | undefined;
+  for (let index = 0; index < chords.length; index++) {
+    const chord = chords[index];
+    const startsRun = runLength > 0 && chord.flagCount === 1 && (chord.time + metricTime) % runLength === 0;
+    const runCount = startsRun ? countEighthRun(chords, index, runLength) : 0;
+    if (runCount > 0) {
+      groups.push(chords.slice(index, index + runCount));
+      index += runCount - 1;
+      previousKey = undefined;
+      continue;
+    }
+    const key = chord.flagCount > 0 ? getBeamKey(chord, voice, metricTime, timeSignature) : undefined;
+    if (key !== undefined && key === previousKey && canJoin(chords[index - 1], chord))
+      groups[groups.length - 1].push(chord);
+    else groups.push([chord]);
+    previousKey = key;
+  }
+  return groups;
+}
+
+/** Splits the grace notes of `chord` into beams and single chords. */
+export function groupGraceNotes(chord: ChordLayout): ChordLayout[][] {
+  const groups: ChordLayout[][] = [];
+  chord.graceChords.forEach((grace, index) => {
+    const previous = chord.graceChords[index - 1];
+    const isJoined =
+      index > 0 && previous.role === grace.role && previous.flagCount > 0 && grace.flagCount > 0;
+    if (isJoined) groups[groups.length - 1].push(grace);
+    else groups.push([grace]);
+  });
+  return groups;
+}

@@ -1,0 +1,125 @@
+import { convertToNumber } from '@/src/score/fraction';
+import type { MeasureStaff } from '@/src/score/types';
+
+import { getFlag } from '../figures/noteGlyphs';
+import { createClef } from '../figures/signatureFigures';
+import { UP } from '../side';
+import { SCALE, SPACING, THICKNESS } from '../style';
+import { stackAccidentals } from './accidentals';
+import { placeDots } from './dots';
+import { arrangeNoteheads, getHeadsLeft, getHeadsRight, hasLedgerLines } from './noteheads';
+import type { ChordLayout, StaffColumn } from './types';
+
+/** The part of a ledger line's extension that spacing reserves; the minimum gap covers the rest. */
+const LEDGER_ALLOWANCE_SPACES = 0.22;
+
+interface Extent {
+  left: number;
+  right: number;
+}
+
+function findOrInsertColumn(columns: StaffColumn[], time: number): StaffColumn {
+  let index = columns.length;
+  while (index > 0 && columns[index - 1].time > time) index--;
+  if (index > 0 && columns[index - 1].time === time) return columns[index - 1];
+  const column: StaffColumn = { time, chords: [], clef: undefined, left: 0, right: 0 };
+  if (index === columns.length) columns.push(column);
+  else columns.splice(index, 0, column);
+  return column;
+}
+
+/** Groups what a staff shows by time. A measure rest is centred and belongs to no column. */
+export function createColumns(
+  chords: readonly ChordLayout[],
+  staff: MeasureStaff,
+  staffIndex: number,
+): StaffColumn[] {
+  const columns: StaffColumn[] = [];
+  for (const chord of chords) {
+    const isCentred = chord.role === 'event' && chord.event.isMeasureRest;
+    if (chord.staffIndex === staffIndex && !isCentred)
+      findOrInsertColumn(columns, chord.time).chords.push(chord);
+  }
+  if (!staff.clefChanges) return columns;
+  for (const { offset, clef } of staff.clefChanges) {
+    findOrInsertColumn(columns, convertToNumber(offset)).clef = createClef(clef, SCALE.clefChange);
+  }
+  return columns;
+}
+
+/** Arranges the heads, accidentals, dots and arpeggios of simultaneous `chords`, and sets `extent`. */
+function arrangeChords(chords: readonly ChordLayout[], extent: Extent): void {
+  arrangeNoteheads(chords);
+  let left = 0;
+  let headsRight = 0;
+  let right = 0;
+  let hasArpeggio = false;
+  for (const chord of chords) {
+    const ledgerWidth = hasLedgerLines(chord) ? LEDGER_ALLOWANCE_SPACES * chord.scale : 0;
+    const chordRight = getHeadsRight(chord);
+    left = Math.min(left, getHeadsLeft(chord) - ledgerWidth);
+    right = Math.max(right, chordRight + ledgerWidth);
+    if (!chord.rest) headsRight = Math.max(headsRight, chordRight);
+    if (chord.flagCount > 0 && !chord.isBeamed) {
+      const stemX = chord.x + (chord.direction === UP ? chord.width - THICKNESS.stem : 0);
+      right = Math.max(right, stemX + getFlag(chord.flagCount, chord.direction, chord.scale).right);
+    }
+    if (chord.source.arpeggio) hasArpeggio = true;
+  }
+  left = stackAccidentals(chords, left);
+  if (hasArpeggio) {
+    left -= SPACING.arpeggio;
+    for (const chord of chords) chord.arpeggioX = left;
+  }
+  extent.left = left;
+  extent.right = Math.max(right, placeDots(chords, headsRight));
+}
+
+function shiftChord(chord: ChordLayout, distance: number): void {
+  chord.x += distance;
+  chord.dotX += distance;
+  chord.arpeggioX += distance;
+  for (const note of chord.notes) note.accidentalX += distance;
+}
+
+/** Sets `graces` in a row outwards from `edge`, to the left when `step` is -1. Returns the new edge. */
+function arrangeGraceRow(graces: readonly ChordLayout[], edge: number, step: -1 | 1): number {
+  const extent: Extent = { left: 0, right: 0 };
+  let nextEdge = edge;
+  for (const grace of graces) {
+    arrangeChords([grace], extent);
+    const distance = nextEdge + step * SPACING.graceNote - (step < 0 ? extent.right : extent.left);
+    shiftChord(grace, distance);
+    nextEdge = distance + (step < 0 ? extent.left : extent.right);
+  }
+  return nextEdge;
+}
+
+function arrangeGraceNotes(column: StaffColumn): void {
+  const { left, right } = column;
+  for (const event of new Set(column.chords.map((chord) => chord.event))) {
+    const leadingCount = event.graceNotes?.length ?? 0;
+    const graces = column.chords.filter((chord) => chord.event === event && chord.graceIndex !== undefined);
+    const leading = graces.filter((grace) => (grace.graceIndex ?? 0) < leadingCount);
+    column.left = Math.min(column.left, arrangeGraceRow(leading.reverse(), left, -1));
+    column.right = Math.max(column.right, arrangeGraceRow(graces.slice(leading.length), right, 1));
+  }
+}
+
+function isGrace(chord: ChordLayout): boolean {
+  return chord.graceIndex !== undefined;
+}
+
+/** Sets the horizontal offsets of everything in `column`, and its extent. */
+export function arrangeColumn(column: StaffColumn): void {
+  if (column.chords.some(isGrace)) {
+    arrangeChords(
+      column.chords.filter((chord) => !isGrace(chord)),
+      column,
+    );
+    arrangeGraceNotes(column);
+  } else {
+    arrangeChords(column.chords, column);
+  }
+  if (column.clef) column.left -= column.clef.right + SPACING.clef;
+}

@@ -1,0 +1,98 @@
+import { DOWN, UP } from '../side';
+import { SPACING, STAFF, THICKNESS } from '../style';
+import type { ChordLayout, NoteLayout } from './types';
+
+const VOICE_GAP_SPACES = 0.08;
+
+export function hasLedgerLines({ notes }: ChordLayout): boolean {
+  return (
+    notes.length > 0 && (notes[0].position < -1 || notes[notes.length - 1].position > STAFF.topPosition + 1)
+  );
+}
+
+export function getHeadsLeft(chord: ChordLayout): number {
+  let offset = 0;
+  for (let index = 0; index < chord.notes.length; index++)
+    offset = Math.min(offset, chord.notes[index].headOffset);
+  return chord.x + offset;
+}
+
+export function getHeadsRight(chord: ChordLayout): number {
+  let offset = chord.width;
+  for (let index = 0; index < chord.notes.length; index++) {
+    const note = chord.notes[index];
+    offset = Math.max(offset, note.headOffset + note.head.right);
+  }
+  return chord.x + offset;
+}
+
+/** Puts every head against the stem, and one note of each second on its far side. */
+function offsetHeads(chord: ChordLayout): void {
+  const { notes, direction, width } = chord;
+  const stemThickness = chord.hasStem ? THICKNESS.stem : 0;
+  let previous: NoteLayout | undefined;
+  let isDisplaced = false;
+  for (let step = 0; step < notes.length; step++) {
+    const note = notes[direction === UP ? step : notes.length - 1 - step];
+    isDisplaced = !isDisplaced && previous !== undefined && Math.abs(note.position - previous.position) < 2;
+    if (direction === UP) note.headOffset = isDisplaced ? width - stemThickness : width - note.head.right;
+    else note.headOffset = isDisplaced ? stemThickness - note.head.right : 0;
+    previous = note;
+  }
+}
+
+/** Two voices share a notehead where their stems part from one unison of equal appearance. */
+function canShareHead(upChord: ChordLayout, downChord: ChordLayout): boolean {
+  const upNote = upChord.notes[0];
+  const downNote = downChord.notes[downChord.notes.length - 1];
+  const secondUpPosition = upChord.notes[1]?.position ?? Infinity;
+  const secondDownPosition = downChord.notes[downChord.notes.length - 2]?.position ?? -Infinity;
+  return (
+    upNote.position === downNote.position &&
+    upNote.head === downNote.head &&
+    upNote.writtenPitch.alter === downNote.writtenPitch.alter &&
+    upChord.source.duration.dots === downChord.source.duration.dots &&
+    upChord.hasStem &&
+    secondUpPosition - upNote.position > 1 &&
+    downNote.position - secondDownPosition > 1
+  );
+}
+
+function haveTouchingHeads(first: ChordLayout, second: ChordLayout): boolean {
+  return first.notes.some((note) =>
+    second.notes.some((other) => Math.abs(note.position - other.position) < 2),
+  );
+}
+
+function moveBeside(chord: ChordLayout, obstacle: ChordLayout, gap: number): void {
+  chord.x += Math.max(0, getHeadsRight(obstacle) + gap - getHeadsLeft(chord));
+}
+
+function separatePair(earlier: ChordLayout, later: ChordLayout): void {
+  const areOpposed = earlier.direction === UP && later.direction === DOWN;
+  if (areOpposed && earlier.x === later.x && canShareHead(earlier, later)) return;
+  const overlap = later.notes[later.notes.length - 1].position - earlier.notes[0].position;
+  if (haveTouchingHeads(earlier, later)) {
+    // In a second the stems line up. Elsewhere they need a gap.
+    const isSecond = areOpposed && overlap === -1 && earlier.hasStem && later.hasStem;
+    moveBeside(
+      later,
+      earlier,
+      isSecond ? -THICKNESS.stem : overlap > 0 ? SPACING.crossedVoices : VOICE_GAP_SPACES,
+    );
+  } else if (areOpposed && overlap > 0 && earlier.x === later.x) {
+    earlier.x += SPACING.crossedVoices;
+  }
+}
+
+/** Sets the horizontal offsets of the simultaneous `chords` of one staff, so that no heads collide. */
+export function arrangeNoteheads(chords: readonly ChordLayout[]): void {
+  for (const chord of chords) if (chord.notes.length > 1) offsetHeads(chord);
+  if (chords.length === 1) return;
+  const ordered = chords
+    .filter((chord) => !chord.rest)
+    .sort((first, second) => first.direction - second.direction || first.index - second.index);
+  for (let laterIndex = 1; laterIndex < ordered.length; laterIndex++) {
+    for (let index = 0; index < laterIndex; index++) separatePair(ordered[index], ordered[laterIndex]);
+  }
+}

@@ -1,0 +1,56 @@
+import { areFractionsEqual, convertToNumber } from '@/src/score/fraction';
+import { getMeasureLength } from '@/src/score/measure';
+import { areTimeSignaturesEqual } from '@/src/score/meter';
+import { getStaffNotation } from '@/src/score/transposition';
+
+import { chooseAccidentals, markTieEnds } from './accidentals';
+import { ChordCollector } from './chords';
+import { arrangeColumn, createColumns } from './columns';
+import { areContextsEqual } from './context';
+import { placeRests } from './rests';
+import { addStaffRods, addTextRods } from './rods';
+import { directStems } from './stemDirections';
+import { assignFrets } from './tablature';
+import { layOutLyrics, layOutSymbols } from './textItems';
+import type { PartInput, PartLayout, Rod } from './types';
+
+/** Runs the passes that need no horizontal position over one part in one measure. */
+export function layOutPart(input: PartInput): PartLayout {
+  const { measure, part, context, isConcertPitch } = input;
+  const { staves } = measure.parts[part.id];
+  const measureLength = convertToNumber(getMeasureLength(measure));
+  const notations = staves.map((_, staffIndex) =>
+    getStaffNotation(measure, part, staffIndex, isConcertPitch),
+  );
+  const { chords, voices } = new ChordCollector(input, notations);
+  const beams = directStems(voices, input);
+  markTieEnds(chords, context.tiedKeys);
+  placeRests(chords);
+  const rods: Rod[] = [];
+  const columns = staves.map((staff, staffIndex) => {
+    const staffColumns = createColumns(chords, staff, staffIndex);
+    if (staffColumns.length === 0) return staffColumns;
+    const hasTab = part.staffType === 'tabLinked' && staffIndex === 0;
+    if (part.staffType !== 'percussion') chooseAccidentals(staffColumns, notations[staffIndex].keyFifths);
+    if (part.fretboard) assignFrets(staffColumns, part.fretboard, hasTab);
+    staffColumns.forEach(arrangeColumn);
+    addStaffRods(rods, staffColumns, measureLength, hasTab);
+    return staffColumns;
+  });
+  const hasLyrics = chords.some((chord) => chord.source.lyrics !== undefined);
+  if (hasLyrics) layOutLyrics(chords);
+  const symbols = layOutSymbols(staves, notations);
+  addTextRods(rods, chords, symbols, measureLength);
+  return { input, chords, voices, beams, columns, symbols, rods, hasLyrics };
+}
+
+/** Returns whether two inputs that hold the same `MeasurePart` give the same layout. */
+export function areSurroundingsEqual(left: PartInput, right: PartInput): boolean {
+  return (
+    left.measure.key.fifths === right.measure.key.fifths &&
+    areTimeSignaturesEqual(left.measure.timeSignature, right.measure.timeSignature) &&
+    areFractionsEqual(getMeasureLength(left.measure), getMeasureLength(right.measure)) &&
+    areFractionsEqual(left.metricOffset, right.metricOffset) &&
+    areContextsEqual(left.context, right.context)
+  );
+}

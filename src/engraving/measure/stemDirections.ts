@@ -1,0 +1,107 @@
+import { TIME_EPSILON } from '../numbers';
+import { DOWN, UP, type Side } from '../side';
+import { STAFF } from '../style';
+import { groupByBeam, groupGraceNotes } from './beamGroups';
+import type { ChordLayout, PartInput, VoiceLayout } from './types';
+
+export function areSimultaneous(first: ChordLayout, last: ChordLayout, other: ChordLayout): boolean {
+  return (
+    other.time < last.time + last.length - TIME_EPSILON &&
+    first.time < other.time + other.length - TIME_EPSILON
+  );
+}
+
+/** The note furthest from the middle line decides; on a tie, the majority does. */
+function getNaturalDirection(group: readonly ChordLayout[]): Side {
+  let lowest = Infinity;
+  let highest = -Infinity;
+  let sum = 0;
+  for (const { notes } of group) {
+    for (let index = 0; index < notes.length; index++) {
+      const distance = notes[index].position - STAFF.middlePosition;
+      if (distance < lowest) lowest = distance;
+      if (distance > highest) highest = distance;
+      sum += distance;
+    }
+  }
+  return (lowest + highest || sum) < 0 ? UP : DOWN;
+}
+
+/** Returns the direction that other voices on the staff dictate while `group` lasts, if any. */
+function findVoiceDirection(
+  group: readonly ChordLayout[],
+  voice: VoiceLayout,
+  voices: readonly VoiceLayout[],
+): Side | undefined {
+  const first = group[0];
+  const last = group[group.length - 1];
+  const rivals = voices.filter(
+    (other) =>
+      other !== voice &&
+      other.chords.some(
+        (chord) => chord.staffIndex === first.staffIndex && areSimultaneous(first, last, chord),
+      ),
+  );
+  if (rivals.length === 0) return undefined;
+  const guest = rivals.find((other) => other.staffIndex !== voice.staffIndex);
+  if (first.staffIndex !== voice.staffIndex && guest) return first.staffIndex < voice.staffIndex ? DOWN : UP;
+  if (rivals.length > 1 && !guest) return voice.number % 2 === 1 ? UP : DOWN;
+  const neighbour = rivals.find((other) => other.staffIndex === voice.staffIndex);
+  if (!neighbour) return rivals[0].staffIndex > voice.staffIndex ? UP : DOWN;
+  if (neighbour.number % 2 !== voice.number % 2) return voice.number % 2 === 1 ? UP : DOWN;
+  return voice.number < neighbour.number ? UP : DOWN;
+}
+
+/** Points the stems of a beam across staves at the space between them. Returns whether it is one. */
+function directKneedBeam(group: readonly ChordLayout[]): boolean {
+  if (group.every((chord) => chord.staffIndex === group[0].staffIndex)) return false;
+  const upperStaffIndex = Math.min(...group.map((chord) => chord.staffIndex));
+  for (const chord of group) chord.direction = chord.staffIndex === upperStaffIndex ? DOWN : UP;
+  return true;
+}
+
+/** The stem of a chord on two staves ends on the side away from its other notes. */
+function findSplitDirection(group: readonly ChordLayout[]): Side | undefined {
+  const chord = group.find(({ splitChords }) => splitChords.length > 0);
+  return chord && (chord.splitChords[0].staffIndex > chord.staffIndex ? UP : DOWN);
+}
+
+function directGroup(
+  group: readonly ChordLayout[],
+  voiceDirection: Side | undefined,
+  fallback: Side | undefined,
+  hasSeveralStaves: boolean,
+): void {
+  if (!hasSeveralStaves || !directKneedBeam(group)) {
+    const splitDirection = hasSeveralStaves ? findSplitDirection(group) : undefined;
+    const direction = voiceDirection ?? splitDirection ?? fallback ?? getNaturalDirection(group);
+    for (const chord of group) chord.direction = direction;
+  }
+  for (const chord of group) {
+    chord.isPolyphonic = voiceDirection !== undefined;
+    chord.isBeamed = group.length > 1;
+    if (hasSeveralStaves) for (const split of chord.splitChords) split.direction = chord.direction;
+  }
+}
+
+/** Sets the stem direction of every chord and returns the beamed groups. */
+export function directStems(voices: readonly VoiceLayout[], input: PartInput): ChordLayout[][] {
+  const beams: ChordLayout[][] = [];
+  const hasSeveralStaves = input.part.staffCount > 1;
+  const fixedDirection = input.part.staffType === 'percussion' ? UP : undefined;
+  for (const voice of voices) {
+    for (const group of groupByBeam(voice, input)) {
+      const voiceDirection = voices.length > 1 ? findVoiceDirection(group, voice, voices) : undefined;
+      directGroup(group, voiceDirection, fixedDirection, hasSeveralStaves);
+      if (group.length > 1) beams.push(group);
+      for (const chord of group) {
+        if (chord.graceChords.length === 0) continue;
+        for (const graceGroup of groupGraceNotes(chord)) {
+          directGroup(graceGroup, voiceDirection, UP, hasSeveralStaves);
+          if (graceGroup.length > 1) beams.push(graceGroup);
+        }
+      }
+    }
+  }
+  return beams;
+}

@@ -1,0 +1,41 @@
+import { assignFretPositions } from '@/src/score/fretboard';
+import { getMidiKey } from '@/src/score/pitch';
+import type { Fretboard } from '@/src/score/types';
+
+import { createText } from '../figures/text';
+import { TEXT_STYLES, type TextStyle } from '../style';
+import type { ChordLayout, StaffColumn } from './types';
+
+const GRACE_FRET_STYLE: TextStyle = { ...TEXT_STYLES.fret, size: 1.3 };
+
+function assignChordFrets(chords: readonly ChordLayout[], fretboard: Fretboard, hasTab: boolean): void {
+  const layouts = chords.flatMap((chord) => chord.notes);
+  const keys = layouts.map(({ note }) => getMidiKey(note.pitch));
+  // Voices in unison share a string, unless the note names its own.
+  const distinct = layouts.filter(
+    ({ note }, index) => note.string !== undefined || keys.indexOf(keys[index]) === index,
+  );
+  const positions = assignFretPositions(
+    fretboard,
+    distinct.map(({ note }) => note),
+  );
+  const style = chords[0].graceIndex === undefined ? TEXT_STYLES.fret : GRACE_FRET_STYLE;
+  distinct.forEach((layout, index) => {
+    const position = positions[index];
+    layout.isUnplayable = position === undefined;
+    if (!position || !hasTab) return;
+    const text = layout.isTieEnd ? `(${position.fret})` : String(position.fret);
+    layout.tab = { string: position.string, figure: createText(text, style) };
+  });
+}
+
+/** Finds the string and fret of every note of a staff, and marks the notes that have none. */
+export function assignFrets(columns: readonly StaffColumn[], fretboard: Fretboard, hasTab: boolean): void {
+  for (const { chords } of columns) {
+    const simultaneous = chords.filter((chord) => chord.graceIndex === undefined);
+    if (simultaneous.length > 0) assignChordFrets(simultaneous, fretboard, hasTab);
+    for (const chord of chords) {
+      if (chord.graceIndex !== undefined) assignChordFrets([chord], fretboard, hasTab);
+    }
+  }
+}

@@ -1,0 +1,110 @@
+import { convertToNumber } from '@/src/score/fraction';
+import { getKeyAlter } from '@/src/score/key';
+import { getMeasureLength } from '@/src/score/measure';
+import { getDiatonicIndex } from '@/src/score/pitch';
+import type { Measure, MeasureStaff, Part, ScoreEvent } from '@/src/score/types';
+
+import { createChordSymbol } from '../figures/markFigures';
+import { createText } from '../figures/text';
+import { LYRICS, SPACING, STRETCH, TEXT_STYLES } from '../style';
+import { UNISON } from '@/src/score/transposition';
+import { getMinimumMeasureWidth } from './spacing';
+import { getDurationSpace } from './springs';
+
+/** Typical widths in staff spaces, a little above what layout finds. */
+const TYPICAL = { head: 1.4, accidental: 1.25, dot: 0.9, grace: 1.9, second: 1.1, voices: 0.6, clef: 3 };
+const MAX_ACCIDENTAL_COLUMNS = 3;
+/** Steps this far apart share a bit of the mask of altered steps. */
+const MASK_BIT_COUNT = 28;
+
+/** How far the content at one time reaches to each side of its column. */
+interface Reach {
+  left: number;
+  right: number;
+}
+
+function widenColumn(reaches: Map<number, Reach>, time: number, left: number, right: number): void {
+  const reach = reaches.get(time);
+  if (!reach) {
+    reaches.set(time, { left, right });
+    return;
+  }
+  if (left > reach.left) reach.left = left;
+  if (right > reach.right) reach.right = right;
+}
+
+function addEvents(
+  reaches: Map<number, Reach>,
+  events: readonly ScoreEvent[],
+  keyFifths: number,
+  extraWidth: number,
+): void {
+  let alteredMask = 0;
+  for (const event of events) {
+    const { notes, lyrics, graceNotes, trailingGraceNotes } = event;
+    let accidentalCount = 0;
+    let right = TYPICAL.head + extraWidth + event.duration.dots * TYPICAL.dot;
+    let gap: number = SPACING.minimumGap;
+    let previousIndex = -Infinity;
+    for (let index = 0; index < notes.length; index++) {
+      const { pitch, tieNext, courtesyAccidental } = notes[index];
+      const diatonicIndex = getDiatonicIndex(pitch);
+      const bit = 1 << (diatonicIndex % MASK_BIT_COUNT);
+      const isAltered = pitch.alter !== getKeyAlter(keyFifths, pitch.step);
+      const hasChanged = isAltered !== ((alteredMask & bit) !== 0);
+      if (hasChanged) alteredMask ^= bit;
+      if (hasChanged || courtesyAccidental) accidentalCount++;
+      if (diatonicIndex - previousIndex < 2) right += TYPICAL.second;
+      if (tieNext) gap = SPACING.tie;
+      previousIndex = diatonicIndex;
+    }
+    let left = Math.min(accidentalCount, MAX_ACCIDENTAL_COLUMNS) * TYPICAL.accidental;
+    if (event.arpeggio) left += SPACING.arpeggio;
+    if (graceNotes) left += graceNotes.length * TYPICAL.grace;
+    right += gap + (trailingGraceNotes ? trailingGraceNotes.length * TYPICAL.grace : 0);
+    for (let index = 0; lyrics && index < lyrics.length; index++) {
+      const overhang = (createText(lyrics[index].text, TEXT_STYLES.lyric).right - TYPICAL.head) / 2;
+      left = Math.max(left, overhang);
+      right = Math.max(right, TYPICAL.head + overhang + LYRICS.hyphenGap);
+    }
+    widenColumn(reaches, convertToNumber(event.offset), left, right);
+  }
+}
+
+/** Adds the content of `staff` to `reaches`, and returns the width that it needs besides. */
+function addStaff(reaches: Map<number, Reach>, staff: MeasureStaff, keyFifths: number): number {
+  for (const voice of staff.voices)
+    addEvents(reaches, voice.events, keyFifths, staff.voices.length > 1 ? TYPICAL.voices : 0);
+  staff.directions?.forEach((direction) => {
+    if (direction.kind !== 'chordSymbol') return;
+    widenColumn(
+      reaches,
+      convertToNumber(direction.offset),
+      0,
+      createChordSymbol(direction.symbol, UNISON).right + SPACING.mark,
+    );
+  });
+  return staff.clefChanges ? staff.clefChanges.length * TYPICAL.clef : 0;
+}
+
+/**
+ * Returns a comfortable width for `measure` on screen, for a fraction of the cost of laying it out.
+ * It lets the screen break a whole score into systems before it engraves any.
+ */
+export function estimateMeasureWidth(measure: Measure, parts: readonly Part[]): number {
+  const reaches = new Map<number, Reach>([[0, { left: 0, right: 0 }]]);
+  let clefWidth = 0;
+  for (const part of parts) {
+    for (const staff of measure.parts[part.id].staves)
+      clefWidth = Math.max(clefWidth, addStaff(reaches, staff, measure.key.fifths));
+  }
+  const measureLength = convertToNumber(getMeasureLength(measure));
+  widenColumn(reaches, measureLength, SPACING.noteToBarline - SPACING.minimumGap, 0);
+  const columns = [...reaches].sort((first, second) => first[0] - second[0]);
+  let width = clefWidth + Math.max(SPACING.barlineToNote, SPACING.barlineToAccidental + columns[0][1].left);
+  for (let index = 1; index < columns.length; index++) {
+    const idealWidth = getDurationSpace(columns[index][0] - columns[index - 1][0]) * STRETCH.screen;
+    width += Math.max(idealWidth, columns[index - 1][1].right + columns[index][1].left);
+  }
+  return Math.max(width, getMinimumMeasureWidth(measure));
+}

@@ -1,0 +1,46 @@
+import { composeFigure } from '../figures/compose';
+import { createParagraph, type Alignment } from '../figures/paragraph';
+import type { Figure, PlacedFigure } from '../types';
+
+/** Headings keep their size on paper whatever the staff size. */
+const SIZE_POINTS = { title: 21, credit: 11, runningHead: 9 };
+const GAP_POINTS = 10;
+/** Sizes are rounded so that pages share their scaled letters. */
+const SIZE_STEPS_PER_SPACE = 10;
+const WIDTH_SHARES = { left: 0.48, center: 0.88, right: 0.48 };
+/** Longer credits are cut, so that the heading leaves room for music. */
+const MAX_TEXT_LENGTH = 240;
+
+export interface HeadingText {
+  readonly title: string;
+  readonly composer: string;
+  /** Empty for a full score. */
+  readonly partName: string;
+}
+
+/** Returns the heading of a page, with its origin at the top left. Its `bottom` is where music may start. */
+export function createHeading(
+  { title, composer, partName }: HeadingText,
+  pageNumber: number,
+  width: number,
+  spacePoints: number,
+): Figure {
+  const pieces: PlacedFigure[] = [];
+  const getBottom = () => composeFigure(pieces).bottom + GAP_POINTS / spacePoints;
+  const addText = (text: string, sizePoints: number, top: number, alignment: Alignment) => {
+    const size = Math.round((sizePoints / spacePoints) * SIZE_STEPS_PER_SPACE) / SIZE_STEPS_PER_SPACE;
+    const line = text.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ');
+    const figure = createParagraph(line, { face: 'roman', size }, width * WIDTH_SHARES[alignment], alignment);
+    pieces.push({ x: { left: 0, center: width / 2, right: width }[alignment], y: top + size, figure });
+  };
+  if (pageNumber > 1) {
+    addText(partName ? `${title} – ${partName}` : title, SIZE_POINTS.runningHead, 0, 'center');
+    addText(String(pageNumber), SIZE_POINTS.runningHead, 0, pageNumber % 2 === 0 ? 'left' : 'right');
+  } else {
+    addText(title, SIZE_POINTS.title, 0, 'center');
+    const creditTop = getBottom();
+    if (partName) addText(partName, SIZE_POINTS.credit, creditTop, 'left');
+    if (composer) addText(composer, SIZE_POINTS.credit, creditTop, 'right');
+  }
+  return { ...composeFigure(pieces), bottom: getBottom() };
+}

@@ -1,0 +1,181 @@
+import { areFractionsEqual } from '@/src/score/fraction';
+
+import { sampleArch, type ArchSample } from '../figures/curve';
+import { clamp } from '../numbers';
+import { DOWN, getOutermostY, getPlacementSide, UP, type Side } from '../side';
+import { CURVE, STAFF, THICKNESS } from '../style';
+import type { Point } from '../types';
+import { getChordEdge, hasStemTowards } from './chordPlacement';
+import { drawArch, getArchWidth, getIncomingX, getOutgoingX, type Arch } from './curves';
+import type { PartCanvas } from './partCanvas';
+import { getMarkerX, type SpannerEnd, type SpannerSegment } from './spanners';
+import type { StaffCanvas } from './staffCanvas';
+import type { PlacedChord } from './types';
+
+/** Content this near to an end belongs to the end's own chord. */
+const END_ZONE_SPACES = 1.05;
+const HEAD_INSET_SPACES = 0.1;
+const STEM_SIDE_GAP_SPACES = 0.35;
+/** How near to its notehead a slur may end on a stem. */
+const MIN_STEM_ATTACHMENT_SPACES = 1.1;
+const TIE_ALLOWANCE_SPACES = 0.4;
+/** The ends differ in height by at most this much, plus `MAX_SLOPE` of the width. */
+const FREE_RISE_SPACES = 1;
+const MAX_SLOPE = 0.55;
+/** Obstacles where the arch is lower than this share of its height move the ends, not the middle. */
+const MIN_ARCHING_ELEVATION = 0.55;
+const MAX_HEIGHT_RATIO = 0.33;
+
+function findChord(end: SpannerEnd | undefined): PlacedChord | undefined {
+  return end?.placed.chords.find(
+    ({ layout, address }) =>
+      address.voiceNumber === end.marker.voiceNumber &&
+      address.staffIndex === end.staffIndex &&
+      layout.graceIndex === end.marker.graceIndex &&
+      areFractionsEqual(address.offset, end.marker.offset),
+  );
+}
+
+function hasDownStemBetween(part: PartCanvas, first: PlacedChord, last: PlacedChord): boolean {
+  const isDownStemUnderSlur = ({ layout, address, centerX }: PlacedChord) =>
+    layout.direction === DOWN &&
+    !layout.rest &&
+    address.voiceNumber === first.address.voiceNumber &&
+    address.staffIndex === first.address.staffIndex &&
+    centerX >= first.centerX &&
+    centerX <= last.centerX;
+  return part.measures.some(
+    ({ measure, chords }) =>
+      measure.right > first.centerX && measure.left < last.centerX && chords.some(isDownStemUnderSlur),
+  );
+}
+
+function chooseSide(
+  part: PartCanvas,
+  { startMarker }: SpannerSegment,
+  first: PlacedChord | undefined,
+  last: PlacedChord | undefined,
+): Side {
+  if (startMarker.placement) return getPlacementSide(startMarker.placement);
+  // Both halves of a broken slur must agree without seeing each other's notes.
+  if (!first || !last) return (startMarker.voiceNumber ?? 1) % 2 === 0 ? DOWN : UP;
+  if (first.layout.staffIndex !== last.layout.staffIndex) return UP;
+  if (first.layout.isPolyphonic) return first.layout.direction;
+  if (last.layout.isPolyphonic) return last.layout.direction;
+  if (first.layout.role === 'grace' && first.layout.event === last.layout.event) return DOWN;
+  return hasDownStemBetween(part, first, last) ? UP : DOWN;
+}
+
+/** Returns where a slur meets `chord`. `inwardStep` is 1 at the start of the slur and -1 at its end. */
+function getAttachment(
+  chord: PlacedChord,
+  side: Side,
+  inwardStep: 1 | -1,
+  other: PlacedChord | undefined,
+  otherY: number,
+): Point {
+  const { layout } = chord;
+  const edgeY = getChordEdge(chord, side) + side * CURVE.clearance * layout.scale;
+  if (!hasStemTowards(chord, side)) {
+    const isTied = layout.notes.some((note) => (inwardStep > 0 ? note.note.tieNext : note.isTieEnd));
+    return {
+      x: chord.centerX + inwardStep * HEAD_INSET_SPACES,
+      y: edgeY + (isTied ? side * TIE_ALLOWANCE_SPACES : 0),
+    };
+  }
+  const stemCenterX = chord.stemX + THICKNESS.stem / 2;
+  const isOwnGraceSlur = inwardStep < 0 && other?.layout.event === layout.event && layout.role === 'event';
+  const isStemBare =
+    getChordEdge(chord, side) === chord.stemEndY &&
+    !layout.isBeamed &&
+    (layout.flagCount === 0 || inwardStep < 0);
+  if (!other || !(isStemBare || isOwnGraceSlur)) return { x: stemCenterX, y: edgeY };
+  // On a bare stem the slur ends as near to the level of its other end as it can.
+  const nearY = chord.tipNoteY + side * (isOwnGraceSlur ? CURVE.clearance : MIN_STEM_ATTACHMENT_SPACES);
+  const y = clamp(otherY, Math.min(nearY, chord.stemEndY), Math.max(nearY, chord.stemEndY));
+  return { x: stemCenterX + inwardStep * STEM_SIDE_GAP_SPACES, y };
+}
+
+/** Raises the arch, and then its ends, until it clears the skyline between its ends. */
+function fitArch(
+  canvas: StaffCanvas,
+  start: Point,
+  end: Point,
+  side: Side,
+  samples: readonly ArchSample[],
+): Arch {
+  const width = getArchWidth(start, end);
+  const maximumRise = width * MAX_SLOPE + FREE_RISE_SPACES;
+  // A level is a y that grows towards `side`.
+  let startLevel = Math.max(side * start.y, side * end.y - maximumRise);
+  let endLevel = Math.max(side * end.y, side * start.y - maximumRise);
+  const obstacles: (ArchSample & { level: number })[] = [];
+  const reach = width / samples.length / 2;
+  for (const { progress, elevation } of samples) {
+    const x = progress * width;
+    if (x < END_ZONE_SPACES + reach || x > width - END_ZONE_SPACES - reach) continue;
+    const level =
+      side * canvas.getContentEdge(side, start.x + x - reach, start.x + x + reach) + CURVE.clearance;
+    obstacles.push({ progress, elevation, level });
+  }
+  let height = clamp(width * CURVE.heightRatio, CURVE.minimumSlurHeight, CURVE.maximumSlurHeight);
+  const maximumHeight = clamp(width * MAX_HEIGHT_RATIO, height, CURVE.maximumArchHeight);
+  for (const { progress, elevation, level } of obstacles) {
+    const clearingHeight = (level - startLevel - (endLevel - startLevel) * progress) / elevation;
+    if (elevation >= MIN_ARCHING_ELEVATION) height = clamp(clearingHeight, height, maximumHeight);
+  }
+  for (const { progress, elevation, level } of obstacles) {
+    const deficit = level - startLevel - (endLevel - startLevel) * progress - height * elevation;
+    if (deficit <= 0) continue;
+    const weight = deficit / (progress ** 2 + (1 - progress) ** 2);
+    startLevel += weight * (1 - progress);
+    endLevel += weight * progress;
+  }
+  return { start: { x: start.x, y: side * startLevel }, end: { x: end.x, y: side * endLevel }, side, height };
+}
+
+/** Returns the y of the open end of a broken slur: towards the outside of the staff, near its other end. */
+function getOpenEndY(side: Side, otherY: number | undefined): number {
+  const staffY = side === UP ? -1 : STAFF.height + 1;
+  return otherY === undefined
+    ? staffY
+    : getOutermostY(side, otherY, clamp(staffY, otherY - FREE_RISE_SPACES, otherY + FREE_RISE_SPACES));
+}
+
+function drawSlur(part: PartCanvas, segment: SpannerSegment): void {
+  const first = findChord(segment.start);
+  const last = findChord(segment.end);
+  // An end on a hidden event, or a slur from a chord to itself, leaves nothing to draw.
+  if ((segment.start && !first) || (segment.end && !last) || (first && first === last)) return;
+  const side = chooseSide(part, segment, first, last);
+  const firstStaffIndex = (first ?? last)?.layout.staffIndex ?? segment.staffIndex;
+  const lastStaffIndex = last?.layout.staffIndex ?? firstStaffIndex;
+  const staffIndex =
+    side === UP ? Math.min(firstStaffIndex, lastStaffIndex) : Math.max(firstStaffIndex, lastStaffIndex);
+  const attach = (chord: PlacedChord, inwardStep: 1 | -1, other: PlacedChord | undefined): Point => {
+    const ownIndex = chord.layout.staffIndex;
+    const otherY = other
+      ? getChordEdge(other, side) + part.getStaffOffset(other.layout.staffIndex, ownIndex)
+      : 0;
+    const { x, y } = getAttachment(chord, side, inwardStep, other, otherY);
+    return { x, y: y + part.getStaffOffset(ownIndex, staffIndex) };
+  };
+  const firstPoint = first && attach(first, 1, last);
+  const end = last
+    ? attach(last, -1, first)
+    : { x: getOutgoingX(part.frame), y: getOpenEndY(side, firstPoint?.y) };
+  const start = firstPoint ?? { x: getIncomingX(part.frame, end.x), y: getOpenEndY(side, last && end.y) };
+  const canvas = part.staves[staffIndex];
+  const samples = sampleArch(getArchWidth(start, end));
+  drawArch(canvas, fitArch(canvas, start, end, side, samples), segment.mark, samples);
+}
+
+/** Draws the shortest slurs first, so that longer ones pass over them. */
+export function drawSlurs(part: PartCanvas, segments: readonly SpannerSegment[]): void {
+  const getSpan = ({ start, end }: SpannerSegment) =>
+    (end ? getMarkerX(end) : part.frame.staffRight) - (start ? getMarkerX(start) : 0);
+  const slurs = segments
+    .filter(({ startMarker }) => startMarker.kind === 'slur')
+    .map((segment) => ({ segment, span: getSpan(segment) }));
+  for (const { segment } of slurs.sort((left, right) => left.span - right.span)) drawSlur(part, segment);
+}
