@@ -1,3 +1,4 @@
+import { areTimeSignaturesEqual } from '@/src/score/meter';
 import type { Measure, NavigationMark } from '@/src/score/types';
 
 /** Both ends included. */
@@ -28,9 +29,9 @@ function isJumpMark(mark: NavigationMark): boolean {
   return mark.startsWith('daCapo') || mark.startsWith('dalSegno');
 }
 
-function findIndexBackward(measures: readonly Measure[], from: number, test: (measure: Measure) => boolean) {
+function findIndexBackward(measures: readonly Measure[], from: number, test: (measure: Measure, index: number) => boolean) {
   let index = from;
-  while (index >= 0 && !test(measures[index])) index--;
+  while (index >= 0 && !test(measures[index], index)) index--;
   return index;
 }
 
@@ -73,11 +74,22 @@ function getVoltas(measures: readonly Measure[]): (Volta | undefined)[] {
   });
 }
 
-/** Returns the segno, or else the start of the movement: a final barline without Fine ends a movement. */
+function changesMeterAfter(measures: readonly Measure[], index: number): boolean {
+  const next = measures[index + 1];
+  return next !== undefined && !areTimeSignaturesEqual(measures[index].timeSignature, next.timeSignature);
+}
+
+/**
+ * Returns the segno, or else the start of the movement. A movement follows a final barline that is
+ * not the Fine, or, before the Fine, a repeat sign at which the meter changes.
+ */
 function findJumpTarget(measures: readonly Measure[], { mark, measureIndex }: Jump): number {
   const segnoIndex = findIndexBackward(measures, measureIndex, (measure) => hasMark(measure, 'segno'));
   if (mark.startsWith('dalSegno') && segnoIndex >= 0) return segnoIndex;
-  const endsMovement = (measure: Measure) => measure.barline === 'final' && !hasMark(measure, 'fine');
+  const fineIndex = findIndexBackward(measures, measureIndex, (measure) => hasMark(measure, 'fine'));
+  const endsMovement = ({ barline, repeatCount }: Measure, index: number) =>
+    (barline === 'final' && index !== fineIndex) ||
+    (repeatCount !== undefined && index < fineIndex && changesMeterAfter(measures, index));
   return findIndexBackward(measures, measureIndex - 1, endsMovement) + 1;
 }
 
@@ -86,7 +98,7 @@ function findJumpExit(measures: readonly Measure[], jump: Jump, index: number): 
   const afterJumpIndex = jump.measureIndex + 1;
   if (hasMark(measures[index], 'fine') && !jump.mark.endsWith('AlCoda')) {
     const { barline, repeatCount } = measures[jump.measureIndex];
-    const isFollowedByMovement = barline === 'final' || repeatCount !== undefined;
+    const isFollowedByMovement = barline === 'final' || repeatCount !== undefined || changesMeterAfter(measures, jump.measureIndex);
     return isFollowedByMovement ? afterJumpIndex : measures.length;
   }
   if (hasMark(measures[index], 'toCoda') && !jump.mark.endsWith('AlFine')) {

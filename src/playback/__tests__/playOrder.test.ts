@@ -10,6 +10,7 @@ type Marks = Partial<Measure>;
 
 const START: Marks = { hasRepeatStart: true };
 const END: Marks = { repeatCount: 2 };
+const THREE_FOUR: Marks = { timeSignature: { numerator: 3, denominator: 4 } };
 const volta = (...voltaPasses: number[]): Marks => ({ voltaPasses });
 const mark = (...navigationMarks: NonNullable<Measure['navigationMarks']>): Marks => ({ navigationMarks });
 
@@ -63,6 +64,11 @@ describe('getPlayOrder', () => {
       'D.C. within one of several movements',
       [{ barline: 'final' }, mark('fine'), { ...mark('daCapoAlFine'), barline: 'final' }, {}],
       '0 1 2 1 3',
+    ],
+    [
+      'D.C. in a movement that only its meter sets apart',
+      [END, { ...THREE_FOUR, ...mark('fine') }, { ...THREE_FOUR, ...mark('daCapo') }, {}],
+      '0 0 1 2 1 3',
     ],
     ['D.S. without a segno', [{}, mark('dalSegno')], '0 1 0 1'],
   ])('plays %s', (_name, marks, expected) => {
