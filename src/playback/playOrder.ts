@@ -29,7 +29,11 @@ function isJumpMark(mark: NavigationMark): boolean {
   return mark.startsWith('daCapo') || mark.startsWith('dalSegno');
 }
 
-function findIndexBackward(measures: readonly Measure[], from: number, test: (measure: Measure, index: number) => boolean) {
+function findIndexBackward(
+  measures: readonly Measure[],
+  from: number,
+  test: (measure: Measure, index: number) => boolean,
+) {
   let index = from;
   while (index >= 0 && !test(measures[index], index)) index--;
   return index;
@@ -98,7 +102,8 @@ function findJumpExit(measures: readonly Measure[], jump: Jump, index: number): 
   const afterJumpIndex = jump.measureIndex + 1;
   if (hasMark(measures[index], 'fine') && !jump.mark.endsWith('AlCoda')) {
     const { barline, repeatCount } = measures[jump.measureIndex];
-    const isFollowedByMovement = barline === 'final' || repeatCount !== undefined || changesMeterAfter(measures, jump.measureIndex);
+    const isFollowedByMovement =
+      barline === 'final' || repeatCount !== undefined || changesMeterAfter(measures, jump.measureIndex);
     return isFollowedByMovement ? afterJumpIndex : measures.length;
   }
   if (hasMark(measures[index], 'toCoda') && !jump.mark.endsWith('AlFine')) {

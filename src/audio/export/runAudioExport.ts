@@ -1,37 +1,16 @@
 // This module needs WebAssembly and OfflineAudioContext, so only a WebView or a browser loads it.
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { registerAacEncoder } from '@mediabunny/aac-encoder';
-import { registerMp3Encoder } from '@mediabunny/mp3-encoder';
-import {
-  type AudioEncodingConfig,
-  AudioSample,
-  AudioSampleSource,
-  Mp3OutputFormat,
-  Mp4OutputFormat,
-  Output,
-  type OutputFormat,
-  StreamTarget,
-  type StreamTargetChunk,
-  WavOutputFormat,
-} from 'mediabunny';
+import { Output, StreamTarget, type StreamTargetChunk } from 'mediabunny';
 
 import { SAMPLE_RATE_HZ } from '@/src/playback/sampleSets';
-import type { AudioExportBridge, AudioFileFormat } from '@/src/types/audioServices';
+import type { AudioExportBridge } from '@/src/types/audioServices';
 
 import { createSampleBank } from '../sampleBank';
+import { createEncoding } from './encodings';
 import { CHANNEL_COUNT, type MixRenderer, renderMix } from './renderMix';
 
 const CHUNK_BYTE_COUNT = 512 * 1024;
-
-const ENCODINGS: Record<AudioFileFormat, { config: AudioEncodingConfig; createFormat(): OutputFormat }> = {
-  wav: { config: { codec: 'pcm-s16' }, createFormat: () => new WavOutputFormat() },
-  mp3: { config: { codec: 'mp3', bitrate: 192_000 }, createFormat: () => new Mp3OutputFormat() },
-  // Moving the index to the front would hold the whole file in memory.
-  m4a: {
-    config: { codec: 'aac', bitrate: 160_000 },
-    createFormat: () => new Mp4OutputFormat({ fastStart: false }),
-  },
-};
+const PROGRESS_STEP = 0.01;
 
 function createRenderer(bridge: AudioExportBridge): MixRenderer {
   const createContext = (frameCount: number) =>
@@ -45,30 +24,24 @@ function createRenderer(bridge: AudioExportBridge): MixRenderer {
 
 async function encodeFile(bridge: AudioExportBridge): Promise<void> {
   const { score, format } = await bridge.readRequest();
-  registerMp3Encoder();
-  registerAacEncoder();
+  const { container, source, addBlock } = createEncoding(format);
   const stream = new WritableStream<StreamTargetChunk>({
     write: ({ data, position }) => bridge.writeChunk(toBase64(data), position),
   });
   const output = new Output({
-    format: ENCODINGS[format].createFormat(),
+    format: container,
     target: new StreamTarget(stream, { chunked: true, chunkSize: CHUNK_BYTE_COUNT }),
   });
-  const source = new AudioSampleSource(ENCODINGS[format].config);
   output.addAudioTrack(source);
   output.setMetadataTags({ title: score.title, ...(score.composer && { artist: score.composer }) });
   await output.start();
   try {
-    for await (const { planarFrames, startSeconds, progress } of renderMix(score, createRenderer(bridge))) {
-      const sample = new AudioSample({
-        data: planarFrames,
-        format: 'f32-planar',
-        numberOfChannels: CHANNEL_COUNT,
-        sampleRate: SAMPLE_RATE_HZ,
-        timestamp: startSeconds,
-      });
-      await source.add(sample).finally(() => sample.close());
-      await bridge.reportProgress(progress);
+    let reportedProgress = 0;
+    for await (const block of renderMix(score, createRenderer(bridge))) {
+      await addBlock(block);
+      if (block.progress < 1 && block.progress < reportedProgress + PROGRESS_STEP) continue;
+      reportedProgress = block.progress;
+      await bridge.reportProgress(reportedProgress);
     }
   } catch (error) {
     await Promise.allSettled([output.cancel()]);
