@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { ImportSheet } from '@/src/components/import/ImportSheet';
+import type { OpenWithParameters } from '@/src/components/import/openWith';
 
 export default function ImportRoute() {
-  const { file } = useLocalSearchParams<{ file?: string }>();
-  return <ImportSheet fileParameter={file} />;
+  const openWith = useLocalSearchParams<OpenWithParameters>();
+  return <ImportSheet openWith={openWith} />;
 }

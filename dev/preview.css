@@ -32,6 +32,12 @@ textarea:focus {
   --expo-router-modal-height: min(860px, 94dvh);
 }
 
+/* A drawer is as tall as the window and moved down to its detent, which would cut off its footer. */
+[data-vaul-drawer] {
+  box-sizing: border-box;
+  padding-bottom: var(--snap-point-height, 0);
+}
+
 [data-vaul-drawer] [data-presentation]::before {
   content: '';
   position: absolute;

@@ -1,1 +1,1 @@
-export {};
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/controls/Button';
 import { Row } from '@/src/components/controls/Row';
@@ -27,7 +28,7 @@ export function ImportResultSheet({ score }: ImportResultSheetProps) {
   const size = `${formatCount(score.partCount, 'part')} · ${formatCount(score.measureCount, 'measure')}`;
   const outcome = score.isReplacement
     ? 'Replaced. The earlier state is in Version History.'
-    : `Added to your Library${sections.length === 0 ? ' with nothing left out' : ''}.`;
+    : `Added to your Library with ${sections.length === 0 ? 'nothing left out' : 'the differences below'}.`;
 
   const openScore = () => {
     // "Open with" can put this sheet above the Editor of another score.
@@ -37,7 +38,9 @@ export function ImportResultSheet({ score }: ImportResultSheetProps) {
 
   return (
     <Sheet title="Imported" onBack={reset} footer={<Button label="Open score" onPress={openScore} />}>
-      <StatusView icon="checkCircle" title={score.title} message={`${size}\n${outcome}`} />
+      <View style={sections.length === 0 && styles.centered}>
+        <StatusView icon="checkCircle" title={score.title} message={`${size}\n${outcome}`} />
+      </View>
       {sections.map(({ key, title, icon }) => (
         <Section key={key} title={title}>
           <RowGroup>
@@ -50,3 +53,7 @@ export function ImportResultSheet({ score }: ImportResultSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1 },
+});

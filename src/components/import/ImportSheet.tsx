@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { Icon } from '@/src/components/controls/Icon';
@@ -12,15 +11,14 @@ import { DriveSection } from './DriveSection';
 import { DriveTransferView } from './DriveTransferView';
 import { ImportResultSheet } from './ImportResultSheet';
 import { ImportStepView } from './ImportStepView';
-import { parseFileParameter } from './openWith';
+import { parseFileParameter, type OpenWithParameters } from './openWith';
 import { UploadPicker } from './UploadPicker';
 
 export interface ImportSheetProps {
-  /** Set by an "Open with" request. */
-  fileParameter?: string;
+  openWith: OpenWithParameters;
 }
 
-export function ImportSheet({ fileParameter }: ImportSheetProps) {
+export function ImportSheet({ openWith: { file, requestId } }: ImportSheetProps) {
   const { importing, drive } = useStores();
   const step = useStoreValue('importing', (state) => state.step);
   const transfer = useStoreValue('drive', (state) => state.transfer);
@@ -35,12 +33,9 @@ export function ImportSheet({ fileParameter }: ImportSheetProps) {
   );
 
   useEffect(() => {
-    const uri = parseFileParameter(fileParameter);
-    if (uri === null) return;
-    void importing.getState().openFile(uri);
-    // Clearing the parameter lets the same file be opened again.
-    router.setParams({ file: undefined });
-  }, [importing, fileParameter]);
+    const uri = parseFileParameter(file);
+    if (uri !== null && requestId) void importing.getState().openFile(uri);
+  }, [importing, file, requestId]);
 
   if (step.status === 'done') return <ImportResultSheet score={step.score} />;
   if (step.status !== 'idle' && step.status !== 'picking') {
@@ -75,7 +70,7 @@ export function ImportSheet({ fileParameter }: ImportSheetProps) {
           <Row
             icon="directory"
             title="Choose a file"
-            detail="MusicXML (.musicxml, .mxl, .xml) or a Stavelet score"
+            detail="MusicXML or a Stavelet score file"
             onPress={() => void importing.getState().pickFile()}
           >
             <Icon name="chevronRight" size={18} color="textSecondary" />

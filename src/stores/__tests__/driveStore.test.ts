@@ -6,7 +6,8 @@ import { openAccountDirectory } from '@/dev/drive/server/accountDirectory';
 import { startFakeDrive, type FakeDrive } from '@/dev/drive/server/fakeDrive';
 import { createDriveClient, MAX_UPLOAD_MEGABYTES } from '@/src/jobs/drive/driveClient';
 import { DRIVE_TIMEOUT_MS } from '@/src/jobs/drive/driveRequest';
-import { createAppInstance, createDuet } from '@/testing/files/transferFixtures';
+import { createAppInstance } from '@/testing/files/transferFixtures';
+import { createDuet } from '@/testing/files/transferScores';
 
 type AppInstance = Awaited<ReturnType<typeof createAppInstance>>;
 

@@ -3,12 +3,8 @@ import { strToU8 } from 'fflate';
 import { MAX_CONTENT_BYTES } from '@/src/formats/limits';
 import { STORAGE_FULL_MESSAGE } from '@/src/storage/errors';
 import { createSourceFile } from '@/testing/files';
-import {
-  createAppInstance,
-  createDuet,
-  createScoreSource,
-  MUSICXML_WITH_LOSSES,
-} from '@/testing/files/transferFixtures';
+import { createAppInstance, createScoreSource } from '@/testing/files/transferFixtures';
+import { createDuet, MUSICXML_WITH_LOSSES } from '@/testing/files/transferScores';
 
 let app: Awaited<ReturnType<typeof createAppInstance>>;
 const getImporting = () => app.importing.getState();
