@@ -1,12 +1,18 @@
 import { ZERO } from '@/src/score/fraction';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/score/limits';
-import type { EventAddress, Placement, Score } from '@/src/score/types';
+import type { Duration, EventAddress, Placement, Score } from '@/src/score/types';
 import type { Edit } from './command';
 import { findAdjacentBeat, findInvalidChord, getChordText, typeChordSymbols } from './commands/chordSymbols';
 import { findRehearsalMark, findText, setRehearsalMark, setText } from './commands/directions';
-import { findSingableNote, getLyricText, requireLyricStart, typeLyrics } from './commands/lyrics';
+import {
+  findSingableNote,
+  getLyricText,
+  requireLyricNote,
+  requireVerseStart,
+  typeLyrics,
+} from './commands/lyrics';
 import { selectNext, selectPrevious } from './commands/navigation';
-import { findTempo, setTempo } from './commands/tempo';
+import { findTempo, setTempo, TEMPO_RANGE_MESSAGE } from './commands/tempo';
 import { createCursor, moveAddress, type Selection } from './selection';
 
 export type TextTarget =
@@ -25,12 +31,14 @@ export interface TextEntry extends TextFields {
   readonly target: TextTarget;
   /** Where the first word of `text` goes. */
   readonly start: EventAddress;
+  /** The note value that an existing metronome mark counts, kept while its digits are retyped. */
+  readonly beatUnit?: Duration;
 }
 
 export type TextEntryMove = 'previous' | 'next' | 'nextMeasure';
 
 function getStart(score: Score, selection: Selection, target: TextTarget): EventAddress {
-  if (target.kind === 'lyric') return requireLyricStart(score, selection);
+  if (target.kind === 'lyric') return requireLyricNote(score, selection).address;
   const isOnDirection = selection.kind === 'mark' && 'direction' in selection.mark;
   return isOnDirection
     ? { ...selection.address, offset: selection.mark.direction.offset }
@@ -68,7 +76,20 @@ export function createTextEntry(
   isConcertPitch: boolean,
 ): TextEntry {
   const start = getStart(score, selection, target);
-  return { target, start, ...readTextFields(score, start, target, isConcertPitch) };
+  const beatUnit = findTempo(score, start)?.metronome?.beatUnit;
+  return { target, start, beatUnit, ...readTextFields(score, start, target, isConcertPitch) };
+}
+
+/** Like `createTextEntry`, for the moment when the bar opens. */
+export function createOpeningTextEntry(
+  score: Score,
+  selection: Selection,
+  target: TextTarget,
+  isConcertPitch: boolean,
+): TextEntry {
+  const start =
+    target.kind === 'lyric' ? createCursor(requireVerseStart(score, selection, target.verse)) : selection;
+  return createTextEntry(score, start, target, isConcertPitch);
 }
 
 function isValidBpmText(bpmText: string): boolean {
@@ -77,7 +98,7 @@ function isValidBpmText(bpmText: string): boolean {
 
 /** Returns what the user must correct before the score holds all of `entry`. */
 export function findTextEntryError({ target, text, bpmText }: TextEntry): string | undefined {
-  if (!isValidBpmText(bpmText)) return `Choose a tempo from ${MIN_TEMPO_BPM} to ${MAX_TEMPO_BPM}`;
+  if (!isValidBpmText(bpmText)) return TEMPO_RANGE_MESSAGE;
   const invalidChord = target.kind === 'chordSymbol' ? findInvalidChord(text) : undefined;
   return invalidChord === undefined ? undefined : `“${invalidChord}” is not a chord. Try C, F#m7 or Bb/D`;
 }
@@ -104,7 +125,7 @@ export function writeTextEntry(
       const typedBpm = bpmText === '' ? undefined : Number(bpmText);
       // The first digits of a valid number are usually out of range.
       const bpm = isValidBpmText(bpmText) ? typedBpm : findTempo(score, start)?.metronome?.bpm;
-      return setTempo(score, selection, start, { text, bpm });
+      return setTempo(score, selection, start, { text, bpm, beatUnit: entry.beatUnit });
     }
   }
 }

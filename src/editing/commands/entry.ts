@@ -107,7 +107,7 @@ export function enterNotes(
     const replaced = findEventAt(draft.measures, address)?.event;
     const part = getPart(score, address.partId);
     const notes = keepUnselectedNotes(selection, replaced, createNotes(draft, address, inputs), part);
-    const marks = replaced?.notes.length ? replaced : createRest(duration);
+    const { isHidden, isCue, ...marks } = replaced?.notes.length ? replaced : createRest(duration);
     const caret = writeEvent(draft, address, { ...marks, duration, notes });
     const previous = pendingLink && findEventEndingAt(draft.measures, address);
     if (previous && !(pendingLink === 'tie' && tieEqualNotes(draft, previous, notes))) {
@@ -126,6 +126,14 @@ export function enterRest(score: Score, selection: Selection, duration: Duration
   });
 }
 
+/** Returns the chord that a further note joins. A selected grace note and a waiting tie or slur need a new note. */
+function findExtendedChord(score: Score, selection: Selection): LocatedEvent | undefined {
+  const isLinkPending = selection.kind === 'entry' && selection.pendingLink !== undefined;
+  return isLinkPending || getSelectedGraceIndex(selection) !== undefined
+    ? undefined
+    : findSelectedNote(score, selection);
+}
+
 /** Adds the notes to the selected note or chord. On a rest it enters them as a new chord of `duration`. */
 export function addChordNotes(
   score: Score,
@@ -133,10 +141,8 @@ export function addChordNotes(
   inputs: readonly NoteInput[],
   duration: Duration,
 ): Edit {
-  const located = findSelectedNote(score, selection);
-  if (!located || getSelectedGraceIndex(selection) !== undefined) {
-    return enterNotes(score, selection, inputs, duration);
-  }
+  const located = findExtendedChord(score, selection);
+  if (!located) return enterNotes(score, selection, inputs, duration);
   return editScore(score, selection, (draft) => {
     const part = getPart(score, located.address.partId);
     const notes = createNotes(draft, located.address, inputs);
@@ -180,8 +186,7 @@ export function toggleChordNote(
 ): Edit {
   const { partId, measureIndex } = selection.address;
   const note = createInputNote(input, getPart(score, partId), score.measures[measureIndex]);
-  const chordNotes = findSelectedNote(score, selection)?.event.notes ?? [];
-  const present = getSelectedGraceIndex(selection) === undefined && findEqualNote(chordNotes, note);
+  const present = findEqualNote(findExtendedChord(score, selection)?.event.notes ?? [], note);
   if (present && (note.string === undefined || note.string === (present.string ?? note.string))) {
     return removeChordNote(score, selection, present);
   }

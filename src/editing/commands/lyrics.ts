@@ -67,14 +67,25 @@ export function findSingableNote(
   return located;
 }
 
-/** Returns the note where lyrics start: the selected one, or else the nearest one of the voice. */
-export function requireLyricStart(score: Score, selection: Selection): EventAddress {
+/** Returns the selected note, or else the nearest one of the voice. */
+export function requireLyricNote(score: Score, selection: Selection): LocatedEvent {
   const located =
     findSelectedNote(score, selection) ??
     findSingableNote(score.measures, selection.address, 1) ??
     findSingableNote(score.measures, selection.address, -1);
   if (!located) throw new EditRefusal('Enter some notes first, then add their lyrics');
-  return located.address;
+  return located;
+}
+
+/** Like `requireLyricNote`, but from the last note of a melody it goes back to the first that `verse` has not reached. */
+export function requireVerseStart(score: Score, selection: Selection, verse: number): EventAddress {
+  const { address, event } = requireLyricNote(score, selection);
+  if (findLyric(event, verse) || findSingableNote(score.measures, address, 1)) return address;
+  for (let start = address; ;) {
+    const previous = findSingableNote(score.measures, start, -1);
+    if (!previous || findLyric(previous.event, verse)) return start;
+    start = previous.address;
+  }
 }
 
 function setEventLyric(event: ScoreEvent, verse: number, lyric: Lyric | undefined): ScoreEvent {

@@ -16,7 +16,7 @@ import {
   updateSelectedNotes,
 } from '../selectedEvents';
 import { createCursor, type Selection } from '../selection';
-import { getPaddedEventAt } from '../traversal';
+import { findEventAt, getPaddedEventAt } from '../traversal';
 import { replaceSpan } from '../voiceSpans';
 import { moveBySteps } from './pitch';
 import { removeGraceNote, shiftGraceSlurs } from './removeMark';
@@ -98,12 +98,12 @@ export function isFermataActive(score: Score, selection: Selection): boolean {
 /** Unlike other marks, a fermata also goes on a rest, and on the last piece of a split note. */
 export function toggleFermata(score: Score, selection: Selection): Edit {
   if (selection.kind === 'range') return toggleEventMark(score, selection, FERMATA_MARK);
-  const stored = getSelectedPieces(score, selection).at(-1);
+  const { address, event } =
+    getSelectedPieces(score, selection).at(-1) ?? getPaddedEventAt(score.measures, selection.address);
   return editScore(score, selection, (draft) => {
-    if (stored) {
-      return draft.updateEvent(stored.address, (event) => FERMATA_MARK.setPresent(event, !event.hasFermata));
+    if (findEventAt(score.measures, address)) {
+      return draft.updateEvent(address, () => FERMATA_MARK.setPresent(event, !event.hasFermata));
     }
-    const { address, event } = getPaddedEventAt(score.measures, selection.address);
     const { measureIndex, offset: start } = address;
     const end = getEventEnd(event, score.measures[measureIndex]);
     replaceSpan(draft, address, { measureIndex, start, end, events: [FERMATA_MARK.setPresent(event, true)] });

@@ -1,17 +1,28 @@
 import { areFractionsEqual } from '@/src/score/fraction';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@/src/score/limits';
-import { createMetronomeMark } from '@/src/score/tempo';
-import type { Score, ScorePosition, SystemDirection, TempoDirection } from '@/src/score/types';
+import { createMetronomeMark, getWholeNotesPerMinute } from '@/src/score/tempo';
+import type {
+  Duration,
+  MetronomeMark,
+  Score,
+  ScorePosition,
+  SystemDirection,
+  TempoDirection,
+} from '@/src/score/types';
 import { updateMeasure } from '@/src/score/update';
 import { EditRefusal, type Edit } from '../command';
 import { mergeByOffset, removeItems, setField } from '../fields';
 import type { Selection } from '../selection';
 
+export const TEMPO_RANGE_MESSAGE = `Choose a tempo from ${MIN_TEMPO_BPM} to ${MAX_TEMPO_BPM}`;
+
 export interface TempoText {
   /** Words such as "Allegro". Empty for none. */
   readonly text: string;
-  /** Beats of the time signature a minute. Absent for no metronome mark. */
+  /** Absent for no metronome mark. */
   readonly bpm?: number;
+  /** What `bpm` counts. Defaults to the beat of the time signature. */
+  readonly beatUnit?: Duration;
 }
 
 function isTempoAt(direction: SystemDirection, position: ScorePosition): direction is TempoDirection {
@@ -25,22 +36,33 @@ export function findTempo(score: Score, position: ScorePosition): TempoDirection
   return tempos.length === 0 ? undefined : tempos.reduce((merged, tempo) => ({ ...merged, ...tempo }));
 }
 
+function createMetronome(
+  score: Score,
+  position: ScorePosition,
+  { bpm, beatUnit }: TempoText,
+): MetronomeMark | undefined {
+  if (bpm === undefined) return undefined;
+  const present = findTempo(score, position)?.metronome;
+  const mark = beatUnit
+    ? { beatUnit, bpm }
+    : createMetronomeMark(bpm, score.measures[position.measureIndex].timeSignature);
+  if (present?.bpm === bpm && getWholeNotesPerMinute(present) === getWholeNotesPerMinute(mark))
+    return present;
+  if (!(bpm >= MIN_TEMPO_BPM && bpm <= MAX_TEMPO_BPM)) throw new EditRefusal(TEMPO_RANGE_MESSAGE);
+  return mark;
+}
+
 /** Replaces the tempo mark at `position`, or removes it when `tempo` is empty. */
-export function writeTempo(score: Score, position: ScorePosition, { text, bpm }: TempoText): Score {
-  const previous = findTempo(score, position);
-  const isBpmKept = bpm === previous?.metronome?.bpm;
-  if (isBpmKept && text.trim() === (previous?.text ?? '')) return score;
-  if (!isBpmKept && bpm !== undefined && !(bpm >= MIN_TEMPO_BPM && bpm <= MAX_TEMPO_BPM)) {
-    throw new EditRefusal(`Choose a tempo from ${MIN_TEMPO_BPM} to ${MAX_TEMPO_BPM}`);
-  }
+export function writeTempo(score: Score, position: ScorePosition, tempo: TempoText): Score {
+  const present = findTempo(score, position);
+  const text = tempo.text.trim();
+  const metronome = createMetronome(score, position, tempo);
+  if (metronome === present?.metronome && text === (present?.text ?? '')) return score;
+  const empty: TempoDirection = { kind: 'tempo', offset: position.offset };
+  const direction = setField(setField(empty, 'text', text), 'metronome', metronome);
   return updateMeasure(score, position.measureIndex, (measure) => {
-    const metronome = isBpmKept
-      ? previous?.metronome
-      : bpm !== undefined && createMetronomeMark(bpm, measure.timeSignature);
-    const empty: TempoDirection = { kind: 'tempo', offset: position.offset };
-    const tempo = setField(setField(empty, 'text', text.trim()), 'metronome', metronome);
-    const others = removeItems(measure.directions, (direction) => isTempoAt(direction, position));
-    return setField(measure, 'directions', mergeByOffset(others, tempo === empty ? [] : [tempo]));
+    const others = removeItems(measure.directions, (other) => isTempoAt(other, position));
+    return setField(measure, 'directions', mergeByOffset(others, direction === empty ? [] : [direction]));
   });
 }
 

@@ -2,7 +2,7 @@ import { catchRefusal } from '@/src/editing/command';
 import { suggestRehearsalMark } from '@/src/editing/commands/directions';
 import { createCursor } from '@/src/editing/selection';
 import {
-  createTextEntry,
+  createOpeningTextEntry,
   findTextEntryError,
   moveTextSelection,
   writeTextEntry,
@@ -26,7 +26,9 @@ export const createTextEntryActions: EditorSlice<TextEntryActions> = (set, get) 
       const state = getEditState(get());
       if (!state) return;
       const { score, selection } = state;
-      const entry = catchRefusal(() => createTextEntry(score, selection, target, get().view.isConcertPitch));
+      const entry = catchRefusal(() =>
+        createOpeningTextEntry(score, selection, target, get().view.isConcertPitch),
+      );
       if ('refusal' in entry) return get().showMessage(entry.refusal);
       const isSelectionKept =
         selection.kind === 'entry' && comparePositions(selection.address, entry.start) === 0;

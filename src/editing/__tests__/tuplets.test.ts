@@ -1,0 +1,83 @@
+import { editMusic, parseDuration } from '@/testing/editing/testEditor';
+
+import { deleteSelection } from '../commands/deletion';
+import { toggleSlur } from '../commands/ties';
+import { toggleTuplet } from '../commands/tuplets';
+
+const TRIPLET = { actual: 3, normal: 2 };
+const EIGHTH = parseDuration('8');
+const TWO_FOUR = { timeSignature: { numerator: 2, denominator: 4 } };
+
+it('makes the note just entered the first of a triplet', () => {
+  const editor = editMusic('', TWO_FOUR)
+    .enter('C4/8')
+    .run(toggleTuplet, TRIPLET, EIGHTH)
+    .enter('D4/8 E4/8 F4/4');
+  expect(editor.getMusic()).toBe('C4/8t D4/8t E4/8t F4/4');
+});
+
+it('starts an empty triplet on a rest', () => {
+  expect(editMusic('', TWO_FOUR).run(toggleTuplet, TRIPLET, EIGHTH).getMusic()).toBe('r/8t r/8t r/8t r/4');
+});
+
+it('starts after the note just entered when another duration was chosen', () => {
+  const editor = editMusic('', TWO_FOUR).enter('C4/4').run(toggleTuplet, TRIPLET, EIGHTH).enter('D4/8');
+  expect(editor.getMusic()).toBe('C4/4 D4/8t r/8t r/8t');
+});
+
+it('starts a second triplet after a finished one', () => {
+  const editor = editMusic('', TWO_FOUR).run(toggleTuplet, TRIPLET, EIGHTH).enter('C4/8 D4/8 E4/8');
+  expect(editor.run(toggleTuplet, TRIPLET, EIGHTH).getMusic()).toBe('C4/8t D4/8t E4/8t r/8t r/8t r/8t');
+});
+
+it('draws the following notes into the triplet', () => {
+  expect(editMusic('C4/8 D4 E4 F4', TWO_FOUR).run(toggleTuplet, TRIPLET, EIGHTH).getMusic()).toBe(
+    'C4/8t D4/8t E4/8t r/8 F4/8',
+  );
+});
+
+it('moves a slur with the notes', () => {
+  const editor = editMusic('C4/8 D4 E4')
+    .extendTo(0, '1/4')
+    .run(toggleSlur)
+    .run(toggleTuplet, TRIPLET, EIGHTH);
+  expect(editor.listSpannerEnds()).toEqual(['slur start 0:0/1', 'slur end 0:1/6']);
+});
+
+it('restores the plain notes on a second tap', () => {
+  const editor = editMusic('C4/8 D4 E4 F4', TWO_FOUR)
+    .run(toggleTuplet, TRIPLET, EIGHTH)
+    .run(toggleTuplet, TRIPLET, EIGHTH);
+  expect(editor.getMusic()).toBe('C4/8 D4/8 E4/8 F4/8');
+});
+
+it('spreads a duplet over a dotted beat', () => {
+  const editor = editMusic('', { timeSignature: { numerator: 6, denominator: 8 } });
+  expect(editor.run(toggleTuplet, { actual: 2, normal: 3 }, EIGHTH).enter('C4/8 D4/8').getMusic()).toBe(
+    'C4/8t D4/8t r/4.',
+  );
+});
+
+it('cuts a long note at the end of the tuplet', () => {
+  expect(editMusic('3:2[ C4/8 D4 E4 ] F4/4', TWO_FOUR).tap(0, '1/12').enter('G4/2').getMusic()).toBe(
+    'C4/8t G4/4t F4/4',
+  );
+});
+
+it('fills the tuplet after a shorter note', () => {
+  expect(editMusic('3:2[ C4/4 D4 E4 ]', TWO_FOUR).enter('G4/8').getMusic()).toBe('G4/8t r/8t D4/4t E4/4t');
+});
+
+it('removes a tuplet that a note before it overlaps', () => {
+  expect(editMusic('C4/4 3:2[ D4/8 E4 F4 ]', TWO_FOUR).enter('G4/4.').getMusic()).toBe('G4/4. r/8');
+});
+
+it('removes an empty tuplet on Delete', () => {
+  expect(editMusic('3:2[ r/8 r r ] C4/4', TWO_FOUR).run(deleteSelection).getMusic()).toBe('r/4 C4/4');
+});
+
+it('refuses a tuplet that would cross the barline', () => {
+  expect(() => editMusic('C4/4 D4', TWO_FOUR).tap(0, '1/4').run(toggleTuplet, TRIPLET, EIGHTH)).toThrow(
+    'does not fit',
+  );
+});
