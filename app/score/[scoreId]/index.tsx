@@ -1,5 +1,8 @@
-import { Sheet } from '@/src/components/controls/Sheet';
+import { useLocalSearchParams } from 'expo-router';
+
+import { EditorScreen } from '@/src/components/editor/EditorScreen';
 
 export default function EditorRoute() {
-  return <Sheet title="Editor">{null}</Sheet>;
+  const { scoreId } = useLocalSearchParams<{ scoreId: string }>();
+  return <EditorScreen scoreId={scoreId} />;
 }

@@ -22,7 +22,6 @@ import type { TouchTracker } from './touchTracker';
 import { useSurfaceScroll } from './useSurfaceScroll';
 
 const RANGE_STRIP_HEIGHT = 28;
-export const KEYBOARD_ACCESSORY_WIDTH = 156;
 
 export interface PianoKeyboardProps extends KeyRange {
   tracker: TouchTracker;
@@ -30,7 +29,7 @@ export interface PianoKeyboardProps extends KeyRange {
   centerKey: number;
   width: number;
   height: number;
-  /** A switch beside the range strip, `KEYBOARD_ACCESSORY_WIDTH` wide. */
+  /** A switch beside the range strip. */
   accessory?: ReactNode;
 }
 
@@ -90,7 +89,6 @@ export const PianoKeyboard = memo(function PianoKeyboard({
       <View style={[styles.header, { height: headerHeight }]}>
         <RangeStrip
           layout={layout}
-          width={accessory ? width - KEYBOARD_ACCESSORY_WIDTH : width}
           viewportWidth={width}
           scrollOffset={scrollOffset}
           onScrollTo={scrollToOffset}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -11,7 +12,6 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface RangeStripProps {
   layout: KeyboardLayout;
-  width: number;
   /** The visible width of the keyboard. */
   viewportWidth: number;
   scrollOffset: SharedValue<number>;
@@ -19,7 +19,8 @@ export interface RangeStripProps {
 }
 
 /** The whole range in miniature, with a frame around the visible keys. A tap or drag moves the frame. */
-export function RangeStrip({ layout, width, viewportWidth, scrollOffset, onScrollTo }: RangeStripProps) {
+export function RangeStrip({ layout, viewportWidth, scrollOffset, onScrollTo }: RangeStripProps) {
+  const [width, setWidth] = useState(viewportWidth);
   const scale = (width - 2 * spacing.small) / layout.width;
   const scrollToNearestKey = (offset: number) => {
     const snappedOffset = Math.round(offset / layout.whiteKeyWidth) * layout.whiteKeyWidth;
@@ -41,7 +42,8 @@ export function RangeStrip({ layout, width, viewportWidth, scrollOffset, onScrol
           const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
           scrollToNearestKey(scrollOffset.get() + direction * STEPS_PER_OCTAVE * layout.whiteKeyWidth);
         }}
-        style={[styles.strip, { width }]}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={styles.strip}
       >
         <View style={styles.keys}>
           {layout.keys
@@ -57,7 +59,7 @@ export function RangeStrip({ layout, width, viewportWidth, scrollOffset, onScrol
 }
 
 const styles = StyleSheet.create({
-  strip: { justifyContent: 'center', paddingHorizontal: spacing.small },
+  strip: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.small },
   keys: { height: 12, flexDirection: 'row', gap: 1 },
   key: { flex: 1, backgroundColor: colors.fret },
   octaveKey: { backgroundColor: colors.string },

@@ -3,17 +3,18 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/controls/Button';
 import { StatusView } from '@/src/components/controls/StatusView';
+import { AppContext, type AppContextValue } from '@/src/hooks/useAppContext';
 import { colors } from '@/src/theme';
 
 export interface ScoreErrorBoundaryProps {
   /** Drawing is tried again when this changes, as after an undo. */
   resetKey: unknown;
-  onError: (error: Error) => void;
   children: ReactNode;
 }
 
 /** Keeps the screen around the score usable, and its edits saved, when drawing fails. */
 export class ScoreErrorBoundary extends Component<ScoreErrorBoundaryProps, { hasFailed: boolean }> {
+  static override contextType = AppContext;
   override state = { hasFailed: false };
 
   static getDerivedStateFromError() {
@@ -21,7 +22,7 @@ export class ScoreErrorBoundary extends Component<ScoreErrorBoundaryProps, { has
   }
 
   override componentDidCatch(error: Error) {
-    this.props.onError(error);
+    (this.context as AppContextValue).services.crashReporter.reportError(error);
   }
 
   override componentDidUpdate(previousProps: ScoreErrorBoundaryProps, previousState: { hasFailed: boolean }) {

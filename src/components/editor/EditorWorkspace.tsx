@@ -1,0 +1,166 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SaveFailureBanner } from '@/src/components/library/SaveFailureBanner';
+import type { PanelName } from '@/src/components/note-input/ToolRow';
+import { PalettePanel } from '@/src/components/palette/PalettePanel';
+import { TextEntryBar } from '@/src/components/palette/TextEntryBar';
+import { getFormFactor } from '@/src/components/score-view/formFactor';
+import { createCursor } from '@/src/editing/selection';
+import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
+import { getVisibleParts } from '@/src/score/parts';
+import type { EditorState } from '@/src/stores/editor/editorState';
+import { colors, sizes } from '@/src/theme';
+
+import { CommandDialog, type CommandDialogName } from './CommandDialog';
+import { ControlRows } from './ControlRows';
+import { EditableScore } from './EditableScore';
+import { getBottomPanelHeight, getSidePanelWidth, TABLET_PALETTE_WIDTH } from './panelSizes';
+import { EditorNotices } from './EditorNotices';
+import { EditorPlaybackBar } from './EditorPlaybackBar';
+import { InputPanel } from './InputPanel';
+import { ScoreMenu } from './ScoreMenu';
+import { TopBar } from './TopBar';
+import { useAndroidBackButton } from './useAndroidBackButton';
+import { ViewMenu } from './ViewMenu';
+
+export interface EditorWorkspaceProps {
+  scoreId: string;
+}
+
+/** A fretboard or drum pads need more height than a phone in landscape has under the score. */
+function hasTallInputSurface({ score, view }: EditorState): boolean {
+  return (
+    score !== null &&
+    getVisibleParts(score, view).some((part) => part.fretboard || part.staffType === 'percussion')
+  );
+}
+
+/** Arranges the bars, the score and the controls. It subscribes to nothing that a key press changes. */
+export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
+  const { editor } = useStores();
+  const [openPanel, setOpenPanel] = useState<PanelName | null>(null);
+  const [openMenu, setOpenMenu] = useState<'view' | 'score' | null>(null);
+  const [openDialog, setOpenDialog] = useState<CommandDialogName | null>(null);
+  const [isReading, setIsReading] = useState(false);
+  const [zoomPercent, setZoomPercent] = useState(100);
+  const isTyping = useStoreValue('editor', (state) => state.textEntry !== null);
+  const isRangeSelected = useStoreValue('editor', (state) => state.selection?.kind === 'range');
+  const isSurfaceTall = useStoreValue('editor', hasTallInputSurface);
+
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const size = {
+    width: frame.width - insets.left - insets.right,
+    height: frame.height - insets.top - insets.bottom,
+  };
+  const formFactor = getFormFactor(frame);
+  const isLandscapePhone = formFactor === 'landscapePhone';
+  const hasControls = !isReading && !isTyping;
+  const hasPaletteColumn = formFactor === 'tablet' && openPanel === 'palette';
+  const hasSidePanel = isLandscapePhone && (isSurfaceTall || openPanel === 'palette');
+
+  const deselectRange = () => {
+    const { selection, select } = editor.getState();
+    if (selection) select(createCursor(selection.address));
+  };
+  const getBackAction = () => {
+    if (isTyping) return editor.getState().finishTextEntry;
+    if (isReading) return () => setIsReading(false);
+    if (openPanel) return () => setOpenPanel(null);
+    return isRangeSelected ? deselectRange : undefined;
+  };
+  useAndroidBackButton(getBackAction());
+
+  const playbackBar = <EditorPlaybackBar scoreId={scoreId} />;
+  const padding = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isTyping}
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <View style={[styles.screen, padding]}>
+        {!(isLandscapePhone && isTyping) && (
+          <View style={styles.row}>
+            <TopBar
+              scoreId={scoreId}
+              isReading={isReading}
+              onShowControls={() => setIsReading(false)}
+              onOpenViewMenu={() => setOpenMenu('view')}
+              onOpenScoreMenu={() => setOpenMenu('score')}
+            />
+            {isLandscapePhone && <View style={{ width: getSidePanelWidth(size.width) }}>{playbackBar}</View>}
+          </View>
+        )}
+        <SaveFailureBanner />
+        <View style={[styles.row, styles.fill]}>
+          <View style={styles.fill}>
+            <EditableScore zoomPercent={zoomPercent} onZoom={setZoomPercent} />
+            <EditorNotices canShowHint={hasControls} />
+          </View>
+          {hasControls && hasSidePanel && (
+            <InputPanel width={getSidePanelWidth(size.width)} openPanel={openPanel} />
+          )}
+          {hasControls && hasPaletteColumn && (
+            <View style={styles.paletteColumn}>
+              <PalettePanel />
+            </View>
+          )}
+        </View>
+        {!isLandscapePhone && !isTyping && playbackBar}
+        {isTyping && <TextEntryBar />}
+        {hasControls && (
+          <>
+            <ControlRows
+              isSingleRow={formFactor !== 'phone'}
+              openPanel={openPanel}
+              onSetPanel={setOpenPanel}
+              onTranspose={() => setOpenDialog('transposeSelection')}
+              onDeselect={deselectRange}
+            />
+            {!hasSidePanel && (
+              <InputPanel
+                width={size.width}
+                height={getBottomPanelHeight(formFactor, size.height)}
+                openPanel={hasPaletteColumn ? null : openPanel}
+              />
+            )}
+          </>
+        )}
+      </View>
+      {openMenu === 'view' && (
+        <ViewMenu zoomPercent={zoomPercent} onZoom={setZoomPercent} onDismiss={() => setOpenMenu(null)} />
+      )}
+      {openMenu === 'score' && (
+        <ScoreMenu
+          scoreId={scoreId}
+          isReading={isReading}
+          onSetReading={setIsReading}
+          onOpenDialog={setOpenDialog}
+          onDismiss={() => setOpenMenu(null)}
+        />
+      )}
+      {openDialog && <CommandDialog name={openDialog} onClose={() => setOpenDialog(null)} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.screen },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  paletteColumn: {
+    width: TABLET_PALETTE_WIDTH,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.hairline,
+  },
+});
