@@ -1,0 +1,37 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { AppProviders } from '@/src/components/AppProviders';
+import { PalettePanel } from '@/src/components/palette/PalettePanel';
+import { TextEntryBar } from '@/src/components/palette/TextEntryBar';
+import { buildScore } from '@/src/score/buildScore';
+import type { InstrumentId } from '@/src/score/types';
+
+import { openTestEditor } from './openTestEditor';
+
+const PHONE_BOX = { x: 0, y: 0, width: 390, height: 190 };
+
+export function resizePalette(size: { width: number; height: number }): void {
+  fireEvent(screen.getByTestId('palette'), 'layout', { nativeEvent: { layout: { ...PHONE_BOX, ...size } } });
+}
+
+/** Renders the Palette and the text entry bar over an open score of one part. */
+export async function renderPalette(music: string, instrument: InstrumentId = 'flute') {
+  const context = await openTestEditor(buildScore([{ instrument, staves: [music] }]));
+  render(
+    <AppProviders context={context}>
+      <PalettePanel />
+      <TextEntryBar />
+    </AppProviders>,
+  );
+  resizePalette(PHONE_BOX);
+  return context;
+}
+
+export function pressButton(name: string): void {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+export function pressPaletteItem(categoryName: string, itemName: string): void {
+  fireEvent.press(screen.getByRole('tab', { name: categoryName }));
+  pressButton(itemName);
+}
