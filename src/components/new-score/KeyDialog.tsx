@@ -17,7 +17,7 @@ const KEY_FIFTHS = [0, ...SHARP_FIFTHS, ...SHARP_FIFTHS.map((fifths) => -fifths)
 
 function describeAccidentals(fifths: number): string {
   const count = Math.abs(fifths);
-  if (count === 0) return 'natural';
+  if (count === 0) return 'no ♯ or ♭';
   return `${count} ${fifths > 0 ? 'sharp' : 'flat'}${count > 1 ? 's' : ''}`;
 }
 

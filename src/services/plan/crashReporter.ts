@@ -4,8 +4,6 @@ import type { CrashReporter } from '@/src/types/planServices';
 
 import { createCrashPayload, PAYLOAD_VERSION } from './crashPayload';
 
-export const BUGSNAG_NOTIFY_URL = 'https://notify.bugsnag.com';
-
 /** A fatal error ends the app only after its report is sent, so the wait is short. */
 export const DELIVERY_TIMEOUT_MS = 2_000;
 
@@ -13,6 +11,11 @@ export interface CrashReporterOptions {
   /** Without a key, Bugsnag is not started. */
   readonly apiKey: string | undefined;
   readonly notifyUrl: string;
+}
+
+/** Bugsnag has two hosts, and the prefix of a key tells which one serves its project. */
+export function getNotifyUrl(apiKey: string | undefined): string {
+  return apiKey?.startsWith('00000') ? 'https://notify.bugsnag.smartbear.com' : 'https://notify.bugsnag.com';
 }
 
 async function sendReport(event: Event, apiKey: string, notifyUrl: string): Promise<void> {

@@ -4,18 +4,16 @@ import { getUptimeAsync } from 'expo-device';
 
 import type { PlanServices } from '@/src/types/planServices';
 
-import { BUGSNAG_NOTIFY_URL, startCrashReporter } from './crashReporter';
+import { getNotifyUrl, startCrashReporter } from './crashReporter';
 import { deviceSecureStorage } from './secureStorage';
 import { unconfiguredAds, unconfiguredBilling } from './unconfigured';
 
 export function createDevicePlanServices(): PlanServices {
+  const apiKey: string | undefined = Constants.expoConfig?.extra?.bugsnag?.apiKey;
   return {
     ads: unconfiguredAds,
     billing: unconfiguredBilling,
-    crashReporter: startCrashReporter({
-      apiKey: Constants.expoConfig?.extra?.bugsnag?.apiKey,
-      notifyUrl: BUGSNAG_NOTIFY_URL,
-    }),
+    crashReporter: startCrashReporter({ apiKey, notifyUrl: getNotifyUrl(apiKey) }),
     secureStorage: deviceSecureStorage,
     settingsStorage: AsyncStorage,
     getUptimeMs: getUptimeAsync,
