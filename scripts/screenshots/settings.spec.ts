@@ -51,3 +51,22 @@ test('Plan', async ({ page }) => {
   await tapButton(page, 'Buy ad-free plan');
   await captureOutcome('Thank you', 'plan-ad-free');
 });
+
+test('dev panel', async ({ page }) => {
+  await openApp(page, '/settings');
+  await tapButton(page, 'Dev panel');
+  await captureScreen(page, 'dev-panel');
+});
+
+test('error screen', async ({ page }) => {
+  await openApp(page, '/settings');
+  // The Plan sheet throws when it formats an invalid date.
+  await page.evaluate(() => {
+    stavelet.devSettings.setState({ isOffline: true });
+    stavelet.stores.entitlement.setState({ expiresAt: NaN });
+  });
+  await tapButton(page, 'Plan: Free');
+  // The development build covers the screen with its own report of the error.
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none !important; }' });
+  await captureScreen(page, 'error');
+});

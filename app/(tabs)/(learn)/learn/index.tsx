@@ -1,5 +1,1 @@
-import { TabScreen } from '@/src/components/controls/TabScreen';
-
-export default function LearnRoute() {
-  return <TabScreen title="Learn">{null}</TabScreen>;
-}
+export { LearnScreen as default } from '@/src/components/learn/LearnScreen';

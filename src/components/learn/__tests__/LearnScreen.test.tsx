@@ -1,0 +1,35 @@
+import { screen, waitFor } from 'expo-router/testing-library';
+
+import { pressControl } from '@/testing/plan/screenActions';
+import { renderApp } from '@/testing/renderApp';
+
+it('opens a topic from its card', async () => {
+  await renderApp('/learn');
+
+  await pressControl('button', 'Repeats and endings');
+
+  expect(await screen.findByText('Twice Around')).toBeOnTheScreen();
+});
+
+it('plays the example', async () => {
+  const { stores } = await renderApp('/learn/first-melody');
+
+  await pressControl('button', 'Play example');
+
+  expect(stores.playback.getState().previewedScore?.title).toBe('Ode to Joy');
+});
+
+it('opens the example as a new score', async () => {
+  const { stores } = await renderApp('/learn/first-melody');
+
+  await pressControl('button', 'Open as a new score');
+
+  await waitFor(() => expect(screen).toHaveSegments(['score', '[scoreId]']));
+  expect(stores.library.getState().summaries.map((summary) => summary.title)).toEqual(['Ode to Joy']);
+});
+
+it('shows the topic list for an unknown topic', async () => {
+  await renderApp('/learn/no-such-topic');
+
+  await waitFor(() => expect(screen).toHavePathname('/learn'));
+});
