@@ -3,8 +3,8 @@ import type { Measure, Part, Score } from '@/src/score/types';
 
 /** How a version differs from the current score. */
 export interface ScoreDifference {
-  /** The version's measures that the current score has changed or removed, ascending. */
-  readonly changedMeasureIndexes: readonly number[];
+  /** The version's measures that the current score has changed or removed. */
+  readonly changedMeasureIds: ReadonlySet<string>;
   /** The current score's measures that the version lacks. */
   readonly addedMeasureCount: number;
   /** Whether the title, the composer or the parts differ. */
@@ -33,17 +33,17 @@ export function* compareScores(version: Score, current: Score): Task<ScoreDiffer
   // An added or removed part is a change of the header, not of every measure.
   const sharedParts = version.parts.filter((part) => current.parts.some(({ id }) => id === part.id));
   const unmatchedMeasures = new Map(currentMeasures.map((measure) => [measure.id, measure]));
-  const changedMeasureIndexes: number[] = [];
+  const changedMeasureIds = new Set<string>();
   for (const [index, measure] of versionMeasures.entries()) {
     const currentMeasure = unmatchedMeasures.get(measure.id);
     unmatchedMeasures.delete(measure.id);
     if (!currentMeasure || !areMeasuresEqual(measure, currentMeasure, sharedParts)) {
-      changedMeasureIndexes.push(index);
+      changedMeasureIds.add(measure.id);
     }
     yield index / versionMeasures.length;
   }
   return {
-    changedMeasureIndexes,
+    changedMeasureIds,
     addedMeasureCount: unmatchedMeasures.size,
     isHeaderChanged: !areValuesEqual(versionHeader, currentHeader),
   };

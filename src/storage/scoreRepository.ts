@@ -1,3 +1,4 @@
+import type { Thumbnail } from '@/src/engraving/thumbnail';
 import type { Score } from '@/src/score/types';
 import type { SqlConnection } from '@/src/types/storageServices';
 
@@ -13,6 +14,7 @@ import {
   updateCurrentVersion,
   upsertSummary,
 } from './summaryRows';
+import { selectThumbnail, writeThumbnail } from './thumbnailRows';
 import {
   insertVersion,
   selectSnapshot,
@@ -66,6 +68,10 @@ export class ScoreRepository {
         throw error;
       }
     });
+  }
+
+  findThumbnail(scoreId: string): Promise<Thumbnail | null> {
+    return this.database.read((connection) => selectThumbnail(connection, scoreId));
   }
 
   listVersions(scoreId: string): Promise<Version[]> {
@@ -139,4 +145,5 @@ async function writeVersion(
 ): Promise<void> {
   const versionId = await insertVersion(connection, score.id, version);
   await updateCurrentVersion(connection, score.id, versionId, hasLaterEdits);
+  await writeThumbnail(connection, score);
 }

@@ -20,15 +20,15 @@ export function getVersionTitle({ label, kind }: Version): string {
 }
 
 export function hasDifference(difference: ScoreDifference): boolean {
-  const { changedMeasureIndexes, addedMeasureCount, isHeaderChanged } = difference;
-  return changedMeasureIndexes.length > 0 || addedMeasureCount > 0 || isHeaderChanged;
+  const { changedMeasureIds, addedMeasureCount, isHeaderChanged } = difference;
+  return changedMeasureIds.size > 0 || addedMeasureCount > 0 || isHeaderChanged;
 }
 
 export function describeDifference(difference: ScoreDifference | null): string {
   if (!difference) return 'The current score is damaged, so it cannot be compared.';
   if (!hasDifference(difference)) return 'Same as the current score.';
-  const { changedMeasureIndexes, addedMeasureCount, isHeaderChanged } = difference;
-  const changedCount = changedMeasureIndexes.length;
+  const { changedMeasureIds, addedMeasureCount, isHeaderChanged } = difference;
+  const changedCount = changedMeasureIds.size;
   return [
     changedCount > 0 &&
       `${formatCount(changedCount, 'marked measure')} ${changedCount === 1 ? 'differs' : 'differ'} from the current score.`,

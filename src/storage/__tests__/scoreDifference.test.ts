@@ -6,7 +6,7 @@ import { buildMelody, writeMeasure } from '@/testing/storage/createTestStorage';
 import { compareScores } from '../scoreDifference';
 import { decodeSnapshot, encodeSnapshot } from '../snapshots';
 
-const NO_DIFFERENCE = { changedMeasureIndexes: [], addedMeasureCount: 0, isHeaderChanged: false };
+const NO_DIFFERENCE = { changedMeasureIds: new Set(), addedMeasureCount: 0, isHeaderChanged: false };
 const version = buildMelody();
 const compareWith = (current: Score) => completeTask(compareScores(version, current));
 
@@ -17,7 +17,10 @@ it('finds no difference between a score and its snapshot', async () => {
 it('marks a measure with another note', () => {
   const current = writeMeasure(version, 2, 'C5/4 D5 E5 G5');
 
-  expect(compareWith(current)).toEqual({ ...NO_DIFFERENCE, changedMeasureIndexes: [2] });
+  expect(compareWith(current)).toEqual({
+    ...NO_DIFFERENCE,
+    changedMeasureIds: new Set([version.measures[2].id]),
+  });
 });
 
 it('marks a measure that gained a repeat sign', () => {
@@ -25,13 +28,16 @@ it('marks a measure that gained a repeat sign', () => {
 
   const difference = compareWith({ ...version, measures: [{ ...first, repeatCount: 2 }, ...others] });
 
-  expect(difference.changedMeasureIndexes).toEqual([0]);
+  expect(difference.changedMeasureIds).toEqual(new Set([first.id]));
 });
 
 it('marks a removed measure and none after it', () => {
   const current = { ...version, measures: version.measures.slice(1) };
 
-  expect(compareWith(current)).toEqual({ ...NO_DIFFERENCE, changedMeasureIndexes: [0] });
+  expect(compareWith(current)).toEqual({
+    ...NO_DIFFERENCE,
+    changedMeasureIds: new Set([version.measures[0].id]),
+  });
 });
 
 it('counts an inserted measure without marking any', () => {

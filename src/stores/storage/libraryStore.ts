@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import type { Thumbnail } from '@/src/engraving/thumbnail';
 import { createId } from '@/src/score/id';
 import { MAX_TITLE_LENGTH } from '@/src/score/limits';
 import type { Score } from '@/src/score/types';
@@ -18,6 +19,7 @@ export interface LibraryState {
   loadSummaries(): Promise<void>;
   /** Returns null when no score has the id. */
   findSummary(scoreId: string): Promise<ScoreSummary | null>;
+  findThumbnail(scoreId: string): Promise<Thumbnail | null>;
   hasScore(scoreId: string): Promise<boolean>;
   /** Returns the score with any edits that are not yet stored. */
   readScore(scoreId: string): Promise<Score>;
@@ -61,6 +63,7 @@ export function createLibraryStore(repository: ScoreRepository, autosave: Autosa
       }
     },
     findSummary: (scoreId) => repository.findSummary(scoreId),
+    findThumbnail: (scoreId) => repository.findThumbnail(scoreId),
     hasScore: async (scoreId) => (await repository.findSummary(scoreId)) !== null,
     readScore: (scoreId) => autosave.readScore(scoreId),
     addScore: (score, origin = 'created') => repository.addScore(score, origin),

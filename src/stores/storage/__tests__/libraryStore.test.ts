@@ -1,3 +1,4 @@
+import { createThumbnail } from '@/src/engraving/thumbnail';
 import { MAX_TITLE_LENGTH } from '@/src/score/limits';
 import { searchSummaries } from '@/src/storage/scoreSummary';
 import {
@@ -106,6 +107,24 @@ it('renames a score that is not open', async () => {
   expect(await storage.readStoredScore(score.id)).toEqual({ ...score, title: 'Air' });
 });
 
+describe('the thumbnail', () => {
+  it('is stored with a new score', async () => {
+    const { storage, score } = await openTestScore();
+
+    expect(await storage.library.findThumbnail(score.id)).toEqual(createThumbnail(score));
+  });
+
+  it('shows the edits once the score is closed', async () => {
+    const { storage, score, session } = await openTestScore();
+    const edited = writeMeasure(score, 0, 'G5/1');
+
+    session.save(edited);
+    await session.close();
+
+    expect(await storage.library.findThumbnail(score.id)).toEqual(createThumbnail(edited));
+  });
+});
+
 describe('a duplicate', () => {
   it('does not change with its original', async () => {
     const { storage, score, session } = await openTestScore();
@@ -141,7 +160,7 @@ it('deletes every row of a score and no row of another', async () => {
   await storage.library.deleteScore(score.id);
 
   expect(getTitles(storage)).toEqual(['Melody copy']);
-  for (const table of ['measures', 'measure_orders', 'score_headers', 'versions']) {
+  for (const table of ['measures', 'measure_orders', 'score_headers', 'thumbnails', 'versions']) {
     expect(await storage.database.query(`SELECT DISTINCT score_id FROM ${table}`)).toEqual([
       { score_id: copyId },
     ]);
