@@ -50,7 +50,7 @@ function createCaches(firstSource: ScoreSource, width: number): Caches {
     width,
     margins: layOutLeftMargins(firstSource, width),
     verticalMargin: VERTICAL.screenMargin,
-    verticalPadding: VERTICAL.systemClearance / 2,
+    verticalPadding: VERTICAL.screenPadding,
     showsWarnings: true,
   };
   const systems = new SystemCache((source, { firstMeasureIndex, lastMeasureIndex }) => {

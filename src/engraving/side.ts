@@ -10,6 +10,10 @@ export function getOppositeSide(side: Side): Side {
   return side === UP ? DOWN : UP;
 }
 
+export function getUsualVoiceSide(voiceNumber: number): Side {
+  return voiceNumber % 2 === 1 ? UP : DOWN;
+}
+
 export function getPlacementSide(placement: Placement): Side {
   return placement === 'above' ? UP : DOWN;
 }

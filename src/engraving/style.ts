@@ -120,7 +120,7 @@ export const VERTICAL = {
   /** Added between parts that no bracket joins. */
   groupGap: 1,
   systemGap: 8.5,
-  staffClearance: 0.9,
+  staffClearance: 1.15,
   systemClearance: 1.8,
   clearance: 0.5,
   articulationClearance: 0.3,
@@ -128,6 +128,8 @@ export const VERTICAL = {
   markDistance: 1.1,
   /** The least space above and below a system on screen. */
   screenMargin: 4,
+  /** The space on screen above and below content that exceeds `screenMargin`. */
+  screenPadding: 1.4,
 } as const;
 
 export const LINE = {

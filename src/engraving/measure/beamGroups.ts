@@ -23,7 +23,7 @@ function getBeatIndex(time: number, timeSignature: TimeSignature): number {
 
 /** Returns the span that an unbroken run of eighth notes shares one beam over, or 0 for a beat. */
 function getEighthRunLength({ numerator, denominator }: TimeSignature): number {
-  if (denominator <= 2 || (denominator === 4 && numerator === 4)) return 2 * QUARTER;
+  if (denominator <= 2 || (denominator === 4 && (numerator === 2 || numerator === 4))) return 2 * QUARTER;
   return denominator === 4 && numerator % 3 === 0 ? 3 * QUARTER : 0;
 }
 
@@ -34,18 +34,19 @@ function findOuterTuplet(tuplets: readonly Tuplet[], time: number): Tuplet | und
   });
 }
 
-function isPlainEighth(chord: ChordLayout): boolean {
-  return chord.flagCount === 1 && chord.length === EIGHTH;
-}
-
-/** Returns how many chords from `startIndex` on are eighths that exactly fill `runLength`, or 0. */
-function countEighthRun(chords: readonly ChordLayout[], startIndex: number, runLength: number): number {
+/**
+ * Returns the eighth notes that fill `runLength` from `startIndex` on, or none. The first or last
+ * eighth of the span may be a rest.
+ */
+function findEighthRun(chords: readonly ChordLayout[], startIndex: number, runLength: number): ChordLayout[] {
   const count = runLength / EIGHTH;
-  for (let step = 0; step < count; step++) {
-    const chord = chords[startIndex + step];
-    if (!chord || !isPlainEighth(chord) || chord.time !== chords[startIndex].time + step * EIGHTH) return 0;
-  }
-  return count;
+  const span = chords.slice(startIndex, startIndex + count);
+  const isFilled =
+    span.length === count &&
+    span.every((chord, step) => chord.length === EIGHTH && chord.time === span[0].time + step * EIGHTH);
+  if (!isFilled) return [];
+  const run = span[0].rest ? span.slice(1) : span[count - 1].rest ? span.slice(0, -1) : span;
+  return run.every((chord) => chord.flagCount === 1) ? run : [];
 }
 
 /** Returns a value that is equal for the chords of `voice` that may share a beam. */
@@ -80,11 +81,12 @@ export function groupByBeam(voice: VoiceLayout, input: PartInput): ChordLayout[]
   let previousKey: number | Tuplet | undefined;
   for (let index = 0; index < chords.length; index++) {
     const chord = chords[index];
-    const startsRun = runLength > 0 && chord.flagCount === 1 && (chord.time + metricTime) % runLength === 0;
-    const runCount = startsRun ? countEighthRun(chords, index, runLength) : 0;
-    if (runCount > 0) {
-      groups.push(chords.slice(index, index + runCount));
-      index += runCount - 1;
+    const startsRun = runLength > 0 && chord.length === EIGHTH && (chord.time + metricTime) % runLength === 0;
+    const run = startsRun ? findEighthRun(chords, index, runLength) : undefined;
+    if (run?.length) {
+      if (chord.rest) groups.push([chord]);
+      groups.push(run);
+      index += run.length - (chord.rest ? 0 : 1);
       previousKey = undefined;
       continue;
     }

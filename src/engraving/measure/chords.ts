@@ -125,6 +125,7 @@ export class ChordCollector {
       splitChords: NONE,
       graceChords: NONE,
       lyrics: NONE,
+      columnTime: time,
       direction: UP,
       isPolyphonic: false,
       isBeamed: false,

@@ -3,6 +3,7 @@ import type { MeasureStaff } from '@/src/score/types';
 
 import { getFlag } from '../figures/noteGlyphs';
 import { createClef } from '../figures/signatureFigures';
+import { TIME_EPSILON } from '../numbers';
 import { UP } from '../side';
 import { SCALE, SPACING, THICKNESS } from '../style';
 import { stackAccidentals } from './accidentals';
@@ -51,15 +52,15 @@ export function createColumns(
 function arrangeChords(chords: readonly ChordLayout[], extent: Extent): void {
   arrangeNoteheads(chords);
   let left = 0;
-  let headsRight = 0;
+
   let right = 0;
   let hasArpeggio = false;
   for (const chord of chords) {
     const ledgerWidth = hasLedgerLines(chord) ? LEDGER_ALLOWANCE_SPACES * chord.scale : 0;
-    const chordRight = getHeadsRight(chord);
+
     left = Math.min(left, getHeadsLeft(chord) - ledgerWidth);
-    right = Math.max(right, chordRight + ledgerWidth);
-    if (!chord.rest) headsRight = Math.max(headsRight, chordRight);
+    right = Math.max(right, getHeadsRight(chord) + ledgerWidth);
+
     if (chord.flagCount > 0 && !chord.isBeamed) {
       const stemX = chord.x + (chord.direction === UP ? chord.width - THICKNESS.stem : 0);
       right = Math.max(right, stemX + getFlag(chord.flagCount, chord.direction, chord.scale).right);
@@ -72,7 +73,7 @@ function arrangeChords(chords: readonly ChordLayout[], extent: Extent): void {
     for (const chord of chords) chord.arpeggioX = left;
   }
   extent.left = left;
-  extent.right = Math.max(right, placeDots(chords, headsRight));
+  extent.right = Math.max(right, placeDots(chords));
 }
 
 function shiftChord(chord: ChordLayout, distance: number): void {
@@ -122,4 +123,17 @@ export function arrangeColumn(column: StaffColumn): void {
     arrangeChords(column.chords, column);
   }
   if (column.clef) column.left -= column.clef.right + SPACING.clef;
+}
+
+/** Moves the grace notes that follow an event to just before the next column, or the barline. */
+export function anchorTrailingGraceNotes(columns: readonly StaffColumn[], measureLength: number): void {
+  columns.forEach((column, index) => {
+    for (const chord of column.chords) {
+      if (chord.role !== 'trailingGrace' || chord.splitChords.length > 0) continue;
+      const next: StaffColumn | undefined = columns[index + 1];
+      if (next && next.time > chord.time + chord.length + TIME_EPSILON) continue;
+      chord.columnTime = next?.time ?? measureLength;
+      shiftChord(chord, (next ? next.left - SPACING.minimumGap : -SPACING.noteToBarline) - column.right);
+    }
+  });
 }

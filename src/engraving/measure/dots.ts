@@ -1,6 +1,7 @@
 import { convertPositionToY } from '../figures/signatureFigures';
 import { DOWN } from '../side';
 import { SPACING } from '../style';
+import { getHeadsRight, haveTouchingHeads } from './noteheads';
 import type { ChordLayout } from './types';
 
 export function getDotCount(chord: ChordLayout): number {
@@ -22,22 +23,31 @@ function chooseDotSpaces(chord: ChordLayout, takenPositions: Set<number>): void 
   }
 }
 
-/** Places the dots of simultaneous `chords` in one column after `headsRight`. Returns the new right edge. */
-export function placeDots(chords: readonly ChordLayout[], headsRight: number): number {
+/** Returns the right edge of the heads that the dots of `chord` must follow. */
+function getObstacleRight(chord: ChordLayout, chords: readonly ChordLayout[]): number {
+  let right = getHeadsRight(chord);
+  for (const other of chords) {
+    const isInTheWay = other.x !== chord.x || haveTouchingHeads(chord, other);
+    if (isInTheWay && !other.rest && !chord.rest) right = Math.max(right, getHeadsRight(other));
+  }
+  return right;
+}
+
+/** A dot above a line would touch the end of an upward flag. */
+function isDotUnderFlag({ flagCount, isBeamed, direction, notes }: ChordLayout): boolean {
+  return flagCount > 0 && !isBeamed && direction !== DOWN && notes[notes.length - 1].position % 2 === 0;
+}
+
+/** Places the dots of simultaneous `chords`. Returns their right edge, or 0 when there are none. */
+export function placeDots(chords: readonly ChordLayout[]): number {
   let takenPositions: Set<number> | undefined;
-  let right = headsRight;
+  let right = 0;
   for (const chord of chords) {
     const dotCount = getDotCount(chord);
     if (dotCount === 0) continue;
     chooseDotSpaces(chord, (takenPositions ??= new Set()));
-    // A dot above a line would touch the end of an upward flag.
-    const isUnderFlag =
-      chord.flagCount > 0 &&
-      !chord.isBeamed &&
-      chord.direction !== DOWN &&
-      chord.notes[chord.notes.length - 1].position % 2 === 0;
-    const ownRight = chord.rest ? chord.x + chord.width : headsRight;
-    chord.dotX = ownRight + (SPACING.dot + (isUnderFlag ? SPACING.dotAdvance : 0)) * chord.scale;
+    const gap = SPACING.dot + (isDotUnderFlag(chord) ? SPACING.dotAdvance : 0);
+    chord.dotX = getObstacleRight(chord, chords) + gap * chord.scale;
     right = Math.max(right, chord.dotX + dotCount * SPACING.dotAdvance * chord.scale);
   }
   return right;

@@ -3,6 +3,7 @@ import { SPACING, STAFF, THICKNESS } from '../style';
 import type { ChordLayout, NoteLayout } from './types';
 
 const VOICE_GAP_SPACES = 0.08;
+const HEAD_OVERLAP_TOLERANCE_SPACES = 0.1;
 
 export function hasLedgerLines({ notes }: ChordLayout): boolean {
   return (
@@ -26,6 +27,11 @@ export function getHeadsRight(chord: ChordLayout): number {
   return chord.x + offset;
 }
 
+function areHeadsTouching(first: NoteLayout, second: NoteLayout): boolean {
+  const distance = Math.abs(first.y - second.y);
+  return distance < 1 || distance < first.head.bottom - second.head.top - HEAD_OVERLAP_TOLERANCE_SPACES;
+}
+
 /** Puts every head against the stem, and one note of each second on its far side. */
 function offsetHeads(chord: ChordLayout): void {
   const { notes, direction, width } = chord;
@@ -34,7 +40,7 @@ function offsetHeads(chord: ChordLayout): void {
   let isDisplaced = false;
   for (let step = 0; step < notes.length; step++) {
     const note = notes[direction === UP ? step : notes.length - 1 - step];
-    isDisplaced = !isDisplaced && previous !== undefined && Math.abs(note.position - previous.position) < 2;
+    isDisplaced = !isDisplaced && previous !== undefined && areHeadsTouching(note, previous);
     if (direction === UP) note.headOffset = isDisplaced ? width - stemThickness : width - note.head.right;
     else note.headOffset = isDisplaced ? stemThickness - note.head.right : 0;
     previous = note;
@@ -58,30 +64,32 @@ function canShareHead(upChord: ChordLayout, downChord: ChordLayout): boolean {
   );
 }
 
-function haveTouchingHeads(first: ChordLayout, second: ChordLayout): boolean {
-  return first.notes.some((note) =>
-    second.notes.some((other) => Math.abs(note.position - other.position) < 2),
-  );
+export function haveTouchingHeads(first: ChordLayout, second: ChordLayout): boolean {
+  return first.notes.some((note) => second.notes.some((other) => areHeadsTouching(note, other)));
 }
 
 function moveBeside(chord: ChordLayout, obstacle: ChordLayout, gap: number): void {
   chord.x += Math.max(0, getHeadsRight(obstacle) + gap - getHeadsLeft(chord));
 }
 
-function separatePair(earlier: ChordLayout, later: ChordLayout): void {
+/** `earlier` moves only if `isOnlyPair`, since it could otherwise hit a chord that is already placed. */
+function separatePair(earlier: ChordLayout, later: ChordLayout, isOnlyPair: boolean): void {
   const areOpposed = earlier.direction === UP && later.direction === DOWN;
   if (areOpposed && earlier.x === later.x && canShareHead(earlier, later)) return;
   const overlap = later.notes[later.notes.length - 1].position - earlier.notes[0].position;
-  if (haveTouchingHeads(earlier, later)) {
+  if (!haveTouchingHeads(earlier, later)) {
+    if (!areOpposed || !isOnlyPair || overlap <= 0) return;
+    // Crossed voices part far enough for the stems, and for a downward flag.
+    if (later.flagCount > 0 && !later.isBeamed) moveBeside(earlier, later, SPACING.minimumGap);
+    else earlier.x += SPACING.crossedVoices;
+  } else if (isOnlyPair && overlap >= 0 && earlier.source.duration.dots > later.source.duration.dots) {
+    // The dotted note goes right, so that its dots cannot be read as the other's.
+    moveBeside(earlier, later, VOICE_GAP_SPACES);
+  } else {
     // In a second the stems line up. Elsewhere they need a gap.
     const isSecond = areOpposed && overlap === -1 && earlier.hasStem && later.hasStem;
-    moveBeside(
-      later,
-      earlier,
-      isSecond ? -THICKNESS.stem : overlap > 0 ? SPACING.crossedVoices : VOICE_GAP_SPACES,
-    );
-  } else if (areOpposed && overlap > 0 && earlier.x === later.x) {
-    earlier.x += SPACING.crossedVoices;
+    const gap = overlap > 0 ? SPACING.crossedVoices : VOICE_GAP_SPACES;
+    moveBeside(later, earlier, isSecond ? -THICKNESS.stem : gap);
   }
 }
 
@@ -93,6 +101,7 @@ export function arrangeNoteheads(chords: readonly ChordLayout[]): void {
     .filter((chord) => !chord.rest)
     .sort((first, second) => first.direction - second.direction || first.index - second.index);
   for (let laterIndex = 1; laterIndex < ordered.length; laterIndex++) {
-    for (let index = 0; index < laterIndex; index++) separatePair(ordered[index], ordered[laterIndex]);
+    for (let index = 0; index < laterIndex; index++)
+      separatePair(ordered[index], ordered[laterIndex], ordered.length === 2);
   }
 }

@@ -5,7 +5,7 @@ import { getStaffNotation } from '@/src/score/transposition';
 
 import { chooseAccidentals, markTieEnds } from './accidentals';
 import { ChordCollector } from './chords';
-import { arrangeColumn, createColumns } from './columns';
+import { anchorTrailingGraceNotes, arrangeColumn, createColumns } from './columns';
 import { areContextsEqual } from './context';
 import { placeRests } from './rests';
 import { addStaffRods, addTextRods } from './rods';
@@ -27,6 +27,7 @@ export function layOutPart(input: PartInput): PartLayout {
   markTieEnds(chords, context.tiedKeys);
   placeRests(chords);
   const rods: Rod[] = [];
+  const hasTrailingGraceNotes = chords.some((chord) => chord.role === 'trailingGrace');
   const columns = staves.map((staff, staffIndex) => {
     const staffColumns = createColumns(chords, staff, staffIndex);
     if (staffColumns.length === 0) return staffColumns;
@@ -34,6 +35,7 @@ export function layOutPart(input: PartInput): PartLayout {
     if (part.staffType !== 'percussion') chooseAccidentals(staffColumns, notations[staffIndex].keyFifths);
     if (part.fretboard) assignFrets(staffColumns, part.fretboard, hasTab);
     staffColumns.forEach(arrangeColumn);
+    if (hasTrailingGraceNotes) anchorTrailingGraceNotes(staffColumns, measureLength);
     addStaffRods(rods, staffColumns, measureLength, hasTab);
     return staffColumns;
   });

@@ -1,5 +1,5 @@
-import { LYRICS, SPACING } from '../style';
-import { hasHyphen } from './textItems';
+import { SPACING } from '../style';
+import { getLyricGap } from './textItems';
 import type { ChordLayout, Rod, StaffColumn, SymbolLayout } from './types';
 
 /** The time of the opening barline, which precedes the column at time zero. */
@@ -77,7 +77,7 @@ export function addTextRods(
   for (const { lyrics, time, voiceStaffIndex, voiceNumber } of chords) {
     for (let index = 0; index < lyrics.length; index++) {
       const { lyric, figure, x } = lyrics[index];
-      const right = x + figure.right + (hasHyphen(lyric) ? LYRICS.hyphenGap : LYRICS.wordGap);
+      const right = x + figure.right + getLyricGap(lyric);
       appendToLane((lanes ??= new Map()), `${voiceStaffIndex} ${voiceNumber} ${lyric.verse}`, {
         time,
         left: x,

@@ -1,8 +1,11 @@
 import { TIME_EPSILON } from '../numbers';
-import { DOWN, UP, type Side } from '../side';
+import { DOWN, getUsualVoiceSide, UP, type Side } from '../side';
 import { STAFF } from '../style';
 import { groupByBeam, groupGraceNotes } from './beamGroups';
 import type { ChordLayout, PartInput, VoiceLayout } from './types';
+
+/** Voices whose mean pitches lie this many staff steps apart take their stems from that order. */
+const CLEAR_VOICE_DISTANCE_STEPS = 3;
 
 export function areSimultaneous(first: ChordLayout, last: ChordLayout, other: ChordLayout): boolean {
   return (
@@ -27,6 +30,23 @@ function getNaturalDirection(group: readonly ChordLayout[]): Side {
   return (lowest + highest || sum) < 0 ? UP : DOWN;
 }
 
+/** Returns `NaN` for a voice of rests, which then lies neither above nor below another. */
+function getMeanPosition({ chords }: VoiceLayout): number {
+  const notes = chords.flatMap((chord) => (chord.staffIndex === chord.voiceStaffIndex ? chord.notes : []));
+  return notes.reduce((sum, note) => sum + note.position, 0) / notes.length;
+}
+
+/** Odd voices point up, unless a voice lies clearly above or below all the `others`. */
+function getDirectionAgainst(voice: VoiceLayout, others: readonly VoiceLayout[]): Side {
+  const position = getMeanPosition(voice);
+  const otherPositions = others.map(getMeanPosition);
+  if (position - Math.max(...otherPositions) >= CLEAR_VOICE_DISTANCE_STEPS) return UP;
+  if (Math.min(...otherPositions) - position >= CLEAR_VOICE_DISTANCE_STEPS) return DOWN;
+  const hasOpposite = others.some((other) => other.number % 2 !== voice.number % 2);
+  if (hasOpposite) return getUsualVoiceSide(voice.number);
+  return voice.number < others[0].number ? UP : DOWN;
+}
+
 /** Returns the direction that other voices on the staff dictate while `group` lasts, if any. */
 function findVoiceDirection(
   group: readonly ChordLayout[],
@@ -35,21 +55,15 @@ function findVoiceDirection(
 ): Side | undefined {
   const first = group[0];
   const last = group[group.length - 1];
-  const rivals = voices.filter(
-    (other) =>
-      other !== voice &&
-      other.chords.some(
-        (chord) => chord.staffIndex === first.staffIndex && areSimultaneous(first, last, chord),
-      ),
-  );
-  if (rivals.length === 0) return undefined;
-  const guest = rivals.find((other) => other.staffIndex !== voice.staffIndex);
-  if (first.staffIndex !== voice.staffIndex && guest) return first.staffIndex < voice.staffIndex ? DOWN : UP;
-  if (rivals.length > 1 && !guest) return voice.number % 2 === 1 ? UP : DOWN;
-  const neighbour = rivals.find((other) => other.staffIndex === voice.staffIndex);
-  if (!neighbour) return rivals[0].staffIndex > voice.staffIndex ? UP : DOWN;
-  if (neighbour.number % 2 !== voice.number % 2) return voice.number % 2 === 1 ? UP : DOWN;
-  return voice.number < neighbour.number ? UP : DOWN;
+  const isBeside = (chord: ChordLayout) =>
+    chord.staffIndex === first.staffIndex && areSimultaneous(first, last, chord);
+  const others = voices.filter((other) => other !== voice && other.chords.some(isBeside));
+  if (others.length === 0) return undefined;
+  const foreignVoice = others.find((other) => other.staffIndex !== voice.staffIndex);
+  if (foreignVoice && (first.staffIndex !== voice.staffIndex || others.length === 1)) {
+    return foreignVoice.staffIndex > voice.staffIndex ? UP : DOWN;
+  }
+  return getDirectionAgainst(voice, others);
 }
 
 /** Points the stems of a beam across staves at the space between them. Returns whether it is one. */

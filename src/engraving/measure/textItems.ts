@@ -6,7 +6,7 @@ import { getCenteredX } from '../figures/compose';
 import { getGlyph } from '../figures/glyphs';
 import { createChordSymbol, createDynamic } from '../figures/markFigures';
 import { createText } from '../figures/text';
-import { TEXT_STYLES } from '../style';
+import { LYRICS, TEXT_STYLES } from '../style';
 import type { ChordLayout, SymbolLayout } from './types';
 
 /** A wider dynamic starts at its note instead of being centred on it. */
@@ -15,6 +15,11 @@ const MELISMA_OVERHANG_SPACES = 0.2;
 
 export function hasHyphen({ syllabic }: Lyric): boolean {
   return syllabic === 'begin' || syllabic === 'middle';
+}
+
+/** Returns the least space after a syllable. */
+export function getLyricGap(lyric: Lyric): number {
+  return hasHyphen(lyric) ? LYRICS.hyphenGap : LYRICS.wordGap;
 }
 
 /** Centres each syllable under its note. A syllable with an extender starts at its note. */

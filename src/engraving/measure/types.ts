@@ -104,6 +104,8 @@ export interface ChordLayout {
   splitChords: readonly ChordLayout[];
   graceChords: readonly ChordLayout[];
   lyrics: readonly LyricLayout[];
+  /** The time of the column that each x is measured from: `time`, except for trailing grace notes. */
+  columnTime: number;
   direction: Side;
   /** Whether another voice on the staff dictates `direction`. */
   isPolyphonic: boolean;

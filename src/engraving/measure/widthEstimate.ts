@@ -6,10 +6,11 @@ import type { Measure, MeasureStaff, Part, ScoreEvent } from '@/src/score/types'
 
 import { createChordSymbol } from '../figures/markFigures';
 import { createText } from '../figures/text';
-import { LYRICS, SPACING, STRETCH, TEXT_STYLES } from '../style';
+import { SPACING, STRETCH, TEXT_STYLES } from '../style';
 import { UNISON } from '@/src/score/transposition';
 import { getMinimumMeasureWidth } from './spacing';
 import { getDurationSpace } from './springs';
+import { getLyricGap } from './textItems';
 
 /** Typical widths in staff spaces, a little above what layout finds. */
 const TYPICAL = { head: 1.4, accidental: 1.25, dot: 0.9, grace: 1.9, second: 1.1, voices: 0.6, clef: 3 };
@@ -65,7 +66,7 @@ function addEvents(
     for (let index = 0; lyrics && index < lyrics.length; index++) {
       const overhang = (createText(lyrics[index].text, TEXT_STYLES.lyric).right - TYPICAL.head) / 2;
       left = Math.max(left, overhang);
-      right = Math.max(right, TYPICAL.head + overhang + LYRICS.hyphenGap);
+      right = Math.max(right, TYPICAL.head + overhang + getLyricGap(lyrics[index]));
     }
     widenColumn(reaches, convertToNumber(event.offset), left, right);
   }

@@ -5,6 +5,7 @@ import { getCenteredX } from '../figures/compose';
 import { getGlyph } from '../figures/glyphs';
 import { createText } from '../figures/text';
 import type { MusicGlyphName } from '../fonts/musicGlyphs.generated';
+import type { ChordLayout } from '../measure/types';
 import { DOWN, getOppositeSide, getOutermostY, UP, type Side } from '../side';
 import { STAFF, TEXT_STYLES, THICKNESS, VERTICAL } from '../style';
 import type { Figure } from '../types';
@@ -63,15 +64,18 @@ function snapToSpace(y: number, side: Side): number {
   return isOutsideStaff ? y : side * (Math.ceil(side * y - 0.6) + 0.5);
 }
 
-/** Draws staccato, tenuto and accent marks: at the head, or at the stem when voices share the staff. */
+/** The side of the head, unless another voice or the lyrics need it. */
+function chooseInnerSide({ isPolyphonic, splitChords, direction, lyrics }: ChordLayout): Side {
+  if (isPolyphonic || splitChords.length > 0) return direction;
+  return lyrics.length > 0 ? UP : getOppositeSide(direction);
+}
+
+/** Draws staccato, tenuto and accent marks. */
 export function drawInnerArticulations(chord: PlacedChord): void {
   const { layout, canvas } = chord;
   const { articulations } = layout.source;
   if (!articulations || layout.role === 'split') return;
-  const side =
-    layout.isPolyphonic || layout.splitChords.length > 0
-      ? layout.direction
-      : getOppositeSide(layout.direction);
+  const side = chooseInnerSide(layout);
   const isAtStem = hasStemTowards(chord, side);
   for (const { articulation, glyphs, fitsInSpace } of INNER_MARKS) {
     if (!articulations.includes(articulation)) continue;
@@ -122,7 +126,8 @@ export function drawOuterArticulations(chord: PlacedChord): void {
     const glyphs = OUTER_MARKS[mark];
     if (glyphs) stackMark(chord, getSidedGlyph(glyphs, side, chord), centerX, side);
   }
-  if (hasFermata) stackMark(chord, getSidedGlyph(FERMATA_GLYPHS, side, chord), centerX, side);
+  const fermataSide = !layout.isPolyphonic && layout.staffIndex > 0 ? DOWN : side;
+  if (hasFermata) stackMark(chord, getSidedGlyph(FERMATA_GLYPHS, fermataSide, chord), centerX, fermataSide);
   for (const articulation of articulations ?? []) {
     const name = PAUSE_MARKS[articulation];
     if (!name) continue;
@@ -136,10 +141,22 @@ export function drawOuterArticulations(chord: PlacedChord): void {
   }
 }
 
-export function drawArpeggio({ layout, canvas, columnX, address }: PlacedChord): void {
+/** Draws one line for all the arpeggiated `chords` that start with `chord` on its staff. */
+export function drawArpeggio(chord: PlacedChord, chords: readonly PlacedChord[]): void {
+  const { layout, canvas, columnX, address } = chord;
   const { arpeggio } = layout.source;
   if (!arpeggio || layout.rest) return;
-  const top = layout.notes[layout.notes.length - 1].y - ARPEGGIO_OVERHANG_SPACES;
-  const height = layout.notes[0].y + ARPEGGIO_OVERHANG_SPACES - top;
+  const joined = chords.filter(
+    (other) =>
+      other.layout.source.arpeggio &&
+      !other.layout.rest &&
+      other.canvas === canvas &&
+      other.columnX === columnX &&
+      other.layout.arpeggioX === layout.arpeggioX,
+  );
+  if (joined[0] !== chord) return;
+  const noteYs = joined.flatMap((other) => other.layout.notes.map((note) => note.y));
+  const top = Math.min(...noteYs) - ARPEGGIO_OVERHANG_SPACES;
+  const height = Math.max(...noteYs) + ARPEGGIO_OVERHANG_SPACES - top;
   canvas.add('articulation', createArpeggio(height, arpeggio), columnX + layout.arpeggioX, top, address);
 }

@@ -56,11 +56,11 @@ function snapToStaff(y: number, rise: number, direction: Side): number {
   return gridY;
 }
 
-function fitLine(chords: readonly PlacedChord[]): BeamLine {
+function fitLine(chords: readonly PlacedChord[], isLevel: boolean): BeamLine {
   const { direction, scale } = chords[0].layout;
   const x = chords[0].stemX;
   const width = chords[chords.length - 1].stemX - x;
-  const rise = chooseRise(chords, direction, width);
+  const rise = isLevel ? 0 : chooseRise(chords, direction, width);
   const slope = width > 0 ? rise / width : 0;
   // A full-size beam reaches the middle line with both ends.
   let y = scale === 1 ? getOutermostY(direction, STAFF.middleY, STAFF.middleY - rise) : -direction * Infinity;
@@ -97,11 +97,16 @@ function fitKneedLine(part: PartCanvas, chords: readonly PlacedChord[]): BeamLin
   return { x: left, y: (upperY + lowerY + direction * depth) / 2, slope: 0 };
 }
 
+/** Returns whether `elapsed` whole notes are a whole number of notes with `flagCount` flags. */
+function isOnDivision(elapsed: number, flagCount: number): boolean {
+  const count = elapsed * 2 ** (flagCount + 2);
+  return Math.abs(count - Math.round(count)) < TIME_EPSILON;
+}
+
 /** A partial beam points at the note with which its own completes a beat division. */
 function pointsRight(chords: readonly PlacedChord[], index: number, level: number): boolean {
   if (index === 0 || index === chords.length - 1) return index === 0;
-  const divisions = (chords[index].layout.time - chords[0].layout.time) * 2 ** (level + 2);
-  return Math.abs(divisions - Math.round(divisions)) < TIME_EPSILON;
+  return isOnDivision(chords[index].layout.time - chords[0].layout.time, level);
 }
 
 function drawSegment(first: PlacedChord, line: BeamLine, level: number, left: number, right: number): void {
@@ -112,12 +117,20 @@ function drawSegment(first: PlacedChord, line: BeamLine, level: number, left: nu
   first.canvas.shapes.push(createShape('beam', figure, left, direction === UP ? outerY : outerY - thickness));
 }
 
+/** Runs of 32nd notes or shorter are joined by only the primary beam from one eighth to the next. */
+function continuesBeam(chords: readonly PlacedChord[], index: number, level: number): boolean {
+  const { flagCount, time, graceIndex } = chords[index].layout;
+  if (flagCount <= level) return false;
+  const isInShortRun = flagCount > 2 && chords[index - 1].layout.flagCount > 2 && graceIndex === undefined;
+  return level === 0 || !isInShortRun || !isOnDivision(time - chords[0].layout.time, 1);
+}
+
 /** Draws the beams of `level`, where 0 is the primary beam. */
 function drawLevel(chords: readonly PlacedChord[], line: BeamLine, level: number): void {
   for (let start = 0; start < chords.length; start++) {
     if (chords[start].layout.flagCount <= level) continue;
     let end = start;
-    while (end + 1 < chords.length && chords[end + 1].layout.flagCount > level) end++;
+    while (end + 1 < chords.length && continuesBeam(chords, end + 1, level)) end++;
     let left = chords[start].stemX;
     let right = chords[end].stemX + THICKNESS.stem;
     if (start === end) {
@@ -135,7 +148,7 @@ export function drawBeam(part: PartCanvas, chords: readonly PlacedChord[]): void
   const first = chords[0];
   const { direction, staffIndex, scale } = first.layout;
   const isKneed = chords.some((chord) => chord.layout.staffIndex !== staffIndex);
-  const line = isKneed ? fitKneedLine(part, chords) : fitLine(chords);
+  const line = isKneed ? fitKneedLine(part, chords) : fitLine(chords, part.part.staffType === 'percussion');
   let beamCount = 0;
   for (const chord of chords) {
     const { layout } = chord;

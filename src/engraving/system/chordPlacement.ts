@@ -30,7 +30,7 @@ function placeChord(part: PartCanvas, measure: PlacedMeasure, layout: ChordLayou
   const isCentred = layout.role === 'event' && event.isMeasureRest;
   const columnX = isCentred
     ? (measure.contentLeft + measure.contentRight - width) / 2
-    : getTimeX(measure, layout.time);
+    : getTimeX(measure, layout.columnTime);
   let topNoteY = rest ? layout.restY : notes[notes.length - 1].y;
   let bottomNoteY = rest ? layout.restY : notes[0].y;
   const topY = topNoteY + (rest ? rest.top : -HEAD_HALF_HEIGHT_SPACES * layout.scale);

@@ -15,7 +15,7 @@ import type { StaffCanvas } from './staffCanvas';
 import type { PlacedMeasure, PlacedPart } from './types';
 
 /** Dynamics, hairpins and expression text this near to each other share a baseline. */
-const CHAIN_GAP_SPACES = 4;
+const CHAIN_GAP_SPACES = 7;
 const CHORD_SYMBOL_DISTANCE_SPACES = 1.6;
 /** A hairpin points at the middle of the dynamics' lowercase letters. */
 const HAIRPIN_AXIS_Y = -0.5;

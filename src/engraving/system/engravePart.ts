@@ -67,7 +67,7 @@ function drawMeasure(part: PartCanvas, placed: PlacedPart, showsWarnings: boolea
       beam.map((chord) => chords[chord.index]),
     );
   for (const chord of chords) {
-    drawArpeggio(chord);
+    drawArpeggio(chord, chords);
     drawInnerArticulations(chord);
     drawTies(part, chord);
   }

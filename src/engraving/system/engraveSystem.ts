@@ -56,6 +56,16 @@ function stackParts(source: ScoreSource, parts: readonly EngravedPart[]): StaffB
   return boxes;
 }
 
+/** Moves the shapes of every staff to its box, and returns them all. */
+function collectStaffShapes(parts: readonly EngravedPart[], boxes: readonly StaffBox[]): MovableShape[] {
+  const shapesByRow = parts.flatMap((part) => part.staves).map((canvas) => canvas.shapes);
+  shapesByRow.forEach((shapes, rowIndex) => {
+    const { top } = boxes[rowIndex];
+    for (let index = 0; index < shapes.length; index++) shapes[index].y += top;
+  });
+  return ([] as MovableShape[]).concat(...shapesByRow);
+}
+
 /** Moves `shapes` down so that the system starts at y = 0. Returns that distance and the height. */
 function moveIntoBounds(
   shapes: readonly MovableShape[],
@@ -89,18 +99,9 @@ export function engraveSystem(
   new SystemMarks(source, frame, parts[0].staves[0]).draw();
 
   const staves = stackParts(source, parts);
-  const shapes = drawLeftMargin(source, margin, staves).concat(
-    drawBarlines(frame, source.arrangement.barlineRanges, staves),
-  );
-  parts
-    .flatMap((part) => part.staves)
-    .forEach((canvas, rowIndex) => {
-      for (let index = 0; index < canvas.shapes.length; index++) {
-        const shape = canvas.shapes[index];
-        shape.y += staves[rowIndex].top;
-        shapes.push(shape);
-      }
-    });
+  const staffShapes = collectStaffShapes(parts, staves);
+  const barlines = drawBarlines(frame, source.arrangement.barlineRanges, staves, staffShapes);
+  const shapes = staffShapes.concat(barlines, drawLeftMargin(source, margin, staves));
   const { offset, height } = moveIntoBounds(shapes, staves[staves.length - 1].bottom, options);
   const isOverfull = frame.staffRight > options.width + WIDTH_TOLERANCE_SPACES;
   return {

@@ -2,7 +2,7 @@ import { areFractionsEqual } from '@/src/score/fraction';
 
 import { sampleArch, type ArchSample } from '../figures/curve';
 import { clamp } from '../numbers';
-import { DOWN, getOutermostY, getPlacementSide, UP, type Side } from '../side';
+import { DOWN, getOutermostY, getPlacementSide, getUsualVoiceSide, UP, type Side } from '../side';
 import { CURVE, STAFF, THICKNESS } from '../style';
 import type { Point } from '../types';
 import { getChordEdge, hasStemTowards } from './chordPlacement';
@@ -36,34 +36,31 @@ function findChord(end: SpannerEnd | undefined): PlacedChord | undefined {
   );
 }
 
-function hasDownStemBetween(part: PartCanvas, first: PlacedChord, last: PlacedChord): boolean {
-  const isDownStemUnderSlur = ({ layout, address, centerX }: PlacedChord) =>
-    layout.direction === DOWN &&
-    !layout.rest &&
-    address.voiceNumber === first.address.voiceNumber &&
-    address.staffIndex === first.address.staffIndex &&
-    centerX >= first.centerX &&
-    centerX <= last.centerX;
-  return part.measures.some(
-    ({ measure, chords }) =>
-      measure.right > first.centerX && measure.left < last.centerX && chords.some(isDownStemUnderSlur),
-  );
+/** Returns the chords of the voice of `first` that lie under a slur from `first` to `last`. */
+function listSpannedChords(part: PartCanvas, first: PlacedChord, last: PlacedChord): PlacedChord[] {
+  const { voiceNumber, staffIndex } = first.address;
+  const spanned = [last];
+  for (const { measure, chords } of part.measures) {
+    if (measure.right < first.centerX || measure.left > last.centerX) continue;
+    for (const chord of chords) {
+      const isOwnVoice = chord.address.voiceNumber === voiceNumber && chord.address.staffIndex === staffIndex;
+      const isNote = !chord.layout.rest && chord.layout.role !== 'split';
+      if (isOwnVoice && isNote && chord.centerX >= first.centerX && chord.centerX < last.centerX)
+        spanned.push(chord);
+    }
+  }
+  return spanned;
 }
 
-function chooseSide(
-  part: PartCanvas,
-  { startMarker }: SpannerSegment,
-  first: PlacedChord | undefined,
-  last: PlacedChord | undefined,
-): Side {
-  if (startMarker.placement) return getPlacementSide(startMarker.placement);
-  // Both halves of a broken slur must agree without seeing each other's notes.
-  if (!first || !last) return (startMarker.voiceNumber ?? 1) % 2 === 0 ? DOWN : UP;
-  if (first.layout.staffIndex !== last.layout.staffIndex) return UP;
-  if (first.layout.isPolyphonic) return first.layout.direction;
+function chooseSide(first: PlacedChord, last: PlacedChord, spanned: readonly PlacedChord[]): Side {
+  const { staffIndex, isPolyphonic, direction, role, event } = first.layout;
+  const crossing = spanned.find(({ layout }) => layout.staffIndex !== staffIndex);
+  if (crossing)
+    return last.layout.staffIndex === staffIndex && crossing.layout.staffIndex < staffIndex ? DOWN : UP;
+  if (isPolyphonic) return direction;
   if (last.layout.isPolyphonic) return last.layout.direction;
-  if (first.layout.role === 'grace' && first.layout.event === last.layout.event) return DOWN;
-  return hasDownStemBetween(part, first, last) ? UP : DOWN;
+  if (role === 'grace' && event === last.layout.event) return DOWN;
+  return spanned.some(({ layout }) => layout.direction === DOWN) ? UP : DOWN;
 }
 
 /** Returns where a slur meets `chord`. `inwardStep` is 1 at the start of the slur and -1 at its end. */
@@ -147,11 +144,17 @@ function drawSlur(part: PartCanvas, segment: SpannerSegment): void {
   const last = findChord(segment.end);
   // An end on a hidden event, or a slur from a chord to itself, leaves nothing to draw.
   if ((segment.start && !first) || (segment.end && !last) || (first && first === last)) return;
-  const side = chooseSide(part, segment, first, last);
-  const firstStaffIndex = (first ?? last)?.layout.staffIndex ?? segment.staffIndex;
-  const lastStaffIndex = last?.layout.staffIndex ?? firstStaffIndex;
-  const staffIndex =
-    side === UP ? Math.min(firstStaffIndex, lastStaffIndex) : Math.max(firstStaffIndex, lastStaffIndex);
+  const { placement, voiceNumber = 1 } = segment.startMarker;
+  const spanned = first && last ? listSpannedChords(part, first, last) : [];
+  // Both halves of a broken slur must agree on a side without seeing each other's notes.
+  const naturalSide = first && last ? chooseSide(first, last, spanned) : getUsualVoiceSide(voiceNumber);
+  const side = placement ? getPlacementSide(placement) : naturalSide;
+  // The slur belongs to the outermost staff that it passes.
+  const staffIndex = spanned.reduce(
+    (outerIndex, { layout }) =>
+      side * layout.staffIndex > side * outerIndex ? layout.staffIndex : outerIndex,
+    (first ?? last)?.layout.staffIndex ?? segment.staffIndex,
+  );
   const attach = (chord: PlacedChord, inwardStep: 1 | -1, other: PlacedChord | undefined): Point => {
     const ownIndex = chord.layout.staffIndex;
     const otherY = other

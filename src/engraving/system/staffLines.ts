@@ -1,4 +1,5 @@
 import { getCenteredX } from '../figures/compose';
+import { getGlyph } from '../figures/glyphs';
 import { createRectangle } from '../figures/strokes';
 import type { StaffRow } from '../staffRows';
 import { STAFF, THICKNESS } from '../style';
@@ -24,7 +25,7 @@ function drawLine(canvas: StaffCanvas, left: number, right: number, y: number): 
 export function drawFrets(part: PartCanvas, canvas: StaffCanvas): void {
   for (const { layout, centerX, columnX, address } of part.measures.flatMap(({ chords }) => chords)) {
     // Numbers line up at the column even where their noteheads avoid each other.
-    const x = layout.graceIndex === undefined ? columnX + layout.width / 2 : centerX;
+    const x = layout.graceIndex === undefined ? columnX + getGlyph('noteheadBlack').right / 2 : centerX;
     for (const { tab, noteIndex } of layout.notes) {
       if (!tab) continue;
       const y = (tab.string - 1) * STAFF.tabLineSpacing - (tab.figure.top + tab.figure.bottom) / 2;

@@ -130,7 +130,7 @@ export class SystemMarks {
       (navigationMark) => {
         const figure = createNavigationMark(navigationMark);
         const x = isNavigationSign(navigationMark)
-          ? getCenteredX(figure, this.getStartX(placed))
+          ? this.getStartX(placed)
           : placed.right - figure.right - SPACING.minimumGap;
         return this.createMark(placed, { kind: 'navigation', navigationMark }, figure, x);
       },

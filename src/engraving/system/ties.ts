@@ -55,7 +55,8 @@ function getStartX(end: TieEnd, side: Side, isOuter: boolean): number {
 function getEndX(end: TieEnd, side: Side, isOuter: boolean): number {
   const isBesideStem = side === DOWN && hasStemTowards(end.chord, DOWN);
   if (isOuter && !isBesideStem) return getHeadCenterX(end) - OUTER_END.inset;
-  return end.chord.columnX + getHeadsLeft(end.chord.layout) - INNER_END.gap;
+  const left = end.note.accidental ? end.note.accidentalX : getHeadsLeft(end.chord.layout);
+  return end.chord.columnX + left - INNER_END.gap;
 }
 
 function chooseHeight(start: Point, end: Point, side: Side): number {

@@ -8,7 +8,7 @@ import { DOWN, getOutermostY, UP, type Side } from '../side';
 import { LINE, SCALE, THICKNESS, VERTICAL } from '../style';
 import type { Figure } from '../types';
 import { getChordEdge } from './chordPlacement';
-import { createShape } from './staffCanvas';
+import { createShape, type StaffCanvas } from './staffCanvas';
 import type { PlacedChord, PlacedPart } from './types';
 
 const NUMBER_GAP_SPACES = 0.3;
@@ -24,8 +24,7 @@ function chooseSide(chords: readonly PlacedChord[]): Side {
   return directionSum > 0 ? DOWN : UP;
 }
 
-function drawNumber(chords: readonly PlacedChord[], number: Figure, side: Side): void {
-  const { canvas } = chords[0];
+function drawNumber(canvas: StaffCanvas, chords: readonly PlacedChord[], number: Figure, side: Side): void {
   const x = getCenteredX(number, (chords[0].stemX + chords[chords.length - 1].stemX) / 2);
   canvas.add('tuplet', number, x, canvas.getStackedY(side, number, x, CLEARANCE_SPACES, CLEARANCE_SPACES));
 }
@@ -54,7 +53,7 @@ function drawBracket(chords: readonly PlacedChord[], number: Figure, side: Side)
   );
   const staffY = side === UP ? 0 : canvas.height;
   const getEndY = (chord: PlacedChord) => getOutermostY(side, getChordEdge(chord, side), staffY);
-  const isLevel = first.layout.rest !== undefined || last.layout.rest !== undefined || last.canvas !== canvas;
+  const isLevel = first.layout.rest !== undefined || last.layout.rest !== undefined;
   const slope = isLevel
     ? 0
     : clamp((getEndY(last) - getEndY(first)) / width, -LINE.maximumTupletSlope, LINE.maximumTupletSlope);
@@ -87,7 +86,13 @@ function drawTuplet({ layout }: PlacedPart, tuplet: Tuplet, voiceChords: readonl
   const last = chords[chords.length - 1].layout;
   const isUnderOneBeam =
     first !== last && layout.beams.some((beam) => beam.includes(first) && beam.includes(last));
-  if (isUnderOneBeam && first.direction === side) drawNumber(chords, number, side);
+  const upperChord = chords.reduce((upper, chord) =>
+    chord.layout.staffIndex < upper.layout.staffIndex ? chord : upper,
+  );
+  // Stems and the beam fill the space between the staves of a tuplet that crosses them.
+  if (chords.some((chord) => chord.canvas !== upperChord.canvas))
+    drawNumber(upperChord.canvas, chords, number, UP);
+  else if (isUnderOneBeam && first.direction === side) drawNumber(upperChord.canvas, chords, number, side);
   else drawBracket(chords, number, side);
 }
 
