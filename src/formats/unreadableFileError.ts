@@ -9,3 +9,7 @@ export const FOREIGN_FILE_MESSAGE = 'It is not a MusicXML file or a Stavelet sco
 export function createDamageError(cause: unknown): UnreadableFileError {
   return new UnreadableFileError('It is damaged or incomplete. Save or download it again.', { cause });
 }
+
+export function rejectDamagedFile(cause: string): never {
+  throw createDamageError(cause);
+}

@@ -3,12 +3,14 @@ import type {
   Articulation,
   BarlineStyle,
   InstrumentId,
+  Lyric,
   Notehead,
   Ornament,
   SpannerKind,
 } from '@/src/score/types';
 
 export const QUARTERS_PER_WHOLE = 4;
+export const DEFAULT_REPEAT_COUNT = 2;
 /** Joins the syllables that share one note. */
 export const ELISION = '‿';
 
@@ -122,4 +124,9 @@ export const CHORD_KIND_SUFFIXES: ReadonlyMap<string, string> = new Map(
 /** Returns the model value of each MusicXML name in `names`. */
 export function invertNames<Value extends string>(names: Record<Value, string>): ReadonlyMap<string, Value> {
   return new Map((Object.keys(names) as Value[]).map((value) => [names[value], value]));
+}
+
+export function getSyllabic(continuesWord: boolean, isWordOpen: boolean): Lyric['syllabic'] {
+  if (continuesWord) return isWordOpen ? 'middle' : 'end';
+  return isWordOpen ? 'begin' : 'single';
 }

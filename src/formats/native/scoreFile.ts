@@ -1,12 +1,13 @@
 // A score file is gzip-compressed JSON Lines: a header, then one line for each measure.
 import { Gunzip, Gzip, strToU8 } from 'fflate';
 import { z } from 'zod';
-import { findInvariantViolations } from '@/src/score/invariants';
+
 import { runSubtask, type Task } from '@/src/score/task';
 import type { Measure, Part, Score } from '@/src/score/types';
 import { concatenateChunks, decodeChunks, inflateChunks } from '../byteChunks';
 import { checkMeasureCount, checkPartCount } from '../limits';
 import { createDamageError, FOREIGN_FILE_MESSAGE, UnreadableFileError } from '../unreadableFileError';
+import { checkInvariants } from './checkInvariants';
 import { scoreHeaderSchema, storedMeasureSchema, type StoredMeasure } from './scoreSchema';
 
 export const SCORE_FILE_EXTENSION = 'stavelet';
@@ -102,7 +103,6 @@ export function* decodeScoreFile(bytes: Uint8Array): Task<Score> {
     yield 0.3 + (0.6 * measures.length) / measureLines.length;
   }
   const score = { ...header, measures };
-  const violations = findInvariantViolations(score);
-  if (violations.length > 0) throw createDamageError(violations[0]);
+  yield* runSubtask(checkInvariants(score), 0.9, 1);
   return score;
 }

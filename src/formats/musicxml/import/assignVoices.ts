@@ -56,7 +56,9 @@ function getEnd(chord: SourceChord, measureLength: Fraction): Fraction {
 function collectSequences(chords: readonly SourceChord[], measureLength: Fraction): Sequence[] {
   const sequences: Sequence[] = [];
   for (const chord of chords) {
-    if (isGraceChord(chord)) continue;
+    const end = getEnd(chord, measureLength);
+    // Only the rests of a silent part can reach past the barline.
+    if (isGraceChord(chord) || compareFractions(end, measureLength) > 0) continue;
     const { voice, staffIndex } = chord.items[0];
     let sequence: Sequence | undefined;
     for (const candidate of sequences) {
@@ -65,7 +67,6 @@ function collectSequences(chords: readonly SourceChord[], measureLength: Fractio
       if (isOnSameStaff || !sequence) sequence = candidate;
       if (isOnSameStaff) break;
     }
-    const end = getEnd(chord, measureLength);
     if (sequence) {
       sequence.chords.push(chord);
       sequence.end = end;
@@ -115,6 +116,35 @@ function mergeChord(voice: AssignedVoice, chord: SourceChord, measureLength: Fra
   return true;
 }
 
+function findFreeNumbers(voices: readonly VoiceSlot[], staffIndex: number): number[] {
+  return VOICE_NUMBERS.filter(
+    (number) => !voices.some((voice) => voice.staffIndex === staffIndex && voice.number === number),
+  );
+}
+
+/**
+ * Adds the notes of a fifth voice to the other voices of its staff, or to a free voice of another
+ * staff that displays them across. Returns the number of notes that fit nowhere.
+ */
+function addOverflow(
+  voices: AssignedVoice[],
+  overflow: AssignedVoice,
+  measureLength: Fraction,
+  staffCount: number,
+): number {
+  const staffVoices = voices.filter((voice) => voice.staffIndex === overflow.staffIndex);
+  const chords = overflow.chords.filter(
+    (chord) => !isRest(chord) && !staffVoices.some((voice) => mergeChord(voice, chord, measureLength)),
+  );
+  for (let staffIndex = 0; staffIndex < staffCount && chords.length > 0; staffIndex++) {
+    const number = findFreeNumbers(voices, staffIndex).pop();
+    if (number === undefined) continue;
+    voices.push({ staffIndex, number, chords });
+    return 0;
+  }
+  return chords.reduce((noteCount, chord) => noteCount + chord.items.length, 0);
+}
+
 /** Returns the voices of one measure of a part, ascending by staff and number. */
 export function assignVoices(
   chords: readonly SourceChord[],
@@ -130,22 +160,17 @@ export function assignVoices(
   const compareSlots = (left: VoiceSlot, right: VoiceSlot) =>
     left.staffIndex - right.staffIndex || left.number - right.number;
   const voices: AssignedVoice[] = [];
+  const overflow: AssignedVoice[] = [];
   for (const request of requests.sort(compareSlots)) {
-    const staffVoices = voices.filter((voice) => voice.staffIndex === request.staffIndex);
-    const freeNumbers = VOICE_NUMBERS.filter((number) =>
-      staffVoices.every((voice) => voice.number !== number),
-    );
+    const freeNumbers = findFreeNumbers(voices, request.staffIndex);
     // A staff without a first voice would be drawn with a rest that the file does not have.
     const number =
-      staffVoices.length > 0 && freeNumbers.includes(request.number) ? request.number : freeNumbers.at(0);
-    if (number !== undefined) {
-      voices.push({ ...request, number });
-      continue;
-    }
-    for (const chord of request.chords) {
-      const isKept = isRest(chord) || staffVoices.some((voice) => mergeChord(voice, chord, measureLength));
-      if (!isKept) losses.add('extraVoiceNote', chord.items.length);
-    }
+      freeNumbers[0] > 1 && freeNumbers.includes(request.number) ? request.number : freeNumbers.at(0);
+    if (number === undefined) overflow.push(request);
+    else voices.push({ ...request, number });
+  }
+  for (const request of overflow) {
+    losses.add('extraVoiceNote', addOverflow(voices, request, measureLength, description.part.staffCount));
   }
   return voices.sort(compareSlots);
 }

@@ -1,4 +1,5 @@
-import { addFractions, areFractionsEqual } from '@/src/score/fraction';
+import { addFractions, areFractionsEqual, ZERO } from '@/src/score/fraction';
+import type { Fraction } from '@/src/score/types';
 import type { LossCounter } from './losses';
 import { isGraceChord, type SourceChord } from './sourcePart';
 
@@ -31,10 +32,18 @@ function findHost(chords: readonly SourceChord[], graceIndex: number): SourceCho
   );
 }
 
+/** A measure of nothing but grace notes, such as a cadenza, gets a rest to hold them. */
+function createMeasureRest(grace: SourceChord, length: Fraction): SourceChord {
+  const item = { ...grace.items[0], pitch: undefined, notations: undefined, lyrics: undefined };
+  return { ...grace, offset: ZERO, length, items: [item], isMeasureRest: true };
+}
+
 /** Adds each grace chord of one measure to the chord that it leads to or follows. */
-export function attachGraceChords(chords: readonly SourceChord[], losses: LossCounter): void {
+export function attachGraceChords(chords: SourceChord[], measureLength: Fraction, losses: LossCounter): void {
   chords.forEach((grace, index) => {
     if (!isGraceChord(grace)) return;
+    if (grace.offset.numerator === 0 && !findHost(chords, index))
+      chords.push(createMeasureRest(grace, measureLength));
     const host = findHost(chords, index);
     if (!host) losses.add('graceNote', grace.items.length);
     else if (startsAt(host, grace)) (host.graceChords ??= []).push(grace);

@@ -31,7 +31,7 @@ function findLength(
 ): Fraction {
   const regularLength = getTimeSignatureLength(timeSignature);
   const contentLength = sources.reduce((length, source) => getLater(length, source.contentLength), ZERO);
-  const restLength = sources.reduce((length, source) => getLater(length, source.measureRestLength), ZERO);
+  const restLength = sources.reduce((length, source) => getLater(length, source.restLength), ZERO);
   // Some programs give a measure rest in a pickup the length of a full measure.
   const isPickup = isFirst || sources.some((source) => source.isImplicit);
   let length = isPickup ? contentLength : getLater(contentLength, getEarlier(restLength, regularLength));

@@ -10,6 +10,7 @@ import { attachGraceChords } from './attachGraceChords';
 import { getConcertInterval, type MeasureContext } from './buildChord';
 import type { Frame } from './buildFrames';
 import { buildVoice } from './buildVoice';
+import { markCourtesyAccidentals } from './courtesyAccidentals';
 import { getStaffIndex, type PartDescription } from './describePart';
 import type { Mutable } from './items';
 import { findKeyOverride, findTransposition } from './keys';
@@ -59,7 +60,8 @@ class PartBuilder {
       (_, staffIndex) => getStaffNotation(frame, description.part, staffIndex, false).interval,
     );
     const context: MeasureContext = { description, measureIndex, staves, intervals, losses };
-    attachGraceChords(source.chords, losses);
+    markCourtesyAccidentals(source);
+    attachGraceChords(source.chords, length, losses);
     for (const assigned of assignVoices(source.chords, length, this.homeSlots, description, losses)) {
       const staff = staves[assigned.staffIndex];
       staff.voices = [...staff.voices, buildVoice(assigned, context)];
@@ -68,8 +70,7 @@ class PartBuilder {
     this.addMarkings(source, length, context);
     this.linker.finishMeasure();
     for (const staff of staves) {
-      if (staff.voices.length > 0 && isPlainMeasureRest(staff.voices[0]) && staff.voices.length === 1)
-        staff.voices = [];
+      if (staff.voices.length === 1 && isPlainMeasureRest(staff.voices[0])) staff.voices = [];
       if (description.getDrumKey) {
         staff.clef = CLEFS.percussion;
         delete staff.clefChanges;

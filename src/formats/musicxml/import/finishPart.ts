@@ -2,15 +2,11 @@ import { checkVoice } from '@/src/score/invariants/voiceViolations';
 import type { Task } from '@/src/score/task';
 import { findTieTarget } from '@/src/score/ties';
 import type { Measure, Note, Part, Voice, VoiceAddress } from '@/src/score/types';
-import { createDamageError } from '../../unreadableFileError';
+import { rejectDamagedFile } from '../../unreadableFileError';
 import type { Mutable } from './items';
 import type { LossCounter } from './losses';
 
 const MEASURES_PER_STEP = 16;
-
-function rejectViolation(message: string): never {
-  throw createDamageError(message);
-}
 
 function dropLooseTies(
   measures: readonly Measure[],
@@ -42,7 +38,7 @@ export function* finishPart(part: Part, measures: readonly Measure[], losses: Lo
     const measure = measures[measureIndex];
     measure.parts[part.id].staves.forEach(({ voices }, staffIndex) => {
       for (const voice of voices) {
-        if (voice.tuplets) checkVoice(voice, measure, part, rejectViolation);
+        if (voice.tuplets) checkVoice(voice, measure, part, rejectDamagedFile);
         const address = { partId: part.id, staffIndex, voiceNumber: voice.number };
         losses.add('unfinishedTie', dropLooseTies(measures, measureIndex, address, voice));
       }

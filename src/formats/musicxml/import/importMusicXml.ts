@@ -2,6 +2,7 @@ import { createId } from '@/src/score/id';
 import { runSubtask, type Task } from '@/src/score/task';
 import type { Score } from '@/src/score/types';
 import type { ImportReport } from '../../importReport';
+import { mapTasks } from '../../mapTasks';
 import { buildFrames } from './buildFrames';
 import { buildPart } from './buildPart';
 import { describePart, type PartDescription } from './describePart';
@@ -19,20 +20,6 @@ import { findChild, findChildren } from './xmlElement';
 interface PlacedPart {
   readonly header: PartHeader;
   readonly source: SourcePart;
-}
-
-/** Runs the task that `createTask` returns for each of `inputs`, in equal shares of the progress. */
-function* mapTasks<Input, Result>(
-  inputs: readonly Input[],
-  createTask: (input: Input, index: number) => Task<Result>,
-): Task<Result[]> {
-  const results: Result[] = [];
-  for (const [index, input] of inputs.entries()) {
-    results.push(
-      yield* runSubtask(createTask(input, index), index / inputs.length, (index + 1) / inputs.length),
-    );
-  }
-  return results;
 }
 
 function* placeParts(

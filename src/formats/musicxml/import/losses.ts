@@ -49,6 +49,7 @@ const CHANGED_LABELS = {
   respelledKey: 'key(s) beyond seven sharps or flats, respelled',
   tiedValue: 'unusual note value(s), written as tied notes',
   shortValue: 'note(s) shorter than a 128th, drawn as a 128th',
+  silentTie: 'tie(s) marked only for print, now also played',
   lateKey: 'key change(s) inside a measure, moved to the next barline',
   compositeTime: 'added time signature(s), written as one number',
   repeatCount: 'repeat count(s) out of range, played twice',

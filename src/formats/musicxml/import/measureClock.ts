@@ -43,14 +43,14 @@ export class MeasureClock {
     return createFraction(Math.round(duration * DECIMAL_SCALE), Math.ceil(divisionsPerWhole * DECIMAL_SCALE));
   }
 
-  /** Returns the length of the note value when `duration` only rounds it, and otherwise that of `duration`. */
+  /** Returns the length of the note value when `duration` is absent or only rounds it, otherwise that of `duration`. */
   getNoteLength({ duration, notated, ratio }: NoteItem): Fraction {
     const notatedLength = notated?.length;
     if (!notatedLength) return this.convertToLength(duration);
     const divisionsPerWhole = this.divisions * QUARTERS_PER_WHOLE;
     const notatedDuration = (notatedLength.numerator * divisionsPerWhole) / notatedLength.denominator;
     const error = Math.abs(duration - notatedDuration);
-    if (error === 0) return notatedLength;
+    if (error === 0 || duration === 0) return notatedLength;
     const tolerance = Math.min(
       notatedDuration * ROUNDING_TOLERANCE_RATIO,
       divisionsPerWhole * ROUNDING_TOLERANCE_WHOLES,

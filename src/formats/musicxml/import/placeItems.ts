@@ -54,6 +54,15 @@ class ItemPlacer {
     private readonly losses: LossCounter,
   ) {}
 
+  /** Some programs state the divisions only after the first notes. */
+  readOpeningDivisions({ itemIndexes }: ItemizedMeasure): void {
+    const stated = itemIndexes.flatMap((index) => {
+      const item = this.items[index];
+      return item.kind === 'attributes' ? (item.divisions ?? []) : [];
+    });
+    this.clock.divisions = stated[0] ?? this.clock.divisions;
+  }
+
   addMeasure({ isImplicit, itemIndexes }: ItemizedMeasure): void {
     const measure: SourceMeasure = {
       isImplicit,
@@ -65,14 +74,17 @@ class ItemPlacer {
       keys: this.keys,
       transpositions: this.transpositions,
       contentLength: ZERO,
-      measureRestLength: ZERO,
+      restLength: ZERO,
       startsSystem: false,
     };
     this.clock.startMeasure();
     this.lateKeyOffset = undefined;
     for (const index of itemIndexes) this.addItem(measure, this.items[index]);
-    this.measureContent(measure);
-    if (this.lateKeyOffset && compareFractions(this.lateKeyOffset, measure.contentLength) < 0)
+    this.findLengths(measure);
+    if (
+      this.lateKeyOffset &&
+      compareFractions(this.lateKeyOffset, getLater(measure.contentLength, measure.restLength)) < 0
+    )
       this.losses.add('lateKey');
     this.part.measures.push(measure);
   }
@@ -100,7 +112,7 @@ class ItemPlacer {
 
   private addNote(measure: SourceMeasure, item: NoteItem): void {
     const { clock } = this;
-    const length = item.grace || item.duration === 0 ? ZERO : clock.getNoteLength(item);
+    const length = item.grace ? ZERO : clock.getNoteLength(item);
     const host = item.isChordMember ? measure.chords[measure.chords.length - 1] : undefined;
     this.part.staffCount = Math.max(this.part.staffCount, item.staffIndex + 1);
     if (!item.pitch && (host || length.numerator === 0)) return;
@@ -157,7 +169,7 @@ class ItemPlacer {
     );
   }
 
-  private measureContent(measure: SourceMeasure): void {
+  private findLengths(measure: SourceMeasure): void {
     measure.chords.forEach((chord, index) => {
       if (isGraceChord(chord)) return;
       chord.isMeasureRest = this.isMeasureRest(chord, measure.chords[index + 1]);
@@ -166,8 +178,11 @@ class ItemPlacer {
         return;
       }
       const length = chord.items[0].isMeasureRest ? chord.length : getTimeSignatureLength(this.timeSignature);
-      measure.measureRestLength = getLater(measure.measureRestLength, length);
+      measure.restLength = getLater(measure.restLength, length);
     });
+    if (measure.chords.length === 0 || !measure.chords.every(isRest)) return;
+    measure.restLength = getLater(measure.restLength, measure.contentLength);
+    measure.contentLength = ZERO;
   }
 }
 
@@ -179,6 +194,7 @@ export function* placeItems(
   losses: LossCounter,
 ): Task<SourcePart> {
   const placer = new ItemPlacer(items, losses);
+  placer.readOpeningDivisions(measures[0] ?? EMPTY_MEASURE);
   for (let index = 0; index < measureCount; index++) {
     placer.addMeasure(measures[index] ?? EMPTY_MEASURE);
     if (index % MEASURES_PER_STEP === 0) yield index / measureCount;

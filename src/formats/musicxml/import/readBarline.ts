@@ -1,11 +1,10 @@
 import type { BarlineStyle } from '@/src/score/types';
 import { MAX_PASS_COUNT } from '../../limits';
-import { BARLINE_NAMES, invertNames } from '../vocabulary';
+import { BARLINE_NAMES, DEFAULT_REPEAT_COUNT, invertNames } from '../vocabulary';
 import type { BarlineItem } from './items';
 import type { Loss } from './losses';
 import { findChild, getChildText, parseInteger, type XmlElement } from './xmlElement';
 
-const DEFAULT_REPEAT_COUNT = 2;
 const PASS_RANGE_PATTERN = /(\d+)(?:\.?\s*[-–]\s*(\d+))?/g;
 const STYLES_BY_NAME = new Map<string, BarlineStyle>([
   ...invertNames(BARLINE_NAMES),

@@ -102,6 +102,8 @@ function readSymbolMarkings(symbol: XmlElement, direction: XmlElement, losses: L
     case 'octave-shift':
       return readLineEnds(symbol, direction, losses).map((end) => ({ kind: 'line', end }));
   }
+  // Some programs keep data of their own in an empty <other-direction>.
+  if (symbol.name === 'other-direction' && !symbol.text) return [];
   const { type } = symbol.attributes;
   if (type !== 'stop' && type !== 'continue') losses.push(LOSSES_BY_NAME.get(symbol.name) ?? 'marking');
   return [];

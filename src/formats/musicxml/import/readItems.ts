@@ -1,7 +1,8 @@
 // Parsing is the slowest step of an import, and most elements of a score repeat once their positions
 // on the page are removed. Each distinct element is therefore validated, parsed and read only once.
 import { runSubtask, type Task } from '@/src/score/task';
-import { createDamageError } from '../../unreadableFileError';
+import { mapTasks } from '../../mapTasks';
+import { ElementPool } from './elementPool';
 import type { MeasureItem } from './items';
 import type { Loss } from './losses';
 import { readAttributes } from './readAttributes';
@@ -11,7 +12,7 @@ import { readHarmonyMarkings } from './readHarmony';
 import { readNote } from './readNote';
 import { parseDuration, parseStaffIndex } from './readValues';
 import type { PartText } from './splitDocument';
-import { findChildNumber, getChildText, parseXml, type XmlElement } from './xmlElement';
+import { findChildNumber, getChildText, type XmlElement } from './xmlElement';
 
 export interface ItemizedMeasure {
   /** A pickup or other measure that is left out of the numbering. */
@@ -25,14 +26,18 @@ export interface ItemizedScore {
   readonly measuresByPart: readonly (readonly ItemizedMeasure[])[];
 }
 
-const BATCH_LENGTH = 6 * 1024;
-const ELEMENTS_PER_STEP = 256;
+/** The element itself, or a note's start tag and its children, as indexes into a pool. */
+interface ElementPieces {
+  readonly index: number;
+  readonly childIndexes?: readonly number[];
+}
+
+const MEASURES_PER_STEP = 8;
+const ELEMENTS_PER_STEP = 64;
 const IMPLICIT_PATTERN = /implicit\s*=\s*["']yes/;
 const COMMENT_PATTERN = /(<!\[CDATA\[[^]*?(?:]]>|$))|<!--[^]*?(?:-->|$)|<\?[^]*?(?:\?>|$)/g;
 const POSITION_PATTERN = / (?:default-[xy]|relative-[xy]|bezier-[xy]2?|dynamics)=["'][-\d.]*["'](?=[^<>]*>)/g;
-const INDENTATION_PATTERN = />\s+</g;
-/** The engraver chooses stems and beams itself. */
-const STEM_AND_BEAM_PATTERN = /<(stem|beam)\b[^<>]*>[\w ]*<\/\1>/g;
+const NOTE_START_PATTERN = /^<note(?:\s(?:[^<>]*[^<>/])?)?>/;
 
 function readItem(element: XmlElement): MeasureItem {
   const losses: Loss[] = [];
@@ -69,57 +74,58 @@ function readItem(element: XmlElement): MeasureItem {
   };
 }
 
-/** Splits every measure into its children, and gives each distinct text an index in `indexesByText`. */
-function* indexElements(
-  parts: readonly PartText[],
-  indexesByText: Map<string, number>,
-): Task<ItemizedMeasure[][]> {
-  const childPattern = /\s*(<([\w:.-]+)(?=[\s/>])(?:[^<>]*\/>|[^]*?<\/\2\s*>))/y;
-  const measuresByPart: ItemizedMeasure[][] = [];
-  let elementCount = 0;
-  for (const [partIndex, part] of parts.entries()) {
-    const measures: ItemizedMeasure[] = [];
-    for (const { startTag, content } of part.measures) {
-      const hasComment = content.includes('<!') || content.includes('<?');
-      const text = (hasComment ? content.replace(COMMENT_PATTERN, '$1') : content).trimEnd();
-      const itemIndexes: number[] = [];
-      childPattern.lastIndex = 0;
-      while (childPattern.lastIndex < text.length) {
-        const childText = childPattern.exec(text)?.[1].replace(POSITION_PATTERN, '');
-        if (childText === undefined) throw createDamageError(`${startTag} holds text that is not an element`);
-        let index = indexesByText.get(childText);
-        if (index === undefined) indexesByText.set(childText, (index = indexesByText.size));
-        itemIndexes.push(index);
-        if (++elementCount % ELEMENTS_PER_STEP === 0) {
-          yield (partIndex + measures.length / part.measures.length) / parts.length;
-        }
-      }
-      measures.push({ isImplicit: IMPLICIT_PATTERN.test(startTag), itemIndexes });
-    }
-    measuresByPart.push(measures);
-    yield (partIndex + 1) / parts.length;
+function* poolMeasures({ measures }: PartText, pool: ElementPool): Task<ItemizedMeasure[]> {
+  const itemized: ItemizedMeasure[] = [];
+  for (const { startTag, content } of measures) {
+    const hasComment = content.includes('<!') || content.includes('<?');
+    const text = (hasComment ? content.replace(COMMENT_PATTERN, '$1') : content).replace(
+      POSITION_PATTERN,
+      '',
+    );
+    itemized.push({ isImplicit: IMPLICIT_PATTERN.test(startTag), itemIndexes: pool.addSiblings(text) });
+    if (itemized.length % MEASURES_PER_STEP === 1) yield itemized.length / measures.length;
   }
-  return measuresByPart;
+  return itemized;
 }
 
-function* parseItems(texts: readonly string[]): Task<MeasureItem[]> {
-  const items: MeasureItem[] = [];
-  let batch = '';
-  for (let index = 0; index < texts.length; index++) {
-    batch += texts[index];
-    if (batch.length < BATCH_LENGTH && index < texts.length - 1) continue;
-    const compactText = batch.replace(INDENTATION_PATTERN, '><').replace(STEM_AND_BEAM_PATTERN, '');
-    for (const element of parseXml(`<batch>${compactText}</batch>`).children) items.push(readItem(element));
-    if (items.length !== index + 1) throw createDamageError('the children of a measure are not balanced');
-    batch = '';
-    yield index / texts.length;
+/** Notes that differ still share most of their children, such as a pitch or a duration. */
+function poolPieces(text: string, pool: ElementPool): ElementPieces {
+  const startTag = NOTE_START_PATTERN.exec(text)?.[0];
+  if (!startTag) return { index: pool.addElement(text) };
+  const childIndexes = pool.addSiblings(text.slice(startTag.length, text.lastIndexOf('<')));
+  return { index: pool.addElement(`${startTag}</note>`), childIndexes };
+}
+
+function* mapInSteps<Input, Result>(
+  inputs: readonly Input[],
+  convert: (input: Input) => Result,
+): Task<Result[]> {
+  const results: Result[] = [];
+  for (const input of inputs) {
+    if (results.push(convert(input)) % ELEMENTS_PER_STEP === 0) yield results.length / inputs.length;
   }
-  return items;
+  return results;
 }
 
 export function* readItems(parts: readonly PartText[]): Task<ItemizedScore> {
-  const indexesByText = new Map<string, number>();
-  const measuresByPart = yield* runSubtask(indexElements(parts, indexesByText), 0, 0.3);
-  const items = yield* runSubtask(parseItems([...indexesByText.keys()]), 0.3, 1);
-  return { items, measuresByPart };
+  const itemPool = new ElementPool();
+  const piecePool = new ElementPool();
+  const measuresByPart = yield* runSubtask(
+    mapTasks(parts, (part) => poolMeasures(part, itemPool)),
+    0,
+    0.5,
+  );
+  const pieces = yield* runSubtask(
+    mapInSteps(itemPool.texts, (text) => poolPieces(text, piecePool)),
+    0.5,
+    0.6,
+  );
+  const elements = yield* runSubtask(piecePool.parseElements(), 0.6, 0.85);
+  const readPieces = ({ index, childIndexes }: ElementPieces) =>
+    readItem(
+      childIndexes
+        ? { ...elements[index], children: childIndexes.map((child) => elements[child]) }
+        : elements[index],
+    );
+  return { items: yield* runSubtask(mapInSteps(pieces, readPieces), 0.85, 1), measuresByPart };
 }

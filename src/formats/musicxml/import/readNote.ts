@@ -1,5 +1,4 @@
 import { getDurationLength } from '@/src/score/duration';
-import { SYLLABICS } from '@/src/score/enums';
 import { MAX_ALTER, MAX_DOT_COUNT } from '@/src/score/limits';
 import {
   getDiatonicIndex,
@@ -10,7 +9,7 @@ import {
 } from '@/src/score/pitch';
 import type { Notehead, Pitch } from '@/src/score/types';
 import { createDamageError } from '../../unreadableFileError';
-import { ELISION, invertNames, NOTEHEAD_NAMES } from '../vocabulary';
+import { ELISION, getSyllabic, invertNames, NOTEHEAD_NAMES } from '../vocabulary';
 import type { NoteItem, SourceLyric } from './items';
 import type { Loss } from './losses';
 import { addNotations, parseRatio } from './readNotations';
@@ -65,8 +64,7 @@ function readLyric(lyric: XmlElement): SourceLyric | undefined {
     }
   }
   if (text === '') return undefined;
-  const [single, begin, middle, end] = SYLLABICS;
-  const syllabic = continuesWord ? (isWordOpen ? middle : end) : isWordOpen ? begin : single;
+  const syllabic = getSyllabic(continuesWord, isWordOpen);
   const verseName = lyric.attributes.number ?? lyric.attributes.name ?? '1';
   return { verseName, text, syllabic, ...(hasExtender && { hasExtender }) };
 }
@@ -166,7 +164,10 @@ export function readNote(element: XmlElement): NoteItem {
     lyrics: undefined,
   };
   for (const child of element.children) addChild(note, child);
-  note.hasTie ||= note.notations?.hasTie === true;
+  if (note.notations?.hasTie && !note.hasTie) {
+    note.hasTie = true;
+    if (!note.isCue) note.losses.push('silentTie');
+  }
   if (note.base && note.dots <= MAX_DOT_COUNT) {
     const { base, dots, ratio } = note;
     const duration = ratio ? { base, dots, tuplet: ratio } : { base, dots };

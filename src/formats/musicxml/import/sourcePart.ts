@@ -46,9 +46,10 @@ export interface SourceMeasure {
   /** The written keys in force. */
   keys: StaffValues<KeySignature>;
   transpositions: StaffValues<Interval>;
-  /** Where the content ends, without measure rests. */
+  /** Where the content ends. Zero when the part only rests. */
   contentLength: Fraction;
-  measureRestLength: Fraction;
+  /** Where measure rests, or the rests of a silent part, end. Programs often get this wrong. */
+  restLength: Fraction;
   startsSystem: boolean;
 }
 

@@ -68,19 +68,24 @@ export class SpannerLinker {
   }
 
   private addStop(stop: LocatedEnd): void {
-    const start = this.findStarts(stop).pop();
-    const ownStart = this.findStarts(stop)
-      .filter((candidate) => isInSameVoice(candidate, stop))
-      .pop();
+    const starts = this.findStarts(stop);
+    const ownStart = starts.filter((start) => isInSameVoice(start, stop)).pop();
     // A start in the same voice that is older than another voice's was left open by mistake.
-    if (ownStart && start && ownStart.measureIndex >= start.measureIndex - 1) this.link(ownStart, stop);
+    if (ownStart && ownStart.measureIndex >= starts[starts.length - 1].measureIndex - 1)
+      this.link(ownStart, stop);
     else this.earlyStops.push(stop);
   }
 
   private link(start: LocatedEnd, stop: LocatedEnd): void {
     const { startKind: kind, placement } = start.end;
     if (!kind) return;
-    this.starts = this.starts.filter((other) => other !== start);
+    // An earlier start with the same number would otherwise reach a stray stop, pages later.
+    const isAbandoned = (other: LocatedEnd) =>
+      other.end.key === start.end.key &&
+      isInSameVoice(other, start) &&
+      other.measureIndex < start.measureIndex - 1;
+    for (const other of this.starts) if (isAbandoned(other)) this.countLoss(other);
+    this.starts = this.starts.filter((other) => other !== start && !isAbandoned(other));
     const id = createId();
     for (const { staff, offset, voiceNumber, graceIndex, end } of [start, stop]) {
       const marker: Mutable<SpannerMarker> = { id, kind, edge: end.startKind ? 'start' : 'end', offset };
