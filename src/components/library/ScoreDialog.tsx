@@ -44,7 +44,7 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
             { title: 'Rename', icon: 'edit', onPress: () => showDialog('rename') },
             { title: 'Duplicate', icon: 'copy', onPress: () => action.runAction(duplicateScore) },
             {
-              title: 'Version History',
+              title: 'Version history',
               icon: 'history',
               onPress: () =>
                 router.navigate({ pathname: '/score/[scoreId]/history', params: { scoreId: summary.id } }),

@@ -1,5 +1,8 @@
-import { Sheet } from '@/src/components/controls/Sheet';
+import { useLocalSearchParams } from 'expo-router';
+
+import { VersionScreen } from '@/src/components/history/VersionScreen';
 
 export default function VersionRoute() {
-  return <Sheet title="Version">{null}</Sheet>;
+  const { scoreId, versionId } = useLocalSearchParams<{ scoreId: string; versionId: string }>();
+  return <VersionScreen scoreId={scoreId} versionId={versionId} />;
 }
