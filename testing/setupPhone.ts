@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import './audio/nativeMocks';
 import './drive/nativeMocks';
+import './editor/nativeMocks';
 import './files/nativeMocks';
 import './plan/nativeMocks';
 import './storage/nativeMocks';
