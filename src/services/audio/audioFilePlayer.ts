@@ -19,6 +19,7 @@ function playSource(source: AudioSource, onEnd: () => void): () => void {
     subscription.remove();
     player.pause();
     player.remove();
+    player.release();
   };
 }
 

@@ -9,6 +9,7 @@ const player = {
   play: jest.fn(),
   pause: jest.fn(),
   remove: jest.fn(),
+  release: jest.fn(),
   addListener: jest.fn((_name: string, _listener: (status: object) => void) => ({ remove: jest.fn() })),
 };
 
@@ -40,5 +41,5 @@ it.each([
 it('releases the player when it is stopped', () => {
   deviceAudioFilePlayer.playFile('file:///export.mp3', onEnd)();
 
-  expect(player.remove).toHaveBeenCalled();
+  expect(player.release).toHaveBeenCalled();
 });
