@@ -31,7 +31,7 @@ import {
   type StaffPassage,
   type Timeline,
 } from './passage';
-import { findSections } from './rebarSections';
+import { findSections, slurAcrossPadding } from './rebarSections';
 import { createMeasureRange, listStaves, type MeasureRange } from './selection';
 
 /** An event with only `offset`, `duration` and `notes`. */
@@ -232,11 +232,16 @@ function rebarSection(score: Score, section: MeasureRange, timeSignature: TimeSi
  */
 export function rebarMeasures(draft: ScoreDraft, range: MeasureRange, timeSignature: TimeSignature): void {
   const score = draft.original;
-  const rebarred = findSections(score.measures, range, getTimeSignatureLength(timeSignature)).flatMap(
+  const sections = findSections(score.measures, range, getTimeSignatureLength(timeSignature)).map(
     (section) =>
       section.isPickup
         ? [{ ...score.measures[section.firstIndex], timeSignature }]
         : rebarSection(score, section, timeSignature),
   );
-  draft.spliceMeasures(range.firstIndex, range.lastIndex - range.firstIndex + 1, rebarred);
+  draft.spliceMeasures(range.firstIndex, range.lastIndex - range.firstIndex + 1, sections.flat());
+  let nextIndex = range.firstIndex;
+  for (const measures of sections) {
+    nextIndex += measures.length;
+    if (nextIndex < draft.measures.length) slurAcrossPadding(draft, nextIndex - 1);
+  }
 }

@@ -1,8 +1,12 @@
-import { compareFractions } from '@/src/score/fraction';
-import { getMeasureLength, getMetricOffset } from '@/src/score/measure';
+import { compareFractions, ZERO } from '@/src/score/fraction';
+import { getMeasureLength, getMetricOffset, getStaff } from '@/src/score/measure';
+import { findTieTarget } from '@/src/score/ties';
 import type { Fraction, Measure } from '@/src/score/types';
 import { isAtMeasureStart } from './commands/measureMarks';
-import type { MeasureRange } from './selection';
+import type { ScoreDraft } from './draft';
+import { listStaves, type MeasureRange } from './selection';
+import { addSpanner } from './spannerEnds';
+import { findEventAt } from './traversal';
 
 /** Measures that are re-barred together. */
 export interface Section extends MeasureRange {
@@ -55,4 +59,20 @@ export function findSections(
     }
   }
   return sections;
+}
+
+/** A tie cannot reach across the rests that pad the last measure of a section, so a slur takes its place. */
+export function slurAcrossPadding(draft: ScoreDraft, measureIndex: number): void {
+  for (const staff of listStaves(draft.original)) {
+    for (const { number, events } of getStaff(draft.measures[measureIndex], staff).voices) {
+      const event = events[events.length - 1];
+      const start = { ...staff, voiceNumber: number, measureIndex, offset: event.offset };
+      const end = { ...start, measureIndex: measureIndex + 1, offset: ZERO };
+      const isTieBroken = event.notes.some(
+        (note) => note.tieNext && !findTieTarget(draft.measures, start, event, note),
+      );
+      if (isTieBroken && findEventAt(draft.measures, end)?.event.notes.length)
+        addSpanner(draft, 'slur', start, end);
+    }
+  }
 }

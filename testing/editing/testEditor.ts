@@ -13,11 +13,7 @@ import { getMidiKey, parsePitch } from '@/src/score/pitch';
 import type { Duration, EventAddress, InstrumentId, Score } from '@/src/score/types';
 import { formatEvent, parseVoice } from '@/src/score/voiceText';
 
-export interface Location {
-  readonly partIndex?: number;
-  readonly staffIndex?: number;
-  readonly voiceNumber?: number;
-}
+import type { VoiceIndexes } from '../formatMusic';
 
 /** Parses a note value such as "4." for a dotted quarter. */
 export function parseDuration(text: string): Duration {
@@ -32,18 +28,18 @@ export function getAddress(
   score: Score,
   measureIndex: number,
   offsetText = '0/1',
-  location: Location = {},
+  indexes: VoiceIndexes = {},
 ): EventAddress {
-  const { partIndex = 0, staffIndex = 0, voiceNumber = 1 } = location;
+  const { partIndex = 0, staffIndex = 0, voiceNumber = 1 } = indexes;
   const [numerator, denominator] = offsetText.split('/').map(Number);
   const offset = createFraction(numerator, denominator);
   return { partId: score.parts[partIndex].id, staffIndex, voiceNumber, measureIndex, offset };
 }
 
 /** Returns one voice as text, with the rests that pad it. An event in a tuplet ends with "t". */
-export function formatMusic(score: Score, location: Location = {}): string {
+export function formatPaddedMusic(score: Score, indexes: VoiceIndexes = {}): string {
   const formatMeasure = (measureIndex: number) =>
-    getPaddedEvents(score.measures, getAddress(score, measureIndex, '0/1', location))
+    getPaddedEvents(score.measures, getAddress(score, measureIndex, '0/1', indexes))
       .map((event) => formatEvent(event) + (event.duration.tuplet ? 't' : ''))
       .join(' ');
   return score.measures.map((_, measureIndex) => formatMeasure(measureIndex)).join(' | ');
@@ -77,37 +73,37 @@ export class TestEditor {
     return this;
   }
 
-  tap(measureIndex: number, offsetText?: string, location?: Location & { noteIndex?: number }): this {
+  tap(measureIndex: number, offsetText?: string, indexes?: VoiceIndexes & { noteIndex?: number }): this {
     this.selection = createCursor(
-      getAddress(this.score, measureIndex, offsetText, location),
-      location?.noteIndex,
+      getAddress(this.score, measureIndex, offsetText, indexes),
+      indexes?.noteIndex,
     );
     return this;
   }
 
   /** Extends the selection through the event at the given time. */
-  extendTo(measureIndex: number, offsetText?: string, location?: Location): this {
-    const focus = getAddress(this.score, measureIndex, offsetText, location);
+  extendTo(measureIndex: number, offsetText?: string, indexes?: VoiceIndexes): this {
+    const focus = getAddress(this.score, measureIndex, offsetText, indexes);
     this.selection = createRange(this.score, this.selection.address, focus);
     return this;
   }
 
-  getMusic(location?: Location): string {
-    return formatMusic(this.score, location);
+  getMusic(indexes?: VoiceIndexes): string {
+    return formatPaddedMusic(this.score, indexes);
   }
 
-  getEvent(measureIndex: number, offsetText?: string, location?: Location) {
-    return findEvent(this.score, getAddress(this.score, measureIndex, offsetText, location));
+  getEvent(measureIndex: number, offsetText?: string, indexes?: VoiceIndexes) {
+    return findEvent(this.score, getAddress(this.score, measureIndex, offsetText, indexes));
   }
 
-  getStaff(measureIndex: number, location?: Location) {
-    return getStaff(this.score.measures[measureIndex], getAddress(this.score, measureIndex, '0/1', location));
+  getStaff(measureIndex: number, indexes?: VoiceIndexes) {
+    return getStaff(this.score.measures[measureIndex], getAddress(this.score, measureIndex, '0/1', indexes));
   }
 
   /** Returns the spanner ends of a staff, such as "slur start 0:1/4". */
-  listSpannerEnds(location?: Location): string[] {
+  listSpannerEnds(indexes?: VoiceIndexes): string[] {
     return this.score.measures.flatMap((_, measureIndex) =>
-      (this.getStaff(measureIndex, location).spannerMarkers ?? [])
+      (this.getStaff(measureIndex, indexes).spannerMarkers ?? [])
         .map(({ kind, edge, offset }) => `${kind} ${edge} ${measureIndex}:${formatFraction(offset)}`)
         .sort()
         .reverse(),

@@ -23,6 +23,8 @@ import { getMeasureLength } from '@/src/score/measure';
 import { getIntervalFifths } from '@/src/score/transposition';
 import { colors, radii, spacing } from '@/src/theme';
 
+import { ConfirmButton } from './ConfirmButton';
+
 const VOLTA_PASSES = [1, 2, 3, 4, 5, 6];
 /** A measure's length changes by eighths, or by the beat of a meter that counts shorter notes. */
 const LENGTH_STEP_DENOMINATOR = 8;
@@ -78,10 +80,9 @@ export function CustomTupletControl() {
         maximum={MAX_TUPLET_NUMBER}
         onChange={setNormal}
       />
-      <Chip
+      <ConfirmButton
         label={`Apply ${actual}:${normal} tuplet`}
         text="Apply"
-        isSelected={actual !== normal}
         isDisabled={actual === normal}
         onPress={applyTuplet}
       />
@@ -112,10 +113,9 @@ export function CustomTimeControl() {
         formatValue={(index) => String(TIME_DENOMINATORS[index])}
         onChange={setDenominatorIndex}
       />
-      <Chip
+      <ConfirmButton
         label={`Apply ${numerator}/${denominator} time`}
         text="Apply"
-        isSelected
         onPress={() => editor.getState().runCommand(setTimeSignature, { numerator, denominator })}
       />
     </ControlRow>

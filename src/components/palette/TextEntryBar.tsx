@@ -4,13 +4,14 @@ import { AppText } from '@/src/components/controls/AppText';
 import { Chip } from '@/src/components/controls/Chip';
 import { FieldError } from '@/src/components/controls/FieldError';
 import { IconButton } from '@/src/components/controls/IconButton';
-import { Touchable } from '@/src/components/controls/Touchable';
 import { MAX_TEXT_LENGTH } from '@/src/editing/commands/directions';
 import { MAX_VERSE_COUNT } from '@/src/editing/commands/lyrics';
+import { createCursor } from '@/src/editing/selection';
 import type { TextEntry } from '@/src/editing/textEntry';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 import { colors, radii, sizes, spacing, textStyles } from '@/src/theme';
 
+import { ConfirmButton } from './ConfirmButton';
 import { getTextEntryDescription } from './textEntryDescriptions';
 
 /** A pasted verse fits, and one change rewrites a bounded number of notes. */
@@ -46,7 +47,7 @@ function ShortcutRow({ entry }: { entry: TextEntry }) {
   const { label, shortcutKeys } = getTextEntryDescription(target);
   const changeVerse = (verse: number) => {
     // The next verse starts where this one did.
-    select({ kind: 'cursor', address: entry.start });
+    select(createCursor(entry.start));
     startTextEntry({ kind: 'lyric', verse });
   };
   return (
@@ -69,7 +70,7 @@ function ShortcutRow({ entry }: { entry: TextEntry }) {
           key={key.label}
           label={key.label}
           text={key.caption}
-          onPress={() => changeTextEntry({ text: text + key.text })}
+          onPress={() => changeTextEntry({ text: key.isWholeText ? key.text : text + key.text })}
         />
       ))}
       {target.kind === 'lyric' &&
@@ -130,12 +131,16 @@ export function TextEntryBar() {
           <EntryInput
             aria-label="Beats per minute"
             inputMode="numeric"
-            placeholder="BPM"
             maxLength={MAX_BPM_DIGIT_COUNT}
             value={entry.bpmText}
             onChangeText={(text) => changeTextEntry({ bpmText: text.replace(/\D/g, '') })}
             style={styles.bpm}
           />
+        )}
+        {entry.target.kind === 'tempo' && (
+          <AppText variant="toolLabel" color="textSecondary" aria-hidden>
+            BPM
+          </AppText>
         )}
         {stepName !== undefined && (
           <View style={styles.arrows}>
@@ -151,11 +156,7 @@ export function TextEntryBar() {
             />
           </View>
         )}
-        <Touchable label="Done" hint="Closes the keyboard" onPress={finishTextEntry} style={styles.done}>
-          <AppText variant="control" color="onAccent" maxFontSizeMultiplier={1.3}>
-            Done
-          </AppText>
-        </Touchable>
+        <ConfirmButton label="Done" text="Done" onPress={finishTextEntry} />
       </View>
     </View>
   );
@@ -181,13 +182,6 @@ const styles = StyleSheet.create({
     fontSize: textStyles.body.fontSize,
   },
   text: { flex: 1, minWidth: 0 },
-  bpm: { width: 72, textAlign: 'center' },
+  bpm: { width: 60, textAlign: 'center' },
   arrows: { flexDirection: 'row' },
-  done: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.card,
-    borderRadius: radii.control,
-    backgroundColor: colors.accent,
-  },
 });

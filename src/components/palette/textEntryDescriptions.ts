@@ -5,8 +5,9 @@ import type { TextTarget } from '@/src/editing/textEntry';
 export interface ShortcutKey {
   readonly label: string;
   readonly caption: string;
-  /** What the key appends to the text. */
   readonly text: string;
+  /** Replaces the typed text instead of continuing it. */
+  readonly isWholeText?: boolean;
 }
 
 export interface TextEntryDescription {
@@ -19,8 +20,8 @@ export interface TextEntryDescription {
   readonly shortcutKeys: readonly ShortcutKey[];
 }
 
-function createKeys(texts: readonly string[]): ShortcutKey[] {
-  return texts.map((text) => ({ label: `Type ${text}`, caption: text, text }));
+function createKeys(texts: readonly string[], isWholeText = false): ShortcutKey[] {
+  return texts.map((text) => ({ label: `Type ${text}`, caption: text, text, isWholeText }));
 }
 
 const DESCRIPTIONS = {
@@ -50,7 +51,7 @@ const DESCRIPTIONS = {
     placeholder: 'Text above the staff',
     autoCapitalize: 'none',
     stepName: 'note',
-    shortcutKeys: createKeys(['dolce', 'espress.', 'legato', 'pizz.', 'arco', 'Solo', 'Tutti']),
+    shortcutKeys: createKeys(['dolce', 'espress.', 'legato', 'pizz.', 'arco', 'Solo', 'Tutti'], true),
   },
   textBelow: {
     label: 'Text below',
@@ -63,16 +64,10 @@ const DESCRIPTIONS = {
     label: 'Tempo words',
     placeholder: 'Words, such as Allegro',
     autoCapitalize: 'sentences',
-    shortcutKeys: createKeys([
-      'Adagio',
-      'Andante',
-      'Moderato',
-      'Allegro',
-      'Presto',
-      'rit.',
-      'accel.',
-      'a tempo',
-    ]),
+    shortcutKeys: createKeys(
+      ['Adagio', 'Andante', 'Moderato', 'Allegro', 'Presto', 'rit.', 'accel.', 'a tempo'],
+      true,
+    ),
   },
   rehearsal: {
     label: 'Rehearsal mark',

@@ -61,6 +61,13 @@ it('keeps a key change before the same note', () => {
   expect(editor.score.measures.map((measure) => measure.key.fifths)).toEqual([0, 0, 2]);
 });
 
+it('draws a slur for a tie that padding interrupts', () => {
+  const editor = editMusic('C4~/1|C4/2.')
+    .run(toggleMeasureMark, REPEAT_END_MARK)
+    .run(setTimeSignature, THREE_FOUR);
+  expect(editor.listSpannerEnds()).toEqual(['slur start 1:0/1', 'slur end 2:0/1']);
+});
+
 it('keeps a pickup', () => {
   const editor = editMusic('G3/4|C4/2. D4/4', { pickupLength: createFraction(1, 4) }).run(
     setTimeSignature,

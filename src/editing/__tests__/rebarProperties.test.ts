@@ -43,7 +43,12 @@ function sumSoundingTicks(score: Score): Map<string, number> {
   );
 }
 
-function listMarkNames(score: Score): string[] {
+function listSpannerIds(score: Score): string[] {
+  return listStaffMeasures(score).flatMap(({ staff }) => (staff.spannerMarkers ?? []).map(({ id }) => id));
+}
+
+/** Counts only the spanners of `spannerIds`, since an interrupted tie adds a slur. */
+function listMarkNames(score: Score, spannerIds: readonly string[]): string[] {
   const staves = listStaffMeasures(score).map(({ staff }) => staff);
   const events = staves.flatMap((staff) => staff.voices).flatMap((voice) => voice.events);
   return [
@@ -53,7 +58,10 @@ function listMarkNames(score: Score): string[] {
       ...[measure.hasRepeatStart && 'repeatStart', measure.repeatCount && 'repeatEnd', measure.barline],
     ]),
     ...staves
-      .flatMap((staff) => [...(staff.directions ?? []), ...(staff.spannerMarkers ?? [])])
+      .flatMap((staff) => [
+        ...(staff.directions ?? []),
+        ...(staff.spannerMarkers ?? []).filter(({ id }) => spannerIds.includes(id)),
+      ])
       .map(({ kind }) => kind),
     ...events.flatMap((event) => [
       ...(event.articulations ?? []),
@@ -70,16 +78,25 @@ function listMarkNames(score: Score): string[] {
     .sort();
 }
 
-it.each([
-  ['note', sumSoundingTicks],
-  ['mark', listMarkNames],
-])('loses no %s when it re-bars any score', (_name, summarize) => {
+function checkRebarring(check: (before: Score, after: Score) => void): void {
   fc.assert(
     fc.property(arbitraryScore, arbitraryTimeSignature, (score, timeSignature) => {
       const selection = createStartCursor(score, FULL_SCORE_VIEW);
       const result = applyCommand({ score, selection }, setTimeSignature, timeSignature);
       fc.pre('score' in result);
-      expect(summarize(result.score)).toEqual(summarize(score));
+      check(score, result.score);
     }),
+  );
+}
+
+it('loses no note when it re-bars any score', () => {
+  checkRebarring((before, after) => expect(sumSoundingTicks(after)).toEqual(sumSoundingTicks(before)));
+});
+
+it('loses no mark when it re-bars any score', () => {
+  checkRebarring((before, after) =>
+    expect(listMarkNames(after, listSpannerIds(before))).toEqual(
+      listMarkNames(before, listSpannerIds(before)),
+    ),
   );
 });

@@ -51,6 +51,20 @@ it('restores the plain notes on a second tap', () => {
   expect(editor.getMusic()).toBe('C4/8 D4/8 E4/8 F4/8');
 });
 
+it('shortens the notes of a removed tuplet when they have no room', () => {
+  const editor = editMusic('3:2[ C4/8 D4 E4 ] F4/4', TWO_FOUR).run(toggleTuplet, TRIPLET, EIGHTH);
+  expect(editor.getMusic()).toBe('C4/16 D4/16 E4/16 r/16 F4/4');
+});
+
+it('changes the ratio of a tuplet within its time', () => {
+  const editor = editMusic('3:2[ C4/8 D4 E4 ] F4/4', TWO_FOUR).run(
+    toggleTuplet,
+    { actual: 5, normal: 4 },
+    EIGHTH,
+  );
+  expect(editor.getMusic()).toBe('C4/16t D4/16t E4/16t r/16t r/16t F4/4');
+});
+
 it('spreads a duplet over a dotted beat', () => {
   const editor = editMusic('', { timeSignature: { numerator: 6, denominator: 8 } });
   expect(editor.run(toggleTuplet, { actual: 2, normal: 3 }, EIGHTH).enter('C4/8 D4/8').getMusic()).toBe(

@@ -42,3 +42,11 @@ export function deleteSelection(score: Score, selection: Selection): Edit {
     return previous ? createEntrySelection(draft, previous) : createCursor(address);
   });
 }
+
+/** Deletes what `copySelection` copies: whole events, also when one of their notes or marks is selected. */
+export function deleteCopiedMusic(score: Score, selection: Selection): Edit {
+  if (selection.kind === 'range') return deleteSelection(score, selection);
+  return editScore(score, createCursor(selection.address), (draft) => {
+    for (const piece of getSelectedPieces(score, selection)) deleteEvent(draft, piece);
+  });
+}

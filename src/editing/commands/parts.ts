@@ -27,6 +27,11 @@ function setPartField<Key extends keyof Part>(
   return updatePart(score, partId, (part) => (part[key] === value ? part : { ...part, [key]: value }));
 }
 
+/** The staves of a range may no longer be adjacent after the parts change. */
+function collapseRange(selection: Selection): Selection {
+  return selection.kind === 'range' ? createCursor(selection.address) : selection;
+}
+
 /** A second flute becomes "Flute 2", so that the view switcher and exported parts tell them apart. */
 function numberPart(part: Part, others: readonly Part[]): Part {
   const names = new Set(others.map((other) => other.name));
@@ -59,9 +64,11 @@ export function removePart(score: Score, selection: Selection, partId: string): 
     return { ...measure, parts: measureParts };
   });
   const { address } = selection;
-  const keptAddress =
-    address.partId === partId ? { ...address, partId: parts[0].id, staffIndex: 0, voiceNumber: 1 } : address;
-  return { score: { ...score, parts, measures }, selection: createCursor(keptAddress) };
+  const keptSelection =
+    address.partId === partId
+      ? createCursor({ ...address, partId: parts[0].id, staffIndex: 0, voiceNumber: 1 })
+      : collapseRange(selection);
+  return { score: { ...score, parts, measures }, selection: keptSelection };
 }
 
 /** Moves a part so that it has `partIndex` in `score.parts`. */
@@ -70,7 +77,7 @@ export function movePart(score: Score, selection: Selection, partId: string, par
   const parts = score.parts.filter((other) => other !== part);
   parts.splice(Math.max(partIndex, 0), 0, part);
   if (parts.indexOf(part) === score.parts.indexOf(part)) return { score, selection };
-  return { score: { ...score, parts }, selection: createCursor(selection.address) };
+  return { score: { ...score, parts }, selection: collapseRange(selection) };
 }
 
 export function renamePart(

@@ -1,4 +1,5 @@
 import { findPlainDuration, getDurationLength } from '@/src/score/duration';
+import { DURATION_BASES } from '@/src/score/enums';
 import {
   addFractions,
   areFractionsEqual,
@@ -22,7 +23,7 @@ import { editScore } from '../editScore';
 import { mapItems, setField } from '../fields';
 import { createCursor, type RangeSelection, type Selection } from '../selection';
 import type { Span } from '../splitEvent';
-import { findEventAt, hasNotes } from '../traversal';
+import { findEventAt, findNextEvent, getEndPosition, hasNotes } from '../traversal';
 import {
   createFillRests,
   createRest,
@@ -86,17 +87,28 @@ function getAdjacentEvents(draft: ScoreDraft, address: EventAddress): ScoreEvent
   return adjacent;
 }
 
-/** Writes a tuplet of `ratio.actual` times `unit` at `address`. The notes from there move into it, and rests fill it. */
-function writeTuplet(draft: ScoreDraft, address: EventAddress, ratio: TupletRatio, unit: Duration): void {
+/** Writes a tuplet of `ratio.actual` times `unit` at `address`. `sources` move into it as far as they fit, and rests fill it. */
+function writeTuplet(
+  draft: ScoreDraft,
+  address: EventAddress,
+  ratio: TupletRatio,
+  unit: Duration,
+  sources: readonly ScoreEvent[],
+): void {
   const { measureIndex, offset } = address;
   const unitDuration = scaleDuration(unit, [ratio]);
   const unitLength = getDurationLength(unitDuration);
-  const tuplet: Tuplet = { ...ratio, offset, length: scaleFraction(unitLength, ratio.actual) };
+  const tuplet: Tuplet = {
+    actual: ratio.actual,
+    normal: ratio.normal,
+    offset,
+    length: scaleFraction(unitLength, ratio.actual),
+  };
   const span = getTupletSpan(tuplet);
   if (compareFractions(span.end, getMeasureLength(draft.measures[measureIndex])) > 0) {
     throw new EditRefusal('This tuplet does not fit in the measure. Choose a shorter note');
   }
-  const moved = rescaleEvents(getAdjacentEvents(draft, address), span, [ratio]);
+  const moved = rescaleEvents(sources, span, [ratio]);
   const rests: ScoreEvent[] = [];
   let restsStart = span.end;
   while (compareFractions(subtractFractions(restsStart, unitLength), moved.end) >= 0) {
@@ -108,9 +120,12 @@ function writeTuplet(draft: ScoreDraft, address: EventAddress, ratio: TupletRati
     ...createFillRests({ start: moved.end, end: restsStart }, [ratio]),
     ...rests,
   ];
-  const last = moved.sources.at(-1);
-  const movedEnd = last ? addFractions(last.offset, getDurationLength(last.duration)) : offset;
-  if (last) replaceSpan(draft, address, { measureIndex, start: offset, end: movedEnd, events: [] });
+  const lastSource = moved.sources.at(-1);
+  const lastMoved = lastSource && findEventAt(draft.measures, { ...address, offset: lastSource.offset });
+  if (lastMoved) {
+    const end = getEndPosition(draft.measures, lastMoved).offset;
+    replaceSpan(draft, address, { measureIndex, start: offset, end, events: [] });
+  }
   replaceSpan(draft, address, { measureIndex, ...span, events, tuplets: [tuplet] });
   moveSlurEnds(draft, address, moved);
 }
@@ -121,38 +136,66 @@ function reselect(draft: ScoreDraft, selection: Selection, address: EventAddress
   return located && hasNotes(located.event) ? createEntrySelection(draft, located) : createCursor(address);
 }
 
-/** Gives the notes of the innermost tuplet at the selection their plain lengths. Refuses when they have no room. */
-export function removeTuplet(score: Score, selection: Selection): Edit {
-  const { address } = selection;
-  const tuplets = findTupletsAt(score.measures, address);
-  const tuplet = tuplets.at(-1);
-  if (!tuplet) return { score, selection };
-  const enclosingTuplets = tuplets.slice(0, -1);
-  const measure = score.measures[address.measureIndex];
-  const { events = [], tuplets: allTuplets = [] } = findVoice(measure, address) ?? {};
+/** Returns the events of `tuplet` up to its last note. Refuses a tuplet that holds another. */
+function getTupletNotes(score: Score, address: EventAddress, tuplet: Tuplet): ScoreEvent[] {
+  const { events = [], tuplets = [] } = findVoice(score.measures[address.measureIndex], address) ?? {};
   const span = getTupletSpan(tuplet);
-  if (allTuplets.some((other) => !tuplets.includes(other) && isSpanInside(getTupletSpan(other), span))) {
+  if (tuplets.slice(tuplets.indexOf(tuplet) + 1).some((other) => isSpanInside(getTupletSpan(other), span))) {
     throw new EditRefusal('Remove the inner tuplet first');
   }
   const members = events.filter((event) => isInSpan(event.offset, span));
-  const sources = members.slice(0, members.map(hasNotes).lastIndexOf(true) + 1);
-  const nextOffset =
-    events[events.indexOf(members[members.length - 1]) + 1]?.offset ?? getMeasureLength(measure);
-  const room = { start: span.start, end: enclosingTuplets.length > 0 ? span.end : nextOffset };
+  return members.slice(0, members.map(hasNotes).lastIndexOf(true) + 1);
+}
+
+function halveDuration(event: ScoreEvent): ScoreEvent {
+  const base = DURATION_BASES.at(DURATION_BASES.indexOf(event.duration.base) + 1);
+  if (!base) throw new EditRefusal('These notes have no room outside their tuplet');
+  return { ...event, duration: { ...event.duration, base } };
+}
+
+/** Gives the notes of the innermost tuplet at the selection their plain lengths, or shorter ones where those have no room. */
+export function removeTuplet(score: Score, selection: Selection): Edit {
+  const { address } = selection;
+  const { measureIndex } = address;
+  const enclosingTuplets = findTupletsAt(score.measures, address);
+  const tuplet = enclosingTuplets.pop();
+  if (!tuplet) return { score, selection };
+  const span = getTupletSpan(tuplet);
+  const next = findNextEvent(score.measures, address, (event) => !isInSpan(event.offset, span), measureIndex);
+  const silenceEnd = next?.address.offset ?? getMeasureLength(score.measures[measureIndex]);
+  const room = { start: span.start, end: enclosingTuplets.length > 0 ? span.end : silenceEnd };
+  const notes = getTupletNotes(score, address, tuplet);
+  let sources = notes;
+  while (rescaleEvents(sources, room, enclosingTuplets).events.length < notes.length)
+    sources = sources.map(halveDuration);
   const moved = rescaleEvents(sources, room, enclosingTuplets);
   const start = { ...address, offset: span.start };
   const edit = editScore(score, selection, (draft) => {
-    replaceSpan(draft, address, {
-      measureIndex: address.measureIndex,
-      ...span,
-      events: moved.events,
-      enclosingTuplets,
-    });
+    replaceSpan(draft, address, { measureIndex, ...span, events: moved.events, enclosingTuplets });
     moveSlurEnds(draft, address, moved);
-    return moved.events.length === 1 ? reselect(draft, selection, start) : createCursor(start);
+    return notes.length === 1 ? reselect(draft, selection, start) : createCursor(start);
   });
-  const isComplete = moved.events.length === sources.length;
-  return isComplete ? edit : { ...edit, message: 'Notes that no longer fit were removed' };
+  return sources === notes ? edit : { ...edit, message: 'The notes were shortened to fit' };
+}
+
+/** Divides the time of `tuplet` by another `ratio`, with one of its notes on each division. */
+function redivideTuplet(score: Score, selection: Selection, tuplet: Tuplet, ratio: TupletRatio): Edit {
+  const start = { ...selection.address, offset: tuplet.offset };
+  const notes = getTupletNotes(score, start, tuplet);
+  const unit = findPlainDuration(scaleFraction(tuplet.length, 1, ratio.normal));
+  if (!unit || findTupletsAt(score.measures, start).length > 1)
+    throw new EditRefusal('Remove this tuplet first');
+  if (notes.length > ratio.actual) throw new EditRefusal(`This tuplet has more than ${ratio.actual} notes`);
+  return editScore(score, selection, (draft) => {
+    writeTuplet(
+      draft,
+      start,
+      ratio,
+      unit,
+      notes.map((event) => ({ ...event, duration: unit })),
+    );
+    return notes.length === 1 ? reselect(draft, selection, start) : createCursor(start);
+  });
 }
 
 /** Right after entry, a new duration or a finished tuplet means that the user is preparing the next note. */
@@ -204,9 +247,8 @@ export function toggleTuplet(
   }
   const present = findSelectedTuplet(score, selection, inputDuration);
   if (present) {
-    const removal = removeTuplet(score, selection);
-    if (present.actual === ratio.actual && present.normal === ratio.normal) return removal;
-    return { ...removal, ...toggleTuplet(removal.score, removal.selection, ratio, inputDuration) };
+    const isSameRatio = present.actual === ratio.actual && present.normal === ratio.normal;
+    return isSameRatio ? removeTuplet(score, selection) : redivideTuplet(score, selection, present, ratio);
   }
   const isForNextNote = isTupletForNextNote(score, selection, inputDuration);
   return editScore(score, selection, (draft) => {
@@ -215,7 +257,7 @@ export function toggleTuplet(
     const first = isForNextNote ? undefined : findEventAt(draft.measures, address)?.event;
     const noteDuration = first && hasNotes(first) ? first.duration : inputDuration;
     const unit = (selection.kind === 'range' && findRangeUnit(selection, ratio)) || noteDuration;
-    writeTuplet(draft, address, { actual: ratio.actual, normal: ratio.normal }, unit);
+    writeTuplet(draft, address, ratio, unit, getAdjacentEvents(draft, address));
     return isForNextNote ? createCursor(address) : reselect(draft, selection, address);
   });
 }

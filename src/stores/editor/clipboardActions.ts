@@ -1,7 +1,6 @@
 import { catchRefusal } from '@/src/editing/command';
 import { copySelection, paste } from '@/src/editing/commands/clipboard';
-import { deleteSelection } from '@/src/editing/commands/deletion';
-import { createCursor } from '@/src/editing/selection';
+import { deleteCopiedMusic } from '@/src/editing/commands/deletion';
 
 import { getEditState, type ClipboardActions, type EditorSlice } from './editorState';
 
@@ -21,11 +20,7 @@ export const createClipboardActions: EditorSlice<ClipboardActions> = (set, get) 
     },
 
     cut() {
-      if (!fillClipboard()) return;
-      // A whole event was copied, also when one of its notes or marks is selected.
-      get().runCommand((score, selection) =>
-        deleteSelection(score, selection.kind === 'range' ? selection : createCursor(selection.address)),
-      );
+      if (fillClipboard()) get().runCommand(deleteCopiedMusic);
     },
 
     paste() {

@@ -113,11 +113,11 @@ export const REPEAT_ITEMS: readonly PaletteItem[] = [
   createNavigationItem('segno', { glyph: 'segno' }),
   createNavigationItem('coda', { glyph: 'coda', staffSpace: 5.5 }),
   createNavigationItem('toCoda', { glyph: 'coda', staffSpace: 4 }),
-  createNavigationItem('fine', { text: 'Fine', isItalic: true }, 'Stop here'),
+  createNavigationItem('fine', { text: 'Fine', isItalic: true }, 'Stop'),
   createNavigationItem('daCapo', { text: 'D.C.', isItalic: true }, 'To start'),
   createNavigationItem('daCapoAlFine', { text: 'D.C.', isItalic: true }, 'al Fine'),
   createNavigationItem('daCapoAlCoda', { text: 'D.C.', isItalic: true }, 'al Coda'),
-  createNavigationItem('dalSegno', { text: 'D.S.', isItalic: true }, 'To segno'),
+  createNavigationItem('dalSegno', { text: 'D.S.', isItalic: true }, 'To sign'),
   createNavigationItem('dalSegnoAlFine', { text: 'D.S.', isItalic: true }, 'al Fine'),
   createNavigationItem('dalSegnoAlCoda', { text: 'D.S.', isItalic: true }, 'al Coda'),
 ];
@@ -125,14 +125,14 @@ export const REPEAT_ITEMS: readonly PaletteItem[] = [
 export const MEASURE_ITEMS: readonly PaletteItem[] = [
   {
     label: 'Insert measure before',
-    caption: 'Add before',
-    icon: { symbol: 'insertBefore' },
+    caption: 'Before',
+    icon: { text: '+1' },
     ...createAction(insertMeasures, 'before'),
   },
   {
     label: 'Insert measure after',
-    caption: 'Add after',
-    icon: { symbol: 'insertAfter' },
+    caption: 'After',
+    icon: { text: '+1' },
     ...createAction(insertMeasures, 'after'),
   },
   {

@@ -145,18 +145,20 @@ export const MARK_ITEMS: readonly PaletteItem[] = [
   createOrnamentItem('trill', 'ornamentTrill'),
   {
     label: 'Grace note',
+    caption: 'Grace',
     icon: { glyph: 'graceNoteAcciaccaturaStemUp', staffSpace: 8 },
     ...createToggle(isGraceNoteActive, toggleGraceNote, true),
   },
   {
-    label: 'Long grace',
+    label: 'Long grace note',
+    caption: 'No slash',
     icon: { glyph: 'graceNoteAppoggiaturaStemUp', staffSpace: 8 },
     ...createToggle(isGraceNoteActive, toggleGraceNote, false),
   },
   {
     label: 'Add another grace note',
-    caption: 'Extra grace',
-    icon: { symbol: 'add' },
+    caption: '+ Grace',
+    icon: { glyph: 'note16thUp', staffSpace: 5 },
     ...createAction(addGraceNote, false),
   },
   createArticulationItem('breathMark', 'breathMarkComma'),

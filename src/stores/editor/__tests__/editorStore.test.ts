@@ -3,7 +3,7 @@ import { addPart, removePart, setPartVolume } from '@/src/editing/commands/parts
 import { createCursor } from '@/src/editing/selection';
 import { buildScore } from '@/src/score/buildScore';
 import { openTestEditor } from '@/testing/editing/openTestEditor';
-import { createKeyInput, formatMusic, getAddress } from '@/testing/editing/testEditor';
+import { createKeyInput, formatPaddedMusic, getAddress } from '@/testing/editing/testEditor';
 
 import { MAX_UNDO_STEP_COUNT } from '../commandActions';
 
@@ -26,7 +26,7 @@ describe('opening and closing', () => {
     const { id } = getEditState().score;
     editor.enterNotes([C4]);
     await editor.closeScore();
-    expect(formatMusic(await stores.library.getState().readScore(id))).toBe('C4/4 r/4 r/2');
+    expect(formatPaddedMusic(await stores.library.getState().readScore(id))).toBe('C4/4 r/4 r/2');
   });
 
   it('clears the undo steps on close', async () => {
