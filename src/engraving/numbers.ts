@@ -5,15 +5,16 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return value < minimum ? minimum : value > maximum ? maximum : value;
 }
 
-/** "", ".01", … ".1", … ".99". Joining integers is several times faster than printing a float. */
-const DECIMAL_SUFFIXES = Array.from({ length: 100 }, (_, hundredths) => String(hundredths / 100).slice(1));
+/** The texts of hundredths up to the size of a page. Printing a float costs several times a lookup. */
+const coordinateTexts = new Array<string | undefined>(40_000).fill(undefined);
 
 /** Formats `value` for path data, rounded to two decimals. */
 export function formatCoordinate(value: number): string {
-  const hundredths = Math.round(value < 0 ? value * -100 : value * 100);
-  const remainder = hundredths % 100;
-  const magnitude = (hundredths - remainder) / 100 + DECIMAL_SUFFIXES[remainder];
-  return value < 0 ? '-' + magnitude : magnitude;
+  if (value < 0) return '-' + formatCoordinate(-value);
+  const hundredths = (value * 100 + 0.5) | 0;
+  // NaN also takes this path, so that a fault shows in the output.
+  if (!(value * 100 < coordinateTexts.length - 1)) return value.toFixed(2);
+  return (coordinateTexts[hundredths] ??= String(hundredths / 100));
 }
 
 /** Returns the index of the last element of ascending `values` that is at most `value`, or 0. */

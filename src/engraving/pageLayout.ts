@@ -38,7 +38,7 @@ function* engraveView(
   pageSize: PageSize,
   maxPageCount: number,
 ): Task<Page[]> {
-  const source = new ScoreSource(score, view);
+  const source = new ScoreSource(score, view, 'page');
   const pages: Page[] = [];
   const partName = view.partId === null ? '' : getPart(score, view.partId).name;
   const headingText = { title: score.title, composer: score.composer, partName };
@@ -52,9 +52,6 @@ function* engraveView(
     engraveSystem(source, layouts, {
       width: page.contentWidth,
       margins,
-      verticalMargin: 0,
-      verticalPadding: 0,
-      showsWarnings: false,
     });
   const layOutAt = (measureIndex: number) =>
     view.partId === null ? source.layOutMeasure(measureIndex) : layOutMeasureOrRests(source, measureIndex);

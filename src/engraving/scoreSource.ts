@@ -1,12 +1,14 @@
 import { getMeasureNumber, getMetricOffset } from '@/src/score/measure';
 import { getVisibleParts } from '@/src/score/parts';
-import type { Measure, MeasurePart, Part, Score, ScoreViewOptions } from '@/src/score/types';
+import type { Measure, Part, Score, ScoreViewOptions } from '@/src/score/types';
 
 import { advanceContext, EMPTY_CONTEXT } from './measure/context';
-import { areSurroundingsEqual, layOutPart } from './measure/partLayout';
+import { PartLayoutCache } from './measure/partCache';
 import { spaceMeasure } from './measure/spacing';
-import type { MeasureLayout, PartContext, PartLayout } from './measure/types';
+import type { MeasureLayout, PartContext } from './measure/types';
 import { arrangeStaves, type StaffArrangement } from './staffRows';
+
+export type Medium = 'screen' | 'page';
 
 /** Returns whether two parts look the same, whatever their mixer settings. */
 function arePartsEngravedAlike(left: Part, right: Part): boolean {
@@ -27,17 +29,19 @@ export class ScoreSource {
   /** The predecessor's array while the parts look the same, so identity tells whether they changed. */
   readonly parts: readonly Part[];
   readonly arrangement: StaffArrangement;
+  readonly medium: Medium;
   readonly isConcertPitch: boolean;
   readonly firstMeasureNumber: number;
   /** For each part. */
-  private readonly partLayouts: readonly WeakMap<MeasurePart, PartLayout>[];
+  private readonly partLayouts: readonly PartLayoutCache[];
   /** By measure index, then part. It grows as far as `getContexts` is asked. */
   private readonly contexts: (readonly PartContext[])[];
 
   /** `predecessor` must have the same `view`. */
-  constructor(score: Score, view: ScoreViewOptions, predecessor?: ScoreSource) {
+  constructor(score: Score, view: ScoreViewOptions, medium: Medium, predecessor?: ScoreSource) {
     const parts = getVisibleParts(score, view);
     this.measures = score.measures;
+    this.medium = medium;
     this.isConcertPitch = view.isConcertPitch;
     this.firstMeasureNumber = getMeasureNumber(score, 0);
     if (
@@ -54,7 +58,7 @@ export class ScoreSource {
     } else {
       this.parts = parts;
       this.arrangement = arrangeStaves(parts);
-      this.partLayouts = parts.map(() => new WeakMap());
+      this.partLayouts = parts.map(() => new PartLayoutCache(medium === 'screen'));
       this.contexts = [parts.map(() => EMPTY_CONTEXT)];
     }
   }
@@ -84,13 +88,7 @@ export class ScoreSource {
         metricOffset,
         isConcertPitch: this.isConcertPitch,
       };
-      const cache = this.partLayouts[partIndex];
-      let layout = cache.get(measure.parts[part.id]);
-      if (!layout || !areSurroundingsEqual(layout.input, input)) {
-        layout = layOutPart(input);
-        cache.set(measure.parts[part.id], layout);
-      }
-      return layout;
+      return this.partLayouts[partIndex].getLayout(input);
     });
     const { columnTimes, idealWidths, minimumWidths } = spaceMeasure(measure, parts);
     return { measureIndex, measureCount: 1, parts, columnTimes, idealWidths, minimumWidths };

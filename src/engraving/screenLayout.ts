@@ -49,9 +49,6 @@ function createCaches(firstSource: ScoreSource, width: number): Caches {
   const options: SystemOptions = {
     width,
     margins: layOutLeftMargins(firstSource, width),
-    verticalMargin: VERTICAL.screenMargin,
-    verticalPadding: VERTICAL.screenPadding,
-    showsWarnings: true,
   };
   const systems = new SystemCache((source, { firstMeasureIndex, lastMeasureIndex }) => {
     const layouts = Array.from({ length: lastMeasureIndex - firstMeasureIndex + 1 }, (_, index) =>
@@ -87,7 +84,7 @@ function createVersion(
   width: number,
   previous: Version | undefined,
 ): Version {
-  const source = new ScoreSource(score, view, previous?.source);
+  const source = new ScoreSource(score, view, 'screen', previous?.source);
   const reusable = previous?.source.parts === source.parts ? previous : undefined;
   const caches = reusable?.caches ?? createCaches(source, width);
   const breaks = caches.breaker.findBreaks(source, reusable?.breaks);

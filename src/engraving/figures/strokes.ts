@@ -4,11 +4,26 @@ import { LINE, THICKNESS } from '../style';
 import type { Figure } from '../types';
 import { composeFigure } from './compose';
 
-/** Returns a rectangle with its origin at the top left corner. */
-export function createRectangle(width: number, height: number): Figure {
+function buildRectangle(width: number, height: number): Figure {
   const heightText = formatCoordinate(height);
   const outline = 'v' + heightText + 'h' + formatCoordinate(width) + 'v-' + heightText + 'z';
   return { left: 0, top: 0, right: width, bottom: height, outline, isGlyph: false };
+}
+
+/** Stems, ledger lines and short barlines recur in few sizes. */
+const MAX_SHARED_SIZE_HUNDREDTHS = 1000;
+const sharedRectangles = new Map<number, Figure>();
+
+/** Returns a rectangle with its origin at the top left corner. */
+export function createRectangle(width: number, height: number): Figure {
+  const widthHundredths = Math.round(width * 100);
+  const heightHundredths = Math.round(height * 100);
+  if (widthHundredths + heightHundredths >= MAX_SHARED_SIZE_HUNDREDTHS) return buildRectangle(width, height);
+  const key = widthHundredths * MAX_SHARED_SIZE_HUNDREDTHS + heightHundredths;
+  let figure = sharedRectangles.get(key);
+  if (!figure)
+    sharedRectangles.set(key, (figure = buildRectangle(widthHundredths / 100, heightHundredths / 100)));
+  return figure;
 }
 
 /** Returns a parallelogram with upright ends and its origin at the top left corner. */

@@ -61,6 +61,18 @@ function advanceExtenders(openVerses: readonly number[], events: readonly ScoreE
   return verses;
 }
 
+/** A quick test that spares most measures the search for what they leave open. */
+function canLeaveOpen({ voices, spannerMarkers }: MeasureStaff): boolean {
+  if (spannerMarkers) return true;
+  for (let voiceIndex = 0; voiceIndex < voices.length; voiceIndex++) {
+    const { events } = voices[voiceIndex];
+    const { notes } = events[events.length - 1];
+    for (let index = 0; index < notes.length; index++) if (notes[index].tieNext) return true;
+    for (let index = 0; index < events.length; index++) if (events[index].lyrics) return true;
+  }
+  return false;
+}
+
 /** Returns the context that follows `measure`, given the `context` that precedes it. */
 export function advanceContext(
   context: PartContext,
@@ -69,6 +81,7 @@ export function advanceContext(
   partId: string,
 ): PartContext {
   const { staves } = measure.parts[partId];
+  if (context === EMPTY_CONTEXT && !staves.some(canLeaveOpen)) return context;
   const tiedKeys: number[] = [];
   const openExtenders: LyricLineId[] = [];
   for (let staffIndex = 0; staffIndex < staves.length; staffIndex++) {

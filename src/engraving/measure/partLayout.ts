@@ -1,12 +1,10 @@
-import { areFractionsEqual, convertToNumber } from '@/src/score/fraction';
+import { convertToNumber } from '@/src/score/fraction';
 import { getMeasureLength } from '@/src/score/measure';
-import { areTimeSignaturesEqual } from '@/src/score/meter';
 import { getStaffNotation } from '@/src/score/transposition';
 
 import { chooseAccidentals, markTieEnds } from './accidentals';
 import { ChordCollector } from './chords';
 import { anchorTrailingGraceNotes, arrangeColumn, createColumns } from './columns';
-import { areContextsEqual } from './context';
 import { placeRests } from './rests';
 import { addStaffRods, addTextRods } from './rods';
 import { directStems } from './stemDirections';
@@ -44,15 +42,4 @@ export function layOutPart(input: PartInput): PartLayout {
   const symbols = layOutSymbols(staves, notations);
   addTextRods(rods, chords, symbols, measureLength);
   return { input, chords, voices, beams, columns, symbols, rods, hasLyrics };
-}
-
-/** Returns whether two inputs that hold the same `MeasurePart` give the same layout. */
-export function areSurroundingsEqual(left: PartInput, right: PartInput): boolean {
-  return (
-    left.measure.key.fifths === right.measure.key.fifths &&
-    areTimeSignaturesEqual(left.measure.timeSignature, right.measure.timeSignature) &&
-    areFractionsEqual(getMeasureLength(left.measure), getMeasureLength(right.measure)) &&
-    areFractionsEqual(left.metricOffset, right.metricOffset) &&
-    areContextsEqual(left.context, right.context)
-  );
 }

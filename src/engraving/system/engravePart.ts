@@ -52,12 +52,12 @@ function drawAlternatingTremolos(part: PartCanvas, { layout, chords }: PlacedPar
 }
 
 /** Draws what belongs to the notes of one measure and stays inside slurs. */
-function drawMeasure(part: PartCanvas, placed: PlacedPart, showsWarnings: boolean): void {
+function drawMeasure(part: PartCanvas, placed: PlacedPart): void {
   const { chords, layout, measure } = placed;
   if (measure.layout.measureCount > 1)
     return part.staves.forEach((canvas) => drawMultiMeasureRest(canvas, measure));
   for (const chord of chords) {
-    drawNotes(chord, showsWarnings);
+    drawNotes(chord, part.showsWarnings);
     const { rest, isBeamed, role } = chord.layout;
     if (!rest && !isBeamed && role !== 'split') drawFreeStem(chord);
   }
@@ -89,16 +89,16 @@ function drawStaffMarks(part: PartCanvas, staffIndex: number, segments: readonly
   directions.drawChordSymbolsAndTexts();
 }
 
-function drawPart(part: PartCanvas, rows: readonly StaffRow[], showsWarnings: boolean): PartCanvas {
+function drawPart(part: PartCanvas, rows: readonly StaffRow[]): PartCanvas {
   for (const measure of part.frame.measures) part.measures.push(placeChords(part, measure));
   drawSignatures(part);
-  for (const placed of part.measures) drawMeasure(part, placed, showsWarnings);
+  for (const placed of part.measures) drawMeasure(part, placed);
   part.measures.forEach(drawTuplets);
   const segments = collectSpanners(part);
   drawSlurs(part, segments);
   for (const { chords } of part.measures) {
     chords.forEach(drawOuterArticulations);
-    if (showsWarnings && part.part.fretboard) chords.forEach(drawWarningSign);
+    if (part.showsWarnings) chords.forEach(drawWarningSign);
   }
   for (let staffIndex = 0; staffIndex < part.part.staffCount; staffIndex++)
     drawStaffMarks(part, staffIndex, segments);
@@ -123,21 +123,16 @@ function stackStaves(rows: readonly StaffRow[], staves?: readonly StaffCanvas[])
   return tops;
 }
 
-export function engravePart(
-  source: ScoreSource,
-  frame: SystemFrame,
-  partIndex: number,
-  showsWarnings: boolean,
-): EngravedPart {
+export function engravePart(source: ScoreSource, frame: SystemFrame, partIndex: number): EngravedPart {
   const { firstRow, lastRow } = source.arrangement.partRanges[partIndex];
   const rows = source.arrangement.rows.slice(firstRow, lastRow + 1);
   const usualTops = stackStaves(rows);
-  const draft = drawPart(new PartCanvas(source, frame, partIndex, usualTops), rows, showsWarnings);
+  const draft = drawPart(new PartCanvas(source, frame, partIndex, usualTops), rows);
   const staffTops = stackStaves(rows, draft.staves);
   // Stems, beams and slurs across staves were drawn for the usual gaps.
   const isDraftWrong = draft.dependsOnStaffTops && staffTops.some((top, index) => top !== usualTops[index]);
   const { staves } = isDraftWrong
-    ? drawPart(new PartCanvas(source, frame, partIndex, staffTops), rows, showsWarnings)
+    ? drawPart(new PartCanvas(source, frame, partIndex, staffTops), rows)
     : draft;
   return { staves, staffTops };
 }

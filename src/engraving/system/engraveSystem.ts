@@ -1,5 +1,5 @@
 import type { MeasureLayout } from '../measure/types';
-import type { ScoreSource } from '../scoreSource';
+import type { Medium, ScoreSource } from '../scoreSource';
 import { VERTICAL } from '../style';
 import type { StaffBox, SystemGeometry } from '../types';
 import { drawBarlines } from './barlines';
@@ -15,11 +15,6 @@ const WIDTH_TOLERANCE_SPACES = 0.01;
 export interface SystemOptions {
   readonly width: number;
   readonly margins: LeftMargins;
-  /** The least space above the top staff and below the bottom staff. */
-  readonly verticalMargin: number;
-  /** The space around content that exceeds `verticalMargin`. */
-  readonly verticalPadding: number;
-  readonly showsWarnings: boolean;
 }
 
 export interface MovableSystem extends SystemGeometry {
@@ -70,18 +65,20 @@ function collectStaffShapes(parts: readonly EngravedPart[], boxes: readonly Staf
 function moveIntoBounds(
   shapes: readonly MovableShape[],
   stavesHeight: number,
-  options: SystemOptions,
+  medium: Medium,
 ): { offset: number; height: number } {
-  let top = options.verticalPadding - options.verticalMargin;
+  // Pages set the gaps between systems themselves.
+  const padding = medium === 'screen' ? VERTICAL.screenPadding : 0;
+  let top = medium === 'screen' ? padding - VERTICAL.screenMargin : 0;
   let bottom = stavesHeight - top;
   for (let index = 0; index < shapes.length; index++) {
     const { y, figure } = shapes[index];
     if (y + figure.top < top) top = y + figure.top;
     if (y + figure.bottom > bottom) bottom = y + figure.bottom;
   }
-  const offset = options.verticalPadding - top;
+  const offset = padding - top;
   for (let index = 0; index < shapes.length; index++) shapes[index].y += offset;
-  return { offset, height: bottom + offset + options.verticalPadding };
+  return { offset, height: bottom + offset + padding };
 }
 
 /** Engraves `layouts` as one system. */
@@ -93,16 +90,14 @@ export function engraveSystem(
   const firstMeasureIndex = layouts[0].measureIndex;
   const margin = getLeftMargin(options.margins, firstMeasureIndex);
   const frame = createFrame(source, layouts, margin.width, options.width);
-  const parts = source.parts.map((_, partIndex) =>
-    engravePart(source, frame, partIndex, options.showsWarnings),
-  );
+  const parts = source.parts.map((_, partIndex) => engravePart(source, frame, partIndex));
   new SystemMarks(source, frame, parts[0].staves[0]).draw();
 
   const staves = stackParts(source, parts);
   const staffShapes = collectStaffShapes(parts, staves);
   const barlines = drawBarlines(frame, source.arrangement.barlineRanges, staves, staffShapes);
   const shapes = staffShapes.concat(barlines, drawLeftMargin(source, margin, staves));
-  const { offset, height } = moveIntoBounds(shapes, staves[staves.length - 1].bottom, options);
+  const { offset, height } = moveIntoBounds(shapes, staves[staves.length - 1].bottom, source.medium);
   const isOverfull = frame.staffRight > options.width + WIDTH_TOLERANCE_SPACES;
   return {
     firstMeasureIndex,

@@ -13,6 +13,8 @@ export class PartCanvas {
   /** The notation staves, then the TAB staff if there is one. */
   readonly staves: readonly StaffCanvas[];
   readonly measures: PlacedPart[] = [];
+  /** Unplayable notes are marked for the writer, not in print. */
+  readonly showsWarnings: boolean;
   /** Whether anything drawn reaches across staves, so that it is right only for these `staffTops`. */
   dependsOnStaffTops = false;
 
@@ -25,6 +27,7 @@ export class PartCanvas {
     const { rows, partRanges } = source.arrangement;
     const { firstRow, lastRow } = partRanges[partIndex];
     this.part = source.parts[partIndex];
+    this.showsWarnings = source.medium === 'screen' && this.part.fretboard !== undefined;
     this.context = source.getContexts(frame.measures[0].measureIndex)[partIndex];
     this.staves = rows
       .slice(firstRow, lastRow + 1)

@@ -5,7 +5,7 @@ import type { Figure, MarkAddress, Point, Shape, ShapeKind } from '../types';
 
 const BINS_PER_SPACE = 2;
 /** The edge of a skyline where nothing is drawn. */
-const NO_CONTENT = 1000;
+const NO_CONTENT = Infinity;
 
 /** A shape whose y is measured from its staff until the system is assembled. */
 export type MovableShape = Omit<Shape, 'x' | 'y' | 'isWarning'> & {
@@ -85,7 +85,7 @@ export class StaffCanvas {
     }
   }
 
-  /** Returns the outermost y of the content from `left` to `right`, or a y far beyond the other side. */
+  /** Returns the outermost y of the content from `left` to `right`, or infinity on the other side. */
   getContentEdge(side: Side, left: number, right: number): number {
     const edges = side === UP ? this.tops : this.bottoms;
     const endBin = right * BINS_PER_SPACE < this.lastBin ? (right * BINS_PER_SPACE) | 0 : this.lastBin;
