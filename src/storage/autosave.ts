@@ -43,7 +43,7 @@ export class Autosave {
       };
       copy.sessions.set(session, onReplace);
       // The previous session ended without its closing version, for example because the app was killed.
-      if (copy.versionedScore === null) void this.requestVersion(copy, 'closed');
+      if (copy.versionedScore === null) void this.saveVersion(copy, 'closed');
       return { score: copy.score, session };
     });
   }
@@ -74,7 +74,7 @@ export class Autosave {
   enterBackground(): Promise<void> {
     for (const copy of this.copies.values()) {
       if (copy.score !== copy.versionedScore)
-        copy.dueVersion = { kind: copy.dueVersion?.kind ?? 'background' };
+        copy.requestVersion(copy.dueVersion?.kind ?? 'background');
     }
     return this.saveAll();
   }
@@ -146,7 +146,7 @@ export class Autosave {
     copy.setScore(score, session);
     copy.cancelIntervalTimeout ??= timers.startTimeout(() => {
       copy.stopInterval();
-      void this.requestVersion(copy, 'interval');
+      void this.saveVersion(copy, 'interval');
     }, getSnapshotIntervalMs());
     this.scheduleSave();
     this.reportStatus();
@@ -155,12 +155,12 @@ export class Autosave {
   private async closeSession(copy: WorkingCopy, session: EditingSession): Promise<void> {
     if (!copy.sessions.delete(session)) return;
     const hasEditsInInterval = copy.stopInterval();
-    if (hasEditsInInterval || copy.score !== copy.versionedScore) copy.dueVersion = { kind: 'closed' };
+    if (hasEditsInInterval || copy.score !== copy.versionedScore) copy.requestVersion('closed');
     await this.saveAll();
   }
 
-  private requestVersion(copy: WorkingCopy, kind: VersionKind): Promise<void> {
-    copy.dueVersion = { kind };
+  private saveVersion(copy: WorkingCopy, kind: VersionKind): Promise<void> {
+    copy.requestVersion(kind);
     return this.saveAll();
   }
 
@@ -172,9 +172,9 @@ export class Autosave {
   }
 
   private async writeDueVersion(copy: WorkingCopy): Promise<void> {
-    const { score, dueVersion } = copy;
+    const { dueVersion } = copy;
     if (dueVersion === null || copy.editFailure !== null) return;
-    const failure = await captureFailure(this.writeVersion(score, dueVersion.kind));
+    const failure = await captureFailure(this.writeVersion(dueVersion.score, dueVersion.kind));
     await this.runWrite(async () => {
       copy.versionFailure = failure;
       // A version that became due during the write stays due.

@@ -28,11 +28,13 @@ import {
 /** `summary` is null when the score was deleted. */
 export type ChangeListener = (scoreId: string, summary: ScoreSummary | null) => void;
 
+export type DamageListener = (scoreId: string, isDamaged: boolean) => void;
+
 /** The stored scores and versions. Each method that writes is one transaction. */
 export class ScoreRepository {
   private readonly database: Database;
   private readonly changeListeners: ChangeListener[] = [];
-  private readonly damageListeners: ((scoreId: string) => void)[] = [];
+  private readonly damageListeners: DamageListener[] = [];
 
   constructor(connection: SqlConnection) {
     this.database = new Database(connection);
@@ -43,8 +45,8 @@ export class ScoreRepository {
     this.changeListeners.push(listener);
   }
 
-  /** Calls `listener` when reading a score finds it damaged. */
-  addDamageListener(listener: (scoreId: string) => void): void {
+  /** Calls `listener` when reading a score finds it damaged, and when it is replaced or deleted. */
+  addDamageListener(listener: DamageListener): void {
     this.damageListeners.push(listener);
   }
 
@@ -64,7 +66,7 @@ export class ScoreRepository {
       try {
         return { score: await selectMusic(connection, scoreId), summary };
       } catch (error) {
-        if (error instanceof DamagedScoreError) this.damageListeners.forEach((listener) => listener(scoreId));
+        if (error instanceof DamagedScoreError) this.reportDamage(scoreId, true);
         throw error;
       }
     });
@@ -107,20 +109,26 @@ export class ScoreRepository {
   }
 
   /** Keeps `replacedVersion`, then stores `score` and its `version`. */
-  replaceScore(score: Score, version: NewVersion, replacedVersion: NewVersion | null): Promise<void> {
-    return this.changeScore(score.id, async (connection) => {
+  async replaceScore(score: Score, version: NewVersion, replacedVersion: NewVersion | null): Promise<void> {
+    await this.changeScore(score.id, async (connection) => {
       if (replacedVersion) await insertVersion(connection, score.id, replacedVersion);
       await writeScore(connection, null, score);
       await writeVersion(connection, score, version, false);
     });
+    this.reportDamage(score.id, false);
   }
 
   labelVersion(scoreId: string, versionId: string, label: string): Promise<void> {
     return this.changeScore(scoreId, (connection) => updateVersionLabel(connection, versionId, label));
   }
 
-  deleteScore(scoreId: string): Promise<void> {
-    return this.changeScore(scoreId, (connection) => deleteSummary(connection, scoreId));
+  async deleteScore(scoreId: string): Promise<void> {
+    await this.changeScore(scoreId, (connection) => deleteSummary(connection, scoreId));
+    this.reportDamage(scoreId, false);
+  }
+
+  private reportDamage(scoreId: string, isDamaged: boolean): void {
+    for (const listener of this.damageListeners) listener(scoreId, isDamaged);
   }
 
   private async changeScore(scoreId: string, change: (connection: SqlConnection) => Promise<void>) {

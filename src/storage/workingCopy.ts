@@ -22,8 +22,8 @@ export class WorkingCopy {
   readonly sessions = new Map<EditingSession, ReplacementListener>();
   /** What the database holds. */
   storedScore: Score;
-  /** The request for a version that is not yet written. Each request is a new object. */
-  dueVersion: { readonly kind: VersionKind } | null = null;
+  /** The latest request for a version, until it is written. */
+  dueVersion: { readonly kind: VersionKind; readonly score: Score } | null = null;
   editFailure: StorageFailure | null = null;
   versionFailure: StorageFailure | null = null;
   /** Set from the first edit of a snapshot interval to the end of the interval. */
@@ -43,6 +43,10 @@ export class WorkingCopy {
 
   get isReleasable(): boolean {
     return this.sessions.size === 0 && !this.hasPendingEdits && this.dueVersion === null;
+  }
+
+  requestVersion(kind: VersionKind): void {
+    this.dueVersion = { kind, score: this.score };
   }
 
   /** Sets the score and tells every session except `source`. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/src/components/controls/AppText';
 import { Banner } from '@/src/components/controls/Banner';
@@ -43,9 +44,10 @@ export function HistoryContent({ summary, versions }: HistoryContentProps) {
 
   return (
     <>
-      <AppText color="textSecondary" numberOfLines={2}>
-        {summary.title}
-      </AppText>
+      <View>
+<AppText variant="heading" numberOfLines={2}>{summary.title}</AppText>
+<AppText variant="detail" color="textSecondary">Tap a version to see, hear or restore it.</AppText>
+</View>
       <SaveFailureBanner />
       {isDamaged && (
         <Card>

@@ -14,7 +14,7 @@ import type { ScoreSummary } from '@/src/storage/scoreSummary';
 import { ScoreRecovery } from './ScoreRecovery';
 
 export interface ScoreDialogState {
-  readonly kind: 'menu' | 'rename' | 'duplicate' | 'delete' | 'recover';
+  readonly kind: 'menu' | 'rename' | 'delete' | 'duplicating' | 'deleting' | 'recover';
   readonly summary: ScoreSummary;
 }
 
@@ -29,10 +29,11 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
   const { library } = useStores();
   const closeDialog = () => onChangeDialog(null);
   const showDialog = (nextKind: ScoreDialogState['kind']) => onChangeDialog({ kind: nextKind, summary });
-  const duplicateScore = () => {
-    showDialog('duplicate');
-    return library.getState().duplicateScore(summary.id).finally(closeDialog);
-  };
+  const runWithProgress = (progressKind: 'duplicating' | 'deleting', run: (scoreId: string) => Promise<unknown>) =>
+    action.runAction(() => {
+      showDialog(progressKind);
+      return run(summary.id).finally(closeDialog);
+    });
 
   switch (kind) {
     case 'menu':
@@ -42,7 +43,7 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
           onDismiss={closeDialog}
           actions={[
             { title: 'Rename', icon: 'edit', onPress: () => showDialog('rename') },
-            { title: 'Duplicate', icon: 'copy', onPress: () => action.runAction(duplicateScore) },
+            { title: 'Duplicate', icon: 'copy', onPress: () => runWithProgress('duplicating', library.getState().duplicateScore) },
             {
               title: 'Version history',
               icon: 'history',
@@ -67,10 +68,11 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
           onCancel={closeDialog}
         />
       );
-    case 'duplicate':
+    case 'duplicating':
+    case 'deleting':
       return (
         <AppDialog title={summary.title} onDismiss={() => {}}>
-          <ProgressView label="Making a copy…" />
+          <ProgressView label={kind === 'duplicating' ? 'Making a copy' : 'Deleting'} />
         </AppDialog>
       );
     case 'delete':
@@ -81,7 +83,7 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
           confirmLabel="Delete"
           isDestructive
           onConfirm={() =>
-            action.runAction(() => library.getState().deleteScore(summary.id).finally(closeDialog))
+            runWithProgress('deleting', library.getState().deleteScore)
           }
           onCancel={closeDialog}
         />
@@ -91,9 +93,10 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
         <AppDialog
           title={`“${summary.title}” is damaged`}
           onDismiss={closeDialog}
-          actions={<Button label="Not now" variant="text" onPress={closeDialog} />}
+          
         >
           <ScoreRecovery scoreId={summary.id} onRecovered={closeDialog} />
+<Button label="Not now" variant="secondary" onPress={closeDialog} />
         </AppDialog>
       );
   }

@@ -32,6 +32,7 @@ export function ScoreList({ summaries, emptyContent, onOpen, onShowMenu, ref }: 
       windowSize={RENDER_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
       contentContainerStyle={tabContentStyle}
       ListEmptyComponent={emptyContent}
       renderItem={({ item }) => (

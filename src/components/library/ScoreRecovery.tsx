@@ -25,7 +25,7 @@ export function ScoreRecovery({ scoreId, onRecovered }: ScoreRecoveryProps) {
   const result = useAsyncResult(
     useCallback(() => history.getState().findLatestReadableVersion(scoreId), [history, scoreId]),
   );
-  if (result.status === 'loading') return <ProgressView label="Looking for a saved version…" />;
+  if (result.status === 'loading') return <ProgressView label="Looking for a saved version" />;
   if (result.status === 'failed') {
     return <Banner isError message="Its versions could not be read. Restart Stavelet and try again." />;
   }
@@ -56,5 +56,5 @@ export function ScoreRecovery({ scoreId, onRecovered }: ScoreRecoveryProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: 380, gap: spacing.card },
+  container: {  gap: spacing.card },
 });

@@ -84,12 +84,12 @@ export function createLibraryStore(repository: ScoreRepository, autosave: Autosa
       const olderIndex = summaries.findIndex(({ updatedAt }) => updatedAt <= summary.updatedAt);
       summaries.splice(olderIndex === -1 ? summaries.length : olderIndex, 0, summary);
     }
-    const damagedScoreIds = store.getState().damagedScoreIds.filter((id) => id !== scoreId);
-    store.setState({ summaries, damagedScoreIds });
+    store.setState({ summaries });
   });
-  repository.addDamageListener((scoreId) =>
-    store.setState(({ damagedScoreIds }) => ({ damagedScoreIds: [...damagedScoreIds, scoreId] })),
-  );
+  repository.addDamageListener((scoreId, isDamaged) => {
+    const otherIds = store.getState().damagedScoreIds.filter((id) => id !== scoreId);
+    store.setState({ damagedScoreIds: isDamaged ? [...otherIds, scoreId] : otherIds });
+  });
 
   return store;
 }

@@ -68,6 +68,19 @@ describe('snapshots', () => {
     expect(await readVersions(storage, score)).toEqual([edited, score]);
   });
 
+  it('hold the state at closing when the score is edited again before they are written', async () => {
+    const { storage, score, session } = await openTestScore();
+    const next = await storage.openSession(score.id);
+    const edited = writeMeasure(score, 1, 'G5/1');
+    session.save(edited);
+
+    const closing = session.close();
+    next.session.save(writeMeasure(edited, 2, 'A5/1'));
+    await closing;
+
+    expect(await readVersions(storage, score)).toEqual([edited, score]);
+  });
+
   it('are never identical to the latest', async () => {
     const { storage, score, session } = await openTestScore();
     const edited = writeMeasure(score, 1, 'G5/1');
