@@ -1,8 +1,9 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { IconButton } from '@/src/components/controls/IconButton';
 import { Touchable } from '@/src/components/controls/Touchable';
 import { colors, sizes } from '@/src/theme';
+
+import { TransportButton } from './TransportButton';
 
 export interface PlayStopButtonProps {
   isPlaying: boolean;
@@ -33,8 +34,8 @@ export function PlayStopButton({
   }
   const action = isPlaying ? 'Stop' : 'Play';
   return (
-    <IconButton
-      icon={isPlaying ? 'stop' : 'play'}
+    <TransportButton
+      glyph={isPlaying ? 'stop' : 'play'}
       label={subject ? `${action} ${subject}` : action}
       isFilled={!isPlain}
       onPress={isPlaying ? onStop : onPlay}

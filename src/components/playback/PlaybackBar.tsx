@@ -11,6 +11,7 @@ import { colors, spacing } from '@/src/theme';
 
 import { PlayStopButton } from './PlayStopButton';
 import { PracticeDialog } from './PracticeDialog';
+import { TransportButton } from './TransportButton';
 
 export interface PlaybackBarProps {
   /** Calls the playback store's `play` with the score and the cursor. */
@@ -58,11 +59,11 @@ export function PlaybackBar({ onPlay, getLoopRange, onOpenMixer }: PlaybackBarPr
           isSelected={playback.isCountInOn || playback.isSpeedRampOn}
           onPress={() => setIsPracticeOpen(true)}
         />
-        <IconButton
-          icon="metronome"
+        <TransportButton
+          glyph="metronome"
           role="switch"
           label="Metronome"
-          color="textSecondary"
+          color={isMetronomeOn ? 'accent' : 'textSecondary'}
           isSelected={isMetronomeOn}
           onPress={() => setPracticeSettings({ isMetronomeOn: !isMetronomeOn })}
         />
