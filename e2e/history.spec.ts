@@ -10,7 +10,10 @@ function getVersionRows(page: Page) {
 }
 
 function countVersions(page: Page, scoreId: string): Promise<number> {
-  return page.evaluate(async (id) => (await stavelet.stores.history.getState().listVersions(id)).length, scoreId);
+  return page.evaluate(
+    async (id) => (await stavelet.stores.history.getState().listVersions(id)).length,
+    scoreId,
+  );
 }
 
 /** Edits for twenty minutes of the page's clock. Returns the state of each version, oldest first. */

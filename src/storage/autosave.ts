@@ -73,8 +73,7 @@ export class Autosave {
 
   enterBackground(): Promise<void> {
     for (const copy of this.copies.values()) {
-      if (copy.score !== copy.versionedScore)
-        copy.requestVersion(copy.dueVersion?.kind ?? 'background');
+      if (copy.score !== copy.versionedScore) copy.requestVersion(copy.dueVersion?.kind ?? 'background');
     }
     return this.saveAll();
   }

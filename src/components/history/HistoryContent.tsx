@@ -45,9 +45,13 @@ export function HistoryContent({ summary, versions }: HistoryContentProps) {
   return (
     <>
       <View>
-<AppText variant="heading" numberOfLines={2}>{summary.title}</AppText>
-<AppText variant="detail" color="textSecondary">Tap a version to see, hear or restore it.</AppText>
-</View>
+        <AppText variant="heading" numberOfLines={2}>
+          {summary.title}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          Tap a version to see, hear or restore it.
+        </AppText>
+      </View>
       <SaveFailureBanner />
       {isDamaged && (
         <Card>

@@ -29,7 +29,10 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
   const { library } = useStores();
   const closeDialog = () => onChangeDialog(null);
   const showDialog = (nextKind: ScoreDialogState['kind']) => onChangeDialog({ kind: nextKind, summary });
-  const runWithProgress = (progressKind: 'duplicating' | 'deleting', run: (scoreId: string) => Promise<unknown>) =>
+  const runWithProgress = (
+    progressKind: 'duplicating' | 'deleting',
+    run: (scoreId: string) => Promise<unknown>,
+  ) =>
     action.runAction(() => {
       showDialog(progressKind);
       return run(summary.id).finally(closeDialog);
@@ -43,7 +46,11 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
           onDismiss={closeDialog}
           actions={[
             { title: 'Rename', icon: 'edit', onPress: () => showDialog('rename') },
-            { title: 'Duplicate', icon: 'copy', onPress: () => runWithProgress('duplicating', library.getState().duplicateScore) },
+            {
+              title: 'Duplicate',
+              icon: 'copy',
+              onPress: () => runWithProgress('duplicating', library.getState().duplicateScore),
+            },
             {
               title: 'Version history',
               icon: 'history',
@@ -82,21 +89,15 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
           message="The score and all its versions will be removed from this device. This cannot be undone."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() =>
-            runWithProgress('deleting', library.getState().deleteScore)
-          }
+          onConfirm={() => runWithProgress('deleting', library.getState().deleteScore)}
           onCancel={closeDialog}
         />
       );
     case 'recover':
       return (
-        <AppDialog
-          title={`“${summary.title}” is damaged`}
-          onDismiss={closeDialog}
-          
-        >
+        <AppDialog title={`“${summary.title}” is damaged`} onDismiss={closeDialog}>
           <ScoreRecovery scoreId={summary.id} onRecovered={closeDialog} />
-<Button label="Not now" variant="secondary" onPress={closeDialog} />
+          <Button label="Not now" variant="secondary" onPress={closeDialog} />
         </AppDialog>
       );
   }

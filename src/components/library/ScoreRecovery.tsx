@@ -56,5 +56,5 @@ export function ScoreRecovery({ scoreId, onRecovered }: ScoreRecoveryProps) {
 }
 
 const styles = StyleSheet.create({
-  container: {  gap: spacing.card },
+  container: { gap: spacing.card },
 });
