@@ -22,6 +22,7 @@ const DURATION_NAMES: Record<string, string> = {
   64: 'Sixty-fourth',
 };
 const DRAG_STEP_COUNT = 6;
+const REST_SECONDS = 0.2;
 
 /** A point of the score. */
 export interface ScoreTarget {
@@ -51,6 +52,7 @@ export async function openEditor(page: Page, score: Score): Promise<void> {
 }
 
 export async function readOpenScore(page: Page): Promise<Score> {
+  await waitForEditor(page);
   return JSON.parse(await page.evaluate(() => JSON.stringify(stavelet.stores.editor.getState().score)));
 }
 
@@ -102,6 +104,8 @@ export async function dragFingers(
   const dispatchTouches = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: readonly Point[]) =>
     session.send('Input.dispatchTouchEvent', {
       type,
+      // Fingers rest before they lift. After a fling, Chromium would use the next tap to stop it.
+      timestamp: Date.now() / 1000 - (type === 'touchEnd' ? 0 : REST_SECONDS),
       touchPoints: points.map((point, id) => ({ ...point, id })),
     });
   await dispatchTouches('touchStart', starts);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,10 +9,10 @@ import { PalettePanel } from '@/src/components/palette/PalettePanel';
 import { TextEntryBar } from '@/src/components/palette/TextEntryBar';
 import { getFormFactor } from '@/src/components/score-view/formFactor';
 import { createCursor } from '@/src/editing/selection';
-import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
+import { useServices, useStores, useStoreValue } from '@/src/hooks/useAppContext';
 import { getVisibleParts } from '@/src/score/parts';
 import type { EditorState } from '@/src/stores/editor/editorState';
-import { colors, sizes } from '@/src/theme';
+import { colors, sizes, spacing } from '@/src/theme';
 
 import { CommandDialog, type CommandDialogName } from './CommandDialog';
 import { ControlRows } from './ControlRows';
@@ -41,6 +41,7 @@ function hasTallInputSurface({ score, view }: EditorState): boolean {
 /** Arranges the bars, the score and the controls. It subscribes to nothing that a key press changes. */
 export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
   const { editor } = useStores();
+  const { audioSession } = useServices();
   const [openPanel, setOpenPanel] = useState<PanelName | null>(null);
   const [openMenu, setOpenMenu] = useState<'view' | 'score' | null>(null);
   const [openDialog, setOpenDialog] = useState<CommandDialogName | null>(null);
@@ -73,6 +74,8 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
     return isRangeSelected ? deselectRange : undefined;
   };
   useAndroidBackButton(getBackAction());
+  // A score on a music stand is not touched for minutes.
+  useEffect(() => (isReading ? audioSession.keepScreenAwake() : undefined), [isReading, audioSession]);
 
   const playbackBar = <EditorPlaybackBar scoreId={scoreId} />;
   const padding = {
@@ -82,12 +85,7 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={isTyping}
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
       <View style={[styles.screen, padding]}>
         {!(isLandscapePhone && isTyping) && (
           <View style={styles.row}>
@@ -101,7 +99,7 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
             {isLandscapePhone && <View style={{ width: getSidePanelWidth(size.width) }}>{playbackBar}</View>}
           </View>
         )}
-        <SaveFailureBanner />
+        <SaveFailureBanner style={styles.banner} />
         <View style={[styles.row, styles.fill]}>
           <View style={styles.fill}>
             <EditableScore zoomPercent={zoomPercent} onZoom={setZoomPercent} />
@@ -158,6 +156,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screen },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
+  banner: { marginHorizontal: spacing.small, marginBottom: spacing.small },
   paletteColumn: {
     width: TABLET_PALETTE_WIDTH,
     borderTopWidth: sizes.hairline,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGestureHandlerEventPayload } from 'react-native-gesture-handler';
 
 import { getSpanRects, type SpanRect } from '@/src/components/score-view/scoreRects';
 import type { ScoreScroll } from '@/src/components/score-view/useScoreScroll';
@@ -31,8 +31,8 @@ interface RangeHandleProps extends RangeHandlesProps {
 
 interface Drag {
   readonly anchor: EventAddress;
-  /** Where the handle pointed when the drag began, relative to the viewport. */
-  readonly origin: Point;
+  /** From the finger on the screen to the point of the viewport that the handle selects. */
+  readonly displacement: Point;
 }
 
 function RangeHandle({ scroll, range, edge, rect, onSelect }: RangeHandleProps) {
@@ -43,23 +43,26 @@ function RangeHandle({ scroll, range, edge, rect, onSelect }: RangeHandleProps) 
   const isStart = edge === 'start';
   const corner = isStart ? rect : { x: rect.x + rect.width, y: rect.y + rect.height };
   const inwardSpace = isStart ? frame.staffSpace : -frame.staffSpace;
+  const selectToFinger = ({ absoluteX, absoluteY }: PanGestureHandlerEventPayload) => {
+    if (!drag) return;
+    const x = absoluteX + drag.displacement.x + getOffset().x;
+    const y = absoluteY + drag.displacement.y + getOffset().y;
+    onSelect(createRange(score, drag.anchor, findAddressAt(frame, { x, y })));
+  };
   const gesture = Gesture.Pan()
     .withTestId(`range-${edge}`)
     .runOnJS(true)
     .minDistance(2)
-    .onBegin(() => {
-      const x = corner.x + PROBE_INSET_SPACES.x * inwardSpace - getOffset().x;
-      const y = corner.y + PROBE_INSET_SPACES.y * inwardSpace - getOffset().y;
-      setDrag({ anchor: isStart ? getLastRangeAddress(score, range) : range.address, origin: { x, y } });
+    .onBegin(({ absoluteX, absoluteY }) => {
+      const x = corner.x + PROBE_INSET_SPACES.x * inwardSpace - getOffset().x - absoluteX;
+      const y = corner.y + PROBE_INSET_SPACES.y * inwardSpace - getOffset().y - absoluteY;
+      setDrag({
+        anchor: isStart ? getLastRangeAddress(score, range) : range.address,
+        displacement: { x, y },
+      });
     })
-    .onUpdate(({ translationX, translationY }) => {
-      if (!drag) return;
-      const point = {
-        x: drag.origin.x + translationX + getOffset().x,
-        y: drag.origin.y + translationY + getOffset().y,
-      };
-      onSelect(createRange(score, drag.anchor, findAddressAt(frame, point)));
-    })
+    .onUpdate(selectToFinger)
+    .onEnd((finger, isCompleted) => isCompleted && selectToFinger(finger))
     .onFinalize(() => setDrag(undefined));
   const targetPosition = { left: corner.x - sizes.touchTarget / 2, top: corner.y - sizes.touchTarget / 2 };
   return (

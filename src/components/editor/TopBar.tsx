@@ -33,7 +33,7 @@ function ViewSwitcher({ onPress }: { onPress: () => void }) {
   const title = useEditValue(({ score }) => score.title);
   const viewName = useStoreValue('editor', ({ score, view }) => {
     const name = score && view.partId !== null ? getPart(score, view.partId).name : 'Full score';
-    return view.isConcertPitch ? `${name} in C` : name;
+    return view.isConcertPitch ? `${name}, concert` : name;
   });
   const saveLabel = SAVE_LABELS[useStoreValue('saving', (state) => state.status)];
   return (

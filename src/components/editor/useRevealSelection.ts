@@ -26,15 +26,22 @@ function getFocusAddress(
   return hasEndMoved ? getLastRangeAddress(score, selection) : address;
 }
 
-/** Keeps the selection in view after each edit or move, and when the view changes or is resized. */
+/** Shows the selection after each edit or move, and after a resize or zoom unless the user is reading elsewhere. */
 export function useRevealSelection(scroll: ScoreScroll, selection: Selection, view: ScoreViewOptions): void {
   const previousSelectionRef = useRef(selection);
   const isTyping = useStoreValue('editor', (state) => state.textEntry !== null);
-  const { score } = scroll.frame.layout;
+  const {
+    staffSpace,
+    layout: { score },
+  } = scroll.frame;
   const revealSelection = useEffectEvent(() => {
     const address = getFocusAddress(score, selection, previousSelectionRef.current, isTyping);
     previousSelectionRef.current = selection;
     scroll.revealPosition(address, address);
   });
-  useEffect(() => revealSelection(), [selection, score, view, scroll.viewport]);
+  const revealUnlessReading = useEffectEvent(() => {
+    if (isTyping || !scroll.hasScrolledAway()) revealSelection();
+  });
+  useEffect(() => revealSelection(), [selection, score.measures, view]);
+  useEffect(() => revealUnlessReading(), [scroll.viewport, staffSpace]);
 }

@@ -12,6 +12,8 @@ import type { IconName } from '@/src/theme/icons';
 export const CONTROL_ROW_HEIGHT = 46;
 const SYMBOL_SIZE = 22;
 const MAX_CAPTION_SCALE = 1.3;
+/** Cells are equally wide, except that a caption with more letters than this widens its cell. */
+const CAPTION_LENGTH_PER_SHARE = 6;
 
 export interface ControlRowProps {
   label: string;
@@ -37,9 +39,13 @@ export interface ControlCellProps extends Omit<TouchableProps, 'children' | 'sty
 }
 
 export function ControlCell({ caption, icon, glyphs, staffSpace, text, ...props }: ControlCellProps) {
+  const widthShare = Math.max(1, (caption?.length ?? 0) / CAPTION_LENGTH_PER_SHARE);
   const stateColor = props.isDisabled ? 'textDisabled' : props.isSelected ? 'accent' : undefined;
   return (
-    <Touchable {...props} style={[styles.cell, props.isSelected && styles.selectedCell]}>
+    <Touchable
+      {...props}
+      style={[styles.cell, { flex: widthShare }, props.isSelected && styles.selectedCell]}
+    >
       <View style={styles.symbol}>
         {icon && <Icon name={icon} size={SYMBOL_SIZE} color={stateColor} />}
         {glyphs?.map((glyph, index) => (
@@ -69,10 +75,6 @@ export function ControlCell({ caption, icon, glyphs, staffSpace, text, ...props 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   cell: {
-    // A long caption takes width from its neighbours before it shrinks.
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 36,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/controls/AppText';
@@ -67,7 +66,7 @@ function createDrumInput(drum: Drum) {
   return { kind: 'drum', drumKey: drum.note.drumKey } as const;
 }
 
-export const DrumPads = memo(function DrumPads({ tracker, width, height }: DrumPadsProps) {
+export function DrumPads({ tracker, width, height }: DrumPadsProps) {
   const rows = arrangeDrums(width, height);
   const findInput = (x: number, y: number) => {
     const row = rows.at(Math.floor((y / height) * rows.length));
@@ -94,7 +93,7 @@ export const DrumPads = memo(function DrumPads({ tracker, width, height }: DrumP
       </TouchSurface>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },

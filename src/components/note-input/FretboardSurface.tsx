@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -44,7 +43,7 @@ function FretNumber({ fret, isHighlighted }: { fret: number; isHighlighted: bool
 }
 
 /** The neck from the nut or capo upwards, highest string on top as in TAB. Frets count from the capo. */
-export const FretboardSurface = memo(function FretboardSurface({
+export function FretboardSurface({
   tracker,
   fretboard: { tuning, capo },
   width,
@@ -112,7 +111,7 @@ export const FretboardSurface = memo(function FretboardSurface({
       </Animated.ScrollView>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   neck: { flexDirection: 'row', backgroundColor: colors.card },

@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -61,7 +61,7 @@ function KeyView({ tracker, pianoKey }: { tracker: TouchTracker; pianoKey: Piano
   );
 }
 
-export const PianoKeyboard = memo(function PianoKeyboard({
+export function PianoKeyboard({
   tracker,
   lowestKey,
   highestKey,
@@ -114,7 +114,7 @@ export const PianoKeyboard = memo(function PianoKeyboard({
       </Animated.ScrollView>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row' },

@@ -36,10 +36,9 @@ export function TouchSurface({ tracker, findInput, style, children }: TouchSurfa
       // The gesture never activates, which leaves an enclosing scroll view free to take the touch.
       if (event.numberOfTouches === 0) stateManager.fail();
     })
-    .onTouchesCancelled((_event, stateManager) => {
+    .onTouchesCancelled(() => {
       'worklet';
       scheduleOnRN(cancelPointers);
-      stateManager.fail();
     });
   return (
     <GestureDetector gesture={gesture} touchAction="pan-x">

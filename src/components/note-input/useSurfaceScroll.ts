@@ -2,8 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, useReducedMotion, useScrollOffset } from 'react-native-reanimated';
 
-import { getInputId, type TouchTracker } from './touchTracker';
 import type { NoteInput } from '@/src/editing/noteInput';
+
+import { getInputId, type TouchTracker } from './touchTracker';
 
 export interface SurfaceTarget {
   readonly input: NoteInput;

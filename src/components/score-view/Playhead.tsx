@@ -15,7 +15,8 @@ export interface PlayheadProps {
   frame: ScoreFrame;
   /** The previewed score to follow. Absent for the score that is open in the Editor. */
   previewedScore?: Score;
-  onMove?: (position: ScorePosition) => void;
+  /** Receives `null` when playback stops. */
+  onMove?: (position: ScorePosition | null) => void;
 }
 
 /** Moves through a shared value, so that playback renders nothing. */
@@ -26,7 +27,7 @@ export function Playhead({ frame, previewedScore, onMove }: PlayheadProps) {
   const movePlayhead = useEffectEvent((position: ScorePosition | null) => {
     const placed = position && findPlacedSystem(frame, position.measureIndex);
     rect.set(placed ? getColumnRect(frame, placed, position) : null);
-    if (position) onMove?.(position);
+    onMove?.(position);
   });
   useEffect(() => {
     const unsubscribe = playback

@@ -33,7 +33,7 @@ export interface ReadOnlyScoreProps {
 
 interface ScorePictureProps extends ReadOnlyScoreProps {
   frame: ScoreFrame;
-  onPlayheadMove?: (position: ScorePosition) => void;
+  onPlayheadMove?: (position: ScorePosition | null) => void;
 }
 
 function ScorePicture({ frame, score, label, markedMeasureIds, onPlayheadMove }: ScorePictureProps) {

@@ -30,7 +30,7 @@ export function ScoreScrollView({ scroll, zoomPercent, onZoom, children }: Score
     horizontalRef,
     handleVerticalScroll,
     handleHorizontalScroll,
-    handleDragStart,
+    handleUserScroll,
     repeatPendingScroll,
   } = scroll;
   const indicatorStyle = useScoreColors() === scoreColors.night ? 'white' : 'black';
@@ -66,7 +66,7 @@ export function ScoreScrollView({ scroll, zoomPercent, onZoom, children }: Score
               keyboardShouldPersistTaps="always"
               scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
               onScroll={handleVerticalScroll}
-              onScrollBeginDrag={handleDragStart}
+              onScrollBeginDrag={handleUserScroll}
               onContentSizeChange={repeatPendingScroll}
               contentContainerStyle={styles.content}
             >
@@ -79,7 +79,7 @@ export function ScoreScrollView({ scroll, zoomPercent, onZoom, children }: Score
                 keyboardShouldPersistTaps="always"
                 scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
                 onScroll={handleHorizontalScroll}
-                onScrollBeginDrag={handleDragStart}
+                onScrollBeginDrag={handleUserScroll}
               >
                 {children}
               </ScrollView>

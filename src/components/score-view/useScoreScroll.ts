@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -38,26 +38,49 @@ export function useScoreScroll(scaled: ScaledLayout, viewport: Size) {
   const offsetRef = useRef<Point>({ x: 0, y: 0 });
   /** Where a scroll that was asked for has yet to arrive. */
   const targetYRef = useRef<number | null>(null);
-  const lastInteractionMsRef = useRef(-Infinity);
+  /** Where to scroll once the systems of a jump are mounted. */
+  const jumpYRef = useRef<number | null>(null);
+  /** When the user last scrolled or selected during playback, or `null` while nothing plays. */
+  const lastInteractionMsRef = useRef<number | null>(null);
+  const hasScrolledAwayRef = useRef(false);
   const isMotionReduced = useReducedMotion();
   const [anchor, setAnchor] = useState(START_ANCHOR);
+  const [totalCorrection, setTotalCorrection] = useState(0);
+  const appliedCorrectionRef = useRef(0);
   const frame = useMemo(() => createFrame(scaled, anchor, viewport), [scaled, anchor, viewport]);
   const maxScrollY = Math.max(0, frame.height + BOTTOM_CLEARANCE - viewport.height);
 
+  const pauseFollowing = () => {
+    if (lastInteractionMsRef.current !== null) lastInteractionMsRef.current = Date.now();
+  };
   const getScrollY = () => targetYRef.current ?? offsetRef.current.y;
+  const handleUserScroll = () => {
+    targetYRef.current = null;
+    hasScrolledAwayRef.current = true;
+    pauseFollowing();
+  };
   const scrollToY = (y: number, isAnimated: boolean) => {
     if (Math.abs(y - getScrollY()) < 1) return;
     targetYRef.current = y;
     verticalRef.current?.scrollTo({ y, animated: isAnimated && !isMotionReduced });
   };
 
-  const correctScrollPosition = useEffectEvent(() => {
-    const correction = getTopCorrection(frame);
-    const scrollY = clamp(getScrollY() + correction, 0, Math.max(0, maxScrollY + correction));
-    if (correction !== 0) setAnchor({ ...anchor, top: anchor.top + correction, scrollY });
-    if (correction !== 0 || getScrollY() > maxScrollY + REANCHOR_DISTANCE) scrollToY(scrollY, false);
+  // The systems move before this render is committed, and the scroll position follows once it is.
+  const correction = getTopCorrection(frame);
+  if (correction !== 0) {
+    setAnchor({ ...anchor, top: anchor.top + correction, scrollY: Math.max(0, anchor.scrollY + correction) });
+    setTotalCorrection(totalCorrection + correction);
+  }
+  const synchronizeScrollPosition = useEffectEvent(() => {
+    const distance = totalCorrection - appliedCorrectionRef.current;
+    const y = (jumpYRef.current ?? getScrollY()) + distance;
+    // A deletion can leave the view past the end of the content, further than a bounce would.
+    const mustScroll = distance !== 0 || jumpYRef.current !== null || y > maxScrollY + REANCHOR_DISTANCE;
+    appliedCorrectionRef.current = totalCorrection;
+    jumpYRef.current = null;
+    if (mustScroll) scrollToY(clamp(y, 0, maxScrollY), false);
   });
-  useEffect(() => correctScrollPosition(), [frame]);
+  useLayoutEffect(() => synchronizeScrollPosition(), [frame]);
 
   const scrollToPosition = (
     position: ScorePosition,
@@ -73,8 +96,9 @@ export function useScoreScroll(scaled: ScaledLayout, viewport: Size) {
     // A jump, like a page turn in playback, puts the system at the top to show what follows it.
     const preferredY = mounted && !isPlayback ? getScrollY() : placed.top;
     const y = Math.max(0, getRevealY(preferredY, viewport.height, placed, rect));
-    if (!mounted) setAnchor({ measureIndex: position.measureIndex, top: placed.top, scrollY: y });
-    scrollToY(mounted ? Math.min(y, maxScrollY) : y, mounted !== undefined);
+    if (mounted) return scrollToY(Math.min(y, maxScrollY), true);
+    jumpYRef.current = y;
+    setAnchor({ measureIndex: position.measureIndex, top: placed.top, scrollY: y });
   };
 
   return {
@@ -83,33 +107,38 @@ export function useScoreScroll(scaled: ScaledLayout, viewport: Size) {
     verticalRef,
     horizontalRef,
     getOffset: () => offsetRef.current,
+    /** Returns whether the user or playback has moved the view since the last `revealPosition`. */
+    hasScrolledAway: () => hasScrolledAwayRef.current,
 
     revealPosition(position: ScorePosition, staff?: StaffAddress) {
-      lastInteractionMsRef.current = Date.now();
+      pauseFollowing();
+      hasScrolledAwayRef.current = false;
       scrollToPosition(position, staff, false);
     },
 
-    followPlayhead(position: ScorePosition, staff?: StaffAddress) {
-      const isPaused = Date.now() - lastInteractionMsRef.current < FOLLOW_PAUSE_MS;
-      if (!isPaused && position.measureIndex < frame.layout.score.measures.length)
-        scrollToPosition(position, staff, true);
+    followPlayhead(position: ScorePosition | null, staff?: StaffAddress) {
+      lastInteractionMsRef.current = position && (lastInteractionMsRef.current ?? -Infinity);
+      if (!position || Date.now() - (lastInteractionMsRef.current ?? 0) < FOLLOW_PAUSE_MS) return;
+      hasScrolledAwayRef.current = true;
+      // The playhead can report a measure that an edit has added before that edit is rendered.
+      if (position.measureIndex < frame.layout.score.measures.length) scrollToPosition(position, staff, true);
     },
 
     handleVerticalScroll({ nativeEvent: { contentOffset } }: ScrollEvent) {
       const { y } = contentOffset;
+      const isUserScroll = targetYRef.current === null && Math.abs(y - offsetRef.current.y) >= 1;
+      if (isUserScroll) handleUserScroll();
       offsetRef.current = { ...offsetRef.current, y };
       if (Math.abs(y - Math.min(getScrollY(), maxScrollY)) < 1) targetYRef.current = null;
-      if (Math.abs(y - anchor.scrollY) > REANCHOR_DISTANCE) setAnchor(createAnchor(frame, y));
+      const isFarFromAnchor = Math.abs(y - anchor.scrollY) > REANCHOR_DISTANCE;
+      if (isFarFromAnchor && jumpYRef.current === null) setAnchor(createAnchor(frame, y));
     },
 
     handleHorizontalScroll({ nativeEvent: { contentOffset } }: ScrollEvent) {
       offsetRef.current = { ...offsetRef.current, x: contentOffset.x };
     },
 
-    handleDragStart() {
-      targetYRef.current = null;
-      lastInteractionMsRef.current = Date.now();
-    },
+    handleUserScroll,
 
     /** A scroll to a system that an edit has just added stops at the old end of the content. */
     repeatPendingScroll() {
