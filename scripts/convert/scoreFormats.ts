@@ -1,8 +1,16 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { exportMusicXml, MUSICXML_EXTENSION } from '@/src/formats/musicxml/export/exportMusicXml';
 import { encodeScoreFile, SCORE_FILE_EXTENSION } from '@/src/formats/native/scoreFile';
 import { completeTask } from '@/src/score/task';
 import type { Converter } from './converter';
+
+const convertToMusicXml: Converter = async ({ score, partId, outputDirectory, baseName }) => {
+  await writeFile(
+    join(outputDirectory, `${baseName}.${MUSICXML_EXTENSION}`),
+    completeTask(exportMusicXml(score, partId)),
+  );
+};
 
 const convertToScoreFile: Converter = async ({ score, partId, outputDirectory, baseName }) => {
   if (partId !== null)
@@ -13,4 +21,7 @@ const convertToScoreFile: Converter = async ({ score, partId, outputDirectory, b
   );
 };
 
-export const SCORE_FORMATS: Record<string, Converter> = { stavelet: convertToScoreFile };
+export const SCORE_FORMATS: Record<string, Converter> = {
+  musicxml: convertToMusicXml,
+  stavelet: convertToScoreFile,
+};

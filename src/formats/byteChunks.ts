@@ -13,12 +13,6 @@ interface Decompressor {
   push(chunk: Uint8Array, isFinal: boolean): void;
 }
 
-export interface InflatedContent {
-  readonly chunks: readonly Uint8Array[];
-  /** CRC-32 as a signed integer. fflate does not compare it with the one that the file stores. */
-  readonly checksum: number;
-}
-
 export function splitIntoChunks(bytes: Uint8Array, chunkSize = PLAIN_CHUNK_BYTES): Uint8Array[] {
   return Array.from({ length: Math.ceil(bytes.length / chunkSize) }, (_, index) =>
     bytes.subarray(index * chunkSize, (index + 1) * chunkSize),
@@ -42,12 +36,13 @@ export function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
 export function* inflateChunks(
   bytes: Uint8Array,
   createDecompressor: (addChunk: (chunk: Uint8Array) => void) => Decompressor,
-): Task<InflatedContent> {
+): Task<Uint8Array[]> {
   const chunks: Uint8Array[] = [];
-  // This is the only stream through which fflate exposes its CRC-32.
-  const checksumStream = new ZipPassThrough('content');
-  checksumStream.ondata = (_error, chunk) => chunks.push(...splitIntoChunks(chunk));
-  const decompressor = createDecompressor((chunk) => checksumStream.push(chunk));
+  let byteCount = 0;
+  const decompressor = createDecompressor((chunk) => {
+    chunks.push(...splitIntoChunks(chunk));
+    byteCount += chunk.length;
+  });
   for (let start = 0; start < bytes.length; start += COMPRESSED_CHUNK_BYTES) {
     const end = Math.min(start + COMPRESSED_CHUNK_BYTES, bytes.length);
     try {
@@ -55,11 +50,22 @@ export function* inflateChunks(
     } catch (cause) {
       throw createDamageError(cause);
     }
-    checkContentSize(checksumStream.size);
+    checkContentSize(byteCount);
     yield end / bytes.length;
   }
-  checksumStream.push(new Uint8Array(), true);
-  return { chunks, checksum: checksumStream.crc };
+  return chunks;
+}
+
+/** Returns the CRC-32 of `chunks` as a signed integer. fflate does not verify the one that a file stores. */
+export function* computeChecksum(chunks: readonly Uint8Array[]): Task<number> {
+  // This is the only stream through which fflate exposes its CRC-32.
+  const stream = new ZipPassThrough('content');
+  stream.ondata = () => {};
+  for (const [index, chunk] of chunks.entries()) {
+    stream.push(chunk, index === chunks.length - 1);
+    yield (index + 1) / chunks.length;
+  }
+  return stream.crc;
 }
 
 export function* decodeChunks(chunks: readonly Uint8Array[], encoding: string): Task<string> {

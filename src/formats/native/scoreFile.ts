@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { runSubtask, type Task } from '@/src/score/task';
 import type { Measure, Part, Score } from '@/src/score/types';
-import { concatenateChunks, decodeChunks, inflateChunks } from '../byteChunks';
+import { computeChecksum, concatenateChunks, decodeChunks, inflateChunks } from '../byteChunks';
 import { checkMeasureCount, checkPartCount } from '../limits';
 import { createDamageError, FOREIGN_FILE_MESSAGE, UnreadableFileError } from '../unreadableFileError';
 import { checkInvariants } from './checkInvariants';
@@ -57,7 +57,8 @@ function readStoredChecksum(bytes: Uint8Array): number {
 
 function* readLines(bytes: Uint8Array): Task<string[]> {
   const inflation = inflateChunks(bytes, (addChunk) => new Gunzip(addChunk));
-  const { chunks, checksum } = yield* runSubtask(inflation, 0, 0.8);
+  const chunks = yield* runSubtask(inflation, 0, 0.4);
+  const checksum = yield* runSubtask(computeChecksum(chunks), 0.4, 0.8);
   if (chunks.length === 0 || checksum !== readStoredChecksum(bytes)) {
     throw createDamageError('the CRC-32 of the content differs from the gzip trailer');
   }

@@ -161,7 +161,8 @@ class ItemPlacer {
   /** Older programs write a measure rest as a whole rest or as a rest without a note value. */
   private isMeasureRest(chord: SourceChord, next: SourceChord | undefined): boolean {
     const item = chord.items[0];
-    if (item.pitch || chord.offset.numerator > 0 || (next && next.offset.numerator > 0)) return false;
+    const isFollowed = next !== undefined && next.offset.numerator > 0 && next.items[0].voice === item.voice;
+    if (item.pitch || chord.offset.numerator > 0 || isFollowed) return false;
     if (item.isMeasureRest) return true;
     const fillsMeasure = compareFractions(chord.length, getTimeSignatureLength(this.timeSignature)) >= 0;
     return (

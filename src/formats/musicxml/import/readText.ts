@@ -1,7 +1,13 @@
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { strFromU8, Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
 import { runSubtask, type Task } from '@/src/score/task';
-import { concatenateChunks, decodeChunks, inflateChunks, splitIntoChunks } from '../../byteChunks';
+import {
+  computeChecksum,
+  concatenateChunks,
+  decodeChunks,
+  inflateChunks,
+  splitIntoChunks,
+} from '../../byteChunks';
 import { checkContentSize } from '../../limits';
 import { createDamageError, FOREIGN_FILE_MESSAGE, UnreadableFileError } from '../../unreadableFileError';
 import { findChild, parseXml } from './xmlElement';
@@ -56,7 +62,7 @@ function hasEntryWithChecksum(archive: Uint8Array, checksum: number): boolean {
 function* inflateScoreEntry(archive: Uint8Array): Task<readonly Uint8Array[]> {
   const entry = findScoreEntry(archive);
   checkContentSize(entry.originalSize);
-  const { chunks, checksum } = yield* inflateChunks(archive, (addChunk) => {
+  const inflation = inflateChunks(archive, (addChunk) => {
     const unzip = new Unzip((file) => {
       if (file.name !== entry.name) return;
       file.ondata = (error, chunk) => {
@@ -68,6 +74,8 @@ function* inflateScoreEntry(archive: Uint8Array): Task<readonly Uint8Array[]> {
     unzip.register(UnzipInflate);
     return unzip;
   });
+  const chunks = yield* runSubtask(inflation, 0, 0.5);
+  const checksum = yield* runSubtask(computeChecksum(chunks), 0.5, 1);
   if (!hasEntryWithChecksum(archive, checksum))
     throw createDamageError(`the CRC-32 of ${entry.name} differs`);
   return chunks;
