@@ -10,6 +10,17 @@ const LIMITER_INPUT_RANGE = 4;
 const LIMITER_POINT_COUNT = 1025;
 /** Keeps the output open between key presses, since reopening it delays the next note. */
 const SUSPEND_DELAY_MS = 30_000;
+const START_POLL_INTERVAL_MS = 5;
+const MAX_START_POLL_COUNT = 400;
+
+/** On Android, `resume` resolves while the output stream is still starting, and also when it has failed. */
+async function resumeContext(context: LiveAudioContext): Promise<void> {
+  await context.resume();
+  for (let pollCount = 0; context.state !== 'running'; pollCount++) {
+    if (pollCount === MAX_START_POLL_COUNT) throw new Error(`audio context is still ${context.state}`);
+    await new Promise((resolve) => setTimeout(resolve, START_POLL_INTERVAL_MS));
+  }
+}
 
 /** Returns the input of a limiter that feeds the destination of `context`. */
 function createLimiter(context: WebAudioContext): WebAudioNode {
@@ -45,14 +56,15 @@ export function createSamplePlayer(
     async resume() {
       clearTimeout(suspendTimer);
       output ??= createOutput();
-      if (output.context.state !== 'running') await output.context.resume();
-      if (output.context.state !== 'running') throw new Error(`audio context is ${output.context.state}`);
+      if (output.context.state !== 'running') await resumeContext(output.context);
     },
 
     suspend() {
       clearTimeout(suspendTimer);
       if (output) suspendTimer = setTimeout(() => void output?.context.suspend(), SUSPEND_DELAY_MS);
     },
+
+    isRunning: () => output?.context.state === 'running',
 
     getCurrentSeconds: () => output?.context.currentTime ?? 0,
 

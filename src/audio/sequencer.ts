@@ -141,6 +141,7 @@ export function createSequencer(
 
   return {
     advance() {
+      if (!player.isRunning()) return true;
       const nowSeconds = player.getCurrentSeconds();
       discardPastSlices(nowSeconds);
       let noteCount = 0;

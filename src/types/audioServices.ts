@@ -19,6 +19,8 @@ export interface SamplePlayer {
   resume(): Promise<void>;
   /** Stops the clock after a delay, unless `resume` comes first. */
   suspend(): void;
+  /** Also `false` for a moment while the system moves the sound to another output. */
+  isRunning(): boolean;
   getCurrentSeconds(): number;
   playNote(note: PlannedNote, channel: Channel): SoundingNote;
   /** Applies the gain of `channel` to the notes that are sounding or scheduled on it. */

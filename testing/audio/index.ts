@@ -10,10 +10,11 @@ import type {
 const NO_JOBS: readonly AudioExportJob[] = [];
 
 /** Makes no sound. Its clock is `Date.now`, which Jest's fake timers control. */
-export function createSilentSamplePlayer() {
+function createSilentSamplePlayer() {
   return {
     loadOnly: jest.fn<Promise<void>, Parameters<SamplePlayer['loadOnly']>>(async () => {}),
     isLoaded: () => true,
+    isRunning: jest.fn(() => true),
     resume: jest.fn(async () => {}),
     suspend: jest.fn(),
     getCurrentSeconds: () => (Date.now() % 1e9) / 1000,

@@ -92,6 +92,6 @@ export function PlaybackBar({ onPlay, getLoopRange, onOpenMixer }: PlaybackBarPr
 const styles = StyleSheet.create({
   container: { backgroundColor: colors.card },
   banner: { padding: spacing.small, paddingBottom: 0 },
-  bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.tiny },
-  speed: { flex: 1, flexDirection: 'row', marginHorizontal: spacing.tiny },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny / 2, padding: spacing.tiny },
+  speed: { flex: 1, flexDirection: 'row', marginHorizontal: spacing.tiny / 2 },
 });

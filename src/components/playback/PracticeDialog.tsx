@@ -2,13 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppDialog } from '@/src/components/controls/AppDialog';
 import { Button } from '@/src/components/controls/Button';
-import { Chip } from '@/src/components/controls/Chip';
+import { Section } from '@/src/components/controls/Section';
+import { SegmentedControl } from '@/src/components/controls/SegmentedControl';
 import { SwitchRow } from '@/src/components/controls/SwitchRow';
 import { useStoreValue } from '@/src/hooks/useAppContext';
 import { FULL_SPEED_PERCENT, SPEED_RAMP_STEP_PERCENT } from '@/src/stores/playbackStore';
 import { spacing } from '@/src/theme';
 
-const SPEED_PRESET_PERCENTS = [50, 75, FULL_SPEED_PERCENT];
+const SPEED_PRESETS = [50, 75, FULL_SPEED_PERCENT].map((value) => ({ value, label: `${value}%` }));
 
 export interface PracticeDialogProps {
   onClose: () => void;
@@ -21,17 +22,14 @@ export function PracticeDialog({ onClose }: PracticeDialogProps) {
   );
   return (
     <AppDialog title="Practice" onDismiss={onClose} actions={<Button label="Done" onPress={onClose} />}>
-      <View role="radiogroup" aria-label="Speed" style={styles.presets}>
-        {SPEED_PRESET_PERCENTS.map((percent) => (
-          <Chip
-            key={percent}
-            role="radio"
-            label={`${percent}%`}
-            isSelected={percent === speedPercent}
-            onPress={() => setPracticeSettings({ speedPercent: percent })}
-          />
-        ))}
-      </View>
+      <Section title="Speed">
+        <SegmentedControl
+          label="Speed"
+          options={SPEED_PRESETS}
+          value={speedPercent}
+          onChange={(percent) => setPracticeSettings({ speedPercent: percent })}
+        />
+      </Section>
       <View style={styles.rows}>
         <SwitchRow
           title="Count-in"
@@ -51,6 +49,5 @@ export function PracticeDialog({ onClose }: PracticeDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   rows: { marginHorizontal: -spacing.card },
 });

@@ -117,6 +117,14 @@ describe('play', () => {
     expect(allowScreenSleep).toHaveBeenCalledTimes(1);
   });
 
+  it('schedules nothing while the output is being switched', async () => {
+    await getPlayback().play(scale);
+    services.samplePlayer.isRunning.mockReturnValue(false);
+    advanceSeconds(1);
+
+    expect([getKeys(), getPlayback().status]).toEqual([[], 'playing']);
+  });
+
   it('goes on from where it was after the JavaScript thread stalls', async () => {
     await getPlayback().play(scale);
     advanceSeconds(1);
