@@ -84,6 +84,7 @@ function createDynamicWord(word: string): Figure {
 
 /** Returns a dynamic such as "mf" or "più f". */
 export function createDynamic(value: string): Figure {
+  if (Object.hasOwn(DYNAMIC_GLYPHS, value)) return getGlyph(DYNAMIC_GLYPHS[value], SCALE.dynamic);
   return composeRow(value.trim().split(/\s+/).map(createDynamicWord), WORD_GAP_SPACES);
 }
 

@@ -4,6 +4,7 @@ import { getDiatonicIndex, getSoundingKey } from '@/src/score/pitch';
 import { getAccidental } from '../figures/noteGlyphs';
 import { TIME_EPSILON } from '../numbers';
 import { SPACING } from '../style';
+import { isGrace, isLeadingGrace } from './chords';
 import type { ChordLayout, NoteLayout, StaffColumn } from './types';
 
 /** The state of a step after which any note needs an accidental. */
@@ -79,13 +80,11 @@ export function chooseAccidentals(columns: readonly StaffColumn[], keyFifths: nu
       chooseChordAccidentals(chords, keyFifths, alters);
       continue;
     }
-    const isLeading = (chord: ChordLayout) =>
-      (chord.graceIndex ?? Infinity) < (chord.event.graceNotes?.length ?? 0);
-    const graces = chords.filter((chord) => chord.graceIndex !== undefined);
+    const graces = chords.filter(isGrace);
     const groups = [
-      ...graces.filter(isLeading).map((grace) => [grace]),
-      chords.filter((chord) => chord.graceIndex === undefined),
-      ...graces.filter((grace) => !isLeading(grace)).map((grace) => [grace]),
+      ...graces.filter(isLeadingGrace).map((grace) => [grace]),
+      chords.filter((chord) => !isGrace(chord)),
+      ...graces.filter((grace) => !isLeadingGrace(grace)).map((grace) => [grace]),
     ];
     for (const group of groups) chooseChordAccidentals(group, keyFifths, alters);
   }

@@ -16,6 +16,15 @@ import type { ChordLayout, NoteLayout, PartInput, VoiceLayout } from './types';
 
 const NONE: readonly never[] = [];
 
+export function isGrace(chord: ChordLayout): boolean {
+  return chord.graceIndex !== undefined;
+}
+
+/** Unlike `role`, this also classifies the notes that a grace chord has on another staff. */
+export function isLeadingGrace({ graceIndex = Infinity, event }: ChordLayout): boolean {
+  return graceIndex < (event.graceNotes?.length ?? 0);
+}
+
 /** Turns the events of one part in one measure into chords at their staff positions. */
 export class ChordCollector {
   readonly chords: ChordLayout[] = [];
@@ -99,7 +108,8 @@ export class ChordCollector {
   ): ChordLayout {
     const time = convertToNumber(event.offset);
     const scale = graceIndex !== undefined ? SCALE.grace : event.isCue ? SCALE.cue : 1;
-    const base = source === event && event.isMeasureRest ? 'whole' : source.duration.base;
+    const isMeasureRest = source === event && event.isMeasureRest === true;
+    const base = isMeasureRest ? 'whole' : source.duration.base;
     const rest = source.notes.length === 0 ? getGlyph(REST_GLYPHS[base], scale) : undefined;
     const notes = rest ? NONE : this.createNotes(source, event, staffIndex, time, scale);
     let width = rest ? rest.right : 0;
@@ -119,6 +129,7 @@ export class ChordCollector {
       scale,
       notes,
       rest,
+      isCentered: isMeasureRest && !this.staves[staffIndex].clefChanges,
       width,
       hasStem,
       flagCount: hasStem ? getFlagCount(base) : 0,

@@ -7,12 +7,15 @@ import { TIME_EPSILON } from '../numbers';
 import { UP } from '../side';
 import { SCALE, SPACING, THICKNESS } from '../style';
 import { stackAccidentals } from './accidentals';
+import { isGrace, isLeadingGrace } from './chords';
 import { placeDots } from './dots';
 import { arrangeNoteheads, getHeadsLeft, getHeadsRight, hasLedgerLines } from './noteheads';
 import type { ChordLayout, StaffColumn } from './types';
 
 /** The part of a ledger line's extension that spacing reserves; the minimum gap covers the rest. */
 const LEDGER_ALLOWANCE_SPACES = 0.22;
+
+const GRACE_ROW_DISTANCE_SPACES = 2;
 
 interface Extent {
   left: number;
@@ -29,7 +32,7 @@ function findOrInsertColumn(columns: StaffColumn[], time: number): StaffColumn {
   return column;
 }
 
-/** Groups what a staff shows by time. A measure rest is centred and belongs to no column. */
+/** Groups what a staff shows by time. A centred rest belongs to no column. */
 export function createColumns(
   chords: readonly ChordLayout[],
   staff: MeasureStaff,
@@ -37,8 +40,7 @@ export function createColumns(
 ): StaffColumn[] {
   const columns: StaffColumn[] = [];
   for (const chord of chords) {
-    const isCentred = chord.role === 'event' && chord.event.isMeasureRest;
-    if (chord.staffIndex === staffIndex && !isCentred)
+    if (chord.staffIndex === staffIndex && !chord.isCentered)
       findOrInsertColumn(columns, chord.time).chords.push(chord);
   }
   if (!staff.clefChanges) return columns;
@@ -96,19 +98,31 @@ function arrangeGraceRow(graces: readonly ChordLayout[], edge: number, step: -1 
   return nextEdge;
 }
 
-function arrangeGraceNotes(column: StaffColumn): void {
-  const { left, right } = column;
-  for (const event of new Set(column.chords.map((chord) => chord.event))) {
-    const leadingCount = event.graceNotes?.length ?? 0;
-    const graces = column.chords.filter((chord) => chord.event === event && chord.graceIndex !== undefined);
-    const leading = graces.filter((grace) => (grace.graceIndex ?? 0) < leadingCount);
-    column.left = Math.min(column.left, arrangeGraceRow(leading.reverse(), left, -1));
-    column.right = Math.max(column.right, arrangeGraceRow(graces.slice(leading.length), right, 1));
-  }
+/** Returns whether the grace notes of two voices are too close in pitch to stand above each other. */
+function areGraceRowsClose(row: readonly ChordLayout[], others: readonly ChordLayout[]): boolean {
+  const otherYs = others.flatMap((grace) => grace.notes.map((note) => note.y));
+  return row.some((grace) =>
+    grace.notes.some((note) => otherYs.some((y) => Math.abs(y - note.y) < GRACE_ROW_DISTANCE_SPACES)),
+  );
 }
 
-function isGrace(chord: ChordLayout): boolean {
-  return chord.graceIndex !== undefined;
+function arrangeGraceNotes(column: StaffColumn): void {
+  const { left, right } = column;
+  const arranged: ChordLayout[] = [];
+  for (const event of new Set(column.chords.map((chord) => chord.event))) {
+    const graces = column.chords.filter((chord) => chord.event === event && isGrace(chord));
+    const leading = graces.filter(isLeadingGrace);
+    const startsOutside = areGraceRowsClose(graces, arranged);
+    column.left = Math.min(
+      column.left,
+      arrangeGraceRow(leading.reverse(), startsOutside ? column.left : left, -1),
+    );
+    column.right = Math.max(
+      column.right,
+      arrangeGraceRow(graces.slice(leading.length), startsOutside ? column.right : right, 1),
+    );
+    arranged.push(...graces);
+  }
 }
 
 /** Sets the horizontal offsets of everything in `column`, and its extent. */
@@ -125,11 +139,18 @@ export function arrangeColumn(column: StaffColumn): void {
   if (column.clef) column.left -= column.clef.right + SPACING.clef;
 }
 
+/** Lyrics and notes on other staves are spaced from the column of their event. */
+function canMoveFromColumn({ event }: ChordLayout): boolean {
+  return (event.trailingGraceNotes ?? []).every(
+    ({ lyrics, notes }) => !lyrics && notes.every((note) => note.displayStaffIndex === undefined),
+  );
+}
+
 /** Moves the grace notes that follow an event to just before the next column, or the barline. */
 export function anchorTrailingGraceNotes(columns: readonly StaffColumn[], measureLength: number): void {
   columns.forEach((column, index) => {
     for (const chord of column.chords) {
-      if (chord.role !== 'trailingGrace' || chord.splitChords.length > 0) continue;
+      if (chord.role !== 'trailingGrace' || !canMoveFromColumn(chord)) continue;
       const next: StaffColumn | undefined = columns[index + 1];
       if (next && next.time > chord.time + chord.length + TIME_EPSILON) continue;
       chord.columnTime = next?.time ?? measureLength;

@@ -32,18 +32,17 @@ function areHeadsTouching(first: NoteLayout, second: NoteLayout): boolean {
   return distance < 1 || distance < first.head.bottom - second.head.top - HEAD_OVERLAP_TOLERANCE_SPACES;
 }
 
-/** Puts every head against the stem, and one note of each second on its far side. */
-function offsetHeads(chord: ChordLayout): void {
-  const { notes, direction, width } = chord;
-  const stemThickness = chord.hasStem ? THICKNESS.stem : 0;
-  let previous: NoteLayout | undefined;
-  let isDisplaced = false;
+/** Puts every head against the stem, and a head that would touch another on its far side, or further. */
+function offsetHeads({ notes, direction, width, hasStem }: ChordLayout): void {
+  const columnDistance = width - (hasStem ? THICKNESS.stem : 0);
+  const lastNotes: NoteLayout[] = [];
   for (let step = 0; step < notes.length; step++) {
     const note = notes[direction === UP ? step : notes.length - 1 - step];
-    isDisplaced = !isDisplaced && previous !== undefined && areHeadsTouching(note, previous);
-    if (direction === UP) note.headOffset = isDisplaced ? width - stemThickness : width - note.head.right;
-    else note.headOffset = isDisplaced ? stemThickness - note.head.right : 0;
-    previous = note;
+    let column = 0;
+    while (column < lastNotes.length && areHeadsTouching(note, lastNotes[column])) column++;
+    lastNotes[column] = note;
+    const isLeftOfStem = (direction === UP) === (column === 0);
+    note.headOffset = -direction * column * columnDistance + (isLeftOfStem ? width - note.head.right : 0);
   }
 }
 

@@ -33,7 +33,7 @@ export function placeRests(chords: readonly ChordLayout[]): void {
         other.voiceNumber === chord.voiceNumber && other.voiceStaffIndex === chord.voiceStaffIndex;
       if (isUnplacedRest || isOwnVoice || other.staffIndex !== chord.staffIndex) continue;
       // A measure rest is centred, so it can meet a chord at any time.
-      const canMeet = chord.event.isMeasureRest || other.event.isMeasureRest || other.time === chord.time;
+      const canMeet = chord.isCentered || other.isCentered || other.time === chord.time;
       if (!areSimultaneous(chord, chord, other) || (!canMeet && other.direction === side)) continue;
       const clearY = getReachY(other, side) + side * VERTICAL.articulationClearance - innerEdge;
       y = getOutermostY(side, y, side * Math.ceil(side * clearY));

@@ -53,17 +53,25 @@ function addLaneRods(rods: Rod[], items: readonly LaneItem[], measureLength: num
   let startTime = BARLINE_TIME;
   let reach = 0;
   for (const { time, left, right } of items) {
-    if (time > startTime) rods.push({ startTime, endTime: time, length: reach - left });
-    reach = time > startTime ? right : Math.max(reach, right);
+    rods.push({ startTime, endTime: time, length: reach - left });
     startTime = time;
+    reach = right;
   }
   rods.push({ startTime, endTime: measureLength, length: reach });
 }
 
+/** Appends `item`, merged with the last item of its lane when they share a time. */
 function appendToLane(lanes: Map<string, LaneItem[]>, laneKey: string, item: LaneItem): void {
-  const lane = lanes.get(laneKey);
-  if (lane) lane.push(item);
-  else lanes.set(laneKey, [item]);
+  const lane = lanes.get(laneKey) ?? [];
+  const last = lane.at(-1);
+  if (last?.time === item.time)
+    lane[lane.length - 1] = {
+      time: item.time,
+      left: Math.min(last.left, item.left),
+      right: Math.max(last.right, item.right),
+    };
+  else lane.push(item);
+  lanes.set(laneKey, lane);
 }
 
 /** Keeps the syllables of each verse, the chord symbols and the dynamics apart and inside the measure. */

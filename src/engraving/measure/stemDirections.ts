@@ -55,8 +55,9 @@ function findVoiceDirection(
 ): Side | undefined {
   const first = group[0];
   const last = group[group.length - 1];
+  const isOnStaff = (chord: ChordLayout) => chord.staffIndex === first.staffIndex;
   const isBeside = (chord: ChordLayout) =>
-    chord.staffIndex === first.staffIndex && areSimultaneous(first, last, chord);
+    areSimultaneous(first, last, chord) && (isOnStaff(chord) || chord.splitChords.some(isOnStaff));
   const others = voices.filter((other) => other !== voice && other.chords.some(isBeside));
   if (others.length === 0) return undefined;
   const foreignVoice = others.find((other) => other.staffIndex !== voice.staffIndex);

@@ -1,17 +1,25 @@
 import { convertToNumber } from '@/src/score/fraction';
 import type { StaffNotation } from '@/src/score/transposition';
-import type { Lyric, MeasureStaff } from '@/src/score/types';
+import type {
+  ChordSymbolDirection,
+  DynamicDirection,
+  Interval,
+  Lyric,
+  MeasureStaff,
+} from '@/src/score/types';
 
 import { getCenteredX } from '../figures/compose';
 import { getGlyph } from '../figures/glyphs';
 import { createChordSymbol, createDynamic } from '../figures/markFigures';
 import { createText } from '../figures/text';
 import { LYRICS, TEXT_STYLES } from '../style';
-import type { ChordLayout, SymbolLayout } from './types';
+import type { Figure } from '../types';
+import type { ChordLayout, LyricLayout, SymbolLayout } from './types';
 
 /** A wider dynamic starts at its note instead of being centred on it. */
 const MAX_DYNAMIC_OVERHANG_SPACES = 1.1;
-const MELISMA_OVERHANG_SPACES = 0.2;
+/** How far left of its note a left-aligned text starts. */
+const TEXT_OVERHANG_SPACES = 0.2;
 
 export function hasHyphen({ syllabic }: Lyric): boolean {
   return syllabic === 'begin' || syllabic === 'middle';
@@ -22,17 +30,47 @@ export function getLyricGap(lyric: Lyric): number {
   return hasHyphen(lyric) ? LYRICS.hyphenGap : LYRICS.wordGap;
 }
 
-/** Centres each syllable under its note. A syllable with an extender starts at its note. */
+/** Centres each syllable under its note, as far as the syllables of `neighbours` on its inner side allow. */
+function placeLyrics(chord: ChordLayout, neighbours: readonly LyricLayout[]): LyricLayout[] {
+  return (chord.source.lyrics ?? []).map((lyric) => {
+    const figure = createText(lyric.text, TEXT_STYLES.lyric);
+    let x = getCenteredX(figure, chord.x + chord.width / 2);
+    if (lyric.hasExtender) x = Math.max(x, chord.x - TEXT_OVERHANG_SPACES);
+    for (const other of neighbours) {
+      if (other.lyric.verse !== lyric.verse) continue;
+      if (chord.role === 'grace') x = Math.min(x, other.x - getLyricGap(lyric) - figure.right);
+      else x = Math.max(x, other.x + other.figure.right + getLyricGap(other.lyric));
+    }
+    return { lyric, figure, x };
+  });
+}
+
+/** Places the syllables of each event, then those of its grace notes from the event outwards. */
 export function layOutLyrics(chords: readonly ChordLayout[]): void {
   for (const chord of chords) {
-    if (!chord.source.lyrics || chord.role === 'split') continue;
-    chord.lyrics = chord.source.lyrics.map((lyric) => {
-      const figure = createText(lyric.text, TEXT_STYLES.lyric);
-      const centeredX = getCenteredX(figure, chord.x + chord.width / 2);
-      const x = lyric.hasExtender ? Math.max(centeredX, chord.x - MELISMA_OVERHANG_SPACES) : centeredX;
-      return { lyric, figure, x };
-    });
+    if (chord.role !== 'event') continue;
+    chord.lyrics = placeLyrics(chord, []);
+    if (chord.graceChords.length === 0) continue;
+    const placed = [...chord.lyrics];
+    const leading = chord.graceChords.filter(({ role }) => role === 'grace');
+    for (const grace of [...leading.reverse(), ...chord.graceChords.slice(leading.length)]) {
+      grace.lyrics = placeLyrics(grace, placed);
+      placed.push(...grace.lyrics);
+    }
   }
+}
+
+/** Returns the figure of a dynamic or chord symbol, and its x from the column. */
+export function createSymbol(
+  direction: DynamicDirection | ChordSymbolDirection,
+  writtenInterval: Interval,
+): { figure: Figure; x: number } {
+  const isDynamic = direction.kind === 'dynamic';
+  const figure = isDynamic
+    ? createDynamic(direction.value)
+    : createChordSymbol(direction.symbol, writtenInterval);
+  const centeredX = getCenteredX(figure, getGlyph('noteheadBlack').right / 2);
+  return { figure, x: Math.max(centeredX, isDynamic ? -MAX_DYNAMIC_OVERHANG_SPACES : -TEXT_OVERHANG_SPACES) };
 }
 
 export function layOutSymbols(
@@ -41,16 +79,13 @@ export function layOutSymbols(
 ): SymbolLayout[] {
   const symbols: SymbolLayout[] = [];
   for (let staffIndex = 0; staffIndex < staves.length; staffIndex++) {
-    staves[staffIndex].directions?.forEach((direction) => {
-      if (direction.kind === 'text') return;
-      const isDynamic = direction.kind === 'dynamic';
-      const figure = isDynamic
-        ? createDynamic(direction.value)
-        : createChordSymbol(direction.symbol, notations[staffIndex].interval);
-      const centeredX = getCenteredX(figure, getGlyph('noteheadBlack').right / 2);
-      const x = Math.max(centeredX, isDynamic ? -MAX_DYNAMIC_OVERHANG_SPACES : -MELISMA_OVERHANG_SPACES);
+    const { directions } = staves[staffIndex];
+    if (!directions) continue;
+    for (const direction of directions) {
+      if (direction.kind === 'text') continue;
+      const { figure, x } = createSymbol(direction, notations[staffIndex].interval);
       symbols.push({ direction, staffIndex, time: convertToNumber(direction.offset), figure, x });
-    });
+    }
   }
   return symbols;
 }

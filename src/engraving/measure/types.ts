@@ -96,6 +96,8 @@ export interface ChordLayout {
   /** Bottom first. Empty for a rest. */
   readonly notes: readonly NoteLayout[];
   readonly rest: Figure | undefined;
+  /** A measure rest stands in the middle of its measure, unless a clef change could be there. */
+  readonly isCentered: boolean;
   /** The width of the widest notehead, or of the rest. */
   readonly width: number;
   readonly hasStem: boolean;

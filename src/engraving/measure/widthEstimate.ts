@@ -1,19 +1,28 @@
+import { getFlagCount } from '@/src/score/duration';
 import { convertToNumber } from '@/src/score/fraction';
 import { getKeyAlter } from '@/src/score/key';
 import { getMeasureLength } from '@/src/score/measure';
 import { getDiatonicIndex } from '@/src/score/pitch';
+import { getIntervalFifths, UNISON } from '@/src/score/transposition';
 import type { Measure, MeasureStaff, Part, ScoreEvent } from '@/src/score/types';
 
-import { createChordSymbol } from '../figures/markFigures';
 import { createText } from '../figures/text';
 import { SPACING, STRETCH, TEXT_STYLES } from '../style';
-import { UNISON } from '@/src/score/transposition';
 import { getMinimumMeasureWidth } from './spacing';
 import { getDurationSpace } from './springs';
-import { getLyricGap } from './textItems';
+import { createSymbol, getLyricGap } from './textItems';
 
 /** Typical widths in staff spaces, a little above what layout finds. */
-const TYPICAL = { head: 1.4, accidental: 1.25, dot: 0.9, grace: 1.9, second: 1.1, voices: 0.6, clef: 3 };
+const TYPICAL = {
+  head: 1.4,
+  accidental: 1.25,
+  dot: 1,
+  flag: 0.8,
+  grace: 1.9,
+  second: 1.1,
+  voices: 0.6,
+  clef: 3,
+};
 const MAX_ACCIDENTAL_COLUMNS = 3;
 /** Steps this far apart share a bit of the mask of altered steps. */
 const MASK_BIT_COUNT = 28;
@@ -41,10 +50,15 @@ function addEvents(
   extraWidth: number,
 ): void {
   let alteredMask = 0;
-  for (const event of events) {
+  for (let eventIndex = 0; eventIndex < events.length; eventIndex++) {
+    const event = events[eventIndex];
     const { notes, lyrics, graceNotes, trailingGraceNotes } = event;
     let accidentalCount = 0;
     let right = TYPICAL.head + extraWidth + event.duration.dots * TYPICAL.dot;
+    // A short note beside a rest has a flag instead of a beam.
+    const isBesideRest =
+      events[eventIndex - 1]?.notes.length === 0 || events[eventIndex + 1]?.notes.length === 0;
+    if (isBesideRest && notes.length > 0 && getFlagCount(event.duration.base) > 0) right += TYPICAL.flag;
     let gap: number = SPACING.minimumGap;
     let previousIndex = -Infinity;
     for (let index = 0; index < notes.length; index++) {
@@ -77,12 +91,13 @@ function addStaff(reaches: Map<number, Reach>, staff: MeasureStaff, keyFifths: n
   for (const voice of staff.voices)
     addEvents(reaches, voice.events, keyFifths, staff.voices.length > 1 ? TYPICAL.voices : 0);
   staff.directions?.forEach((direction) => {
-    if (direction.kind !== 'chordSymbol') return;
+    if (direction.kind === 'text') return;
+    const { figure, x } = createSymbol(direction, UNISON);
     widenColumn(
       reaches,
       convertToNumber(direction.offset),
-      0,
-      createChordSymbol(direction.symbol, UNISON).right + SPACING.mark,
+      -x - figure.left,
+      x + figure.right + SPACING.mark,
     );
   });
   return staff.clefChanges ? staff.clefChanges.length * TYPICAL.clef : 0;
@@ -96,8 +111,16 @@ export function estimateMeasureWidth(measure: Measure, parts: readonly Part[]): 
   const reaches = new Map<number, Reach>([[0, { left: 0, right: 0 }]]);
   let clefWidth = 0;
   for (const part of parts) {
-    for (const staff of measure.parts[part.id].staves)
-      clefWidth = Math.max(clefWidth, addStaff(reaches, staff, measure.key.fifths));
+    const { staves, transposition = part.transposition } = measure.parts[part.id];
+    for (const staff of staves) {
+      const { keyOverrideFifths } = staff;
+      // Accidentals are counted at concert pitch, against the key that the staff's signature amounts to.
+      const keyFifths =
+        keyOverrideFifths === undefined
+          ? measure.key.fifths
+          : keyOverrideFifths - getIntervalFifths(transposition);
+      clefWidth = Math.max(clefWidth, addStaff(reaches, staff, keyFifths));
+    }
   }
   const measureLength = convertToNumber(getMeasureLength(measure));
   widenColumn(reaches, measureLength, SPACING.noteToBarline - SPACING.minimumGap, 0);

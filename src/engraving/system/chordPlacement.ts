@@ -27,8 +27,7 @@ export function endsMeasure({ layout, measure }: PlacedChord): boolean {
 
 function placeChord(part: PartCanvas, measure: PlacedMeasure, layout: ChordLayout): PlacedChord {
   const { notes, rest, staffIndex, width, event } = layout;
-  const isCentred = layout.role === 'event' && event.isMeasureRest;
-  const columnX = isCentred
+  const columnX = layout.isCentered
     ? (measure.contentLeft + measure.contentRight - width) / 2
     : getTimeX(measure, layout.columnTime);
   let topNoteY = rest ? layout.restY : notes[notes.length - 1].y;
