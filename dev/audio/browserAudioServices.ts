@@ -7,6 +7,8 @@ import { deviceAudioFilePlayer } from '@/src/services/audio/audioFilePlayer';
 import { getSampleSetUri } from '@/src/services/audio/sampleAssets';
 import type { AudioServices, AudioSession } from '@/src/types/audioServices';
 
+import { getObjectUrl } from '../files/browserFiles';
+
 /** A browser has no phone calls, and grants no wake lock to a test. */
 const browserAudioSession: AudioSession = {
   subscribeToInterruptions: () => () => {},
@@ -23,7 +25,10 @@ export function createBrowserAudioServices(): AudioServices {
       () => new AudioContext({ sampleRate: SAMPLE_RATE_HZ }),
       async (id) => new OfflineAudioContext(1, 1, SAMPLE_RATE_HZ).decodeAudioData(await fetchSampleSet(id)),
     ),
-    audioFilePlayer: deviceAudioFilePlayer,
+    audioFilePlayer: {
+      ...deviceAudioFilePlayer,
+      playFile: (uri, onEnd) => deviceAudioFilePlayer.playFile(getObjectUrl(uri), onEnd),
+    },
     audioSession: browserAudioSession,
     audioExporter: createAudioExporter(
       async (id) => toBase64(new Uint8Array(await fetchSampleSet(id))),

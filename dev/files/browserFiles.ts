@@ -3,9 +3,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { ExportedFile, FilesServices, PdfSource, SourceFile } from '@/src/types/filesServices';
 
 import { PDF_PATH } from '../server/paths';
-import { createMemoryFiles, type MemoryFiles } from './memoryFiles';
+import { createMemoryFiles } from './memoryFiles';
+
+/** Not every browser can print a PDF from a frame, so Print uses the HTML of the latest one. */
+let latestPdfHtml = '';
 
 async function renderPdf(source: PdfSource): Promise<Uint8Array> {
+  latestPdfHtml = source.html;
   const response = await fetch(PDF_PATH, { method: 'POST', body: JSON.stringify(source) });
   if (!response.ok) throw new Error(`${PDF_PATH} returned ${response.status}: ${await response.text()}`);
   return new Uint8Array(await response.arrayBuffer());
@@ -25,30 +29,32 @@ async function pickFile(): Promise<SourceFile | null> {
 
 let printFrame: HTMLIFrameElement | undefined;
 
-function printDocument(url: string): void {
+function printHtml(html: string): void {
   printFrame?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { src: url, hidden: true });
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, hidden: true });
   frame.onload = () => frame.contentWindow?.print();
   document.body.append(frame);
   printFrame = frame;
 }
 
+const browserFiles = createMemoryFiles(renderPdf);
+
+let latestObject = { uri: '', url: '' };
+
+/** Returns a URL for the temporary file at `uri`, valid until a URL for another file is requested. */
+export function getObjectUrl(uri: string): string {
+  if (latestObject.uri !== uri) {
+    URL.revokeObjectURL(latestObject.url);
+    latestObject = { uri, url: URL.createObjectURL(new Blob([browserFiles.readFile(uri)])) };
+  }
+  return latestObject.url;
+}
+
+function downloadFile({ uri, name }: ExportedFile): void {
+  Object.assign(document.createElement('a'), { href: getObjectUrl(uri), download: name }).click();
+}
+
 /** Holds exports in memory. Share and Save download the file. */
-export const browserFiles: MemoryFiles = createMemoryFiles(renderPdf);
-
-let latestObjectUrl = '';
-
-/** Returns a URL for the temporary file at `uri`, valid until the next call. */
-export function getObjectUrl(uri: string, mimeType?: string): string {
-  URL.revokeObjectURL(latestObjectUrl);
-  latestObjectUrl = URL.createObjectURL(new Blob([browserFiles.readFile(uri)], { type: mimeType }));
-  return latestObjectUrl;
-}
-
-function downloadFile({ uri, name, mimeType }: ExportedFile): void {
-  Object.assign(document.createElement('a'), { href: getObjectUrl(uri, mimeType), download: name }).click();
-}
-
 export const browserFilesServices: FilesServices = {
   sourceFiles: {
     pickFile,
@@ -59,7 +65,7 @@ export const browserFilesServices: FilesServices = {
   temporaryFiles: browserFiles,
   fileDestinations: {
     shareFile: async (file) => downloadFile(file),
-    printFile: async ({ uri, mimeType }) => printDocument(getObjectUrl(uri, mimeType)),
+    printFile: async () => printHtml(latestPdfHtml),
     async saveFile(file) {
       downloadFile(file);
       return true;

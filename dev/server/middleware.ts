@@ -20,8 +20,8 @@ async function sendPdf(request: IncomingMessage, response: ServerResponse): Prom
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
     await page.setContent(html);
     const pdf = await page.pdf({
-      width: `${Math.ceil(widthPoints) / POINTS_PER_INCH}in`,
-      height: `${Math.ceil(heightPoints) / POINTS_PER_INCH}in`,
+      width: `${widthPoints / POINTS_PER_INCH}in`,
+      height: `${heightPoints / POINTS_PER_INCH}in`,
     });
     response.end(pdf);
   } finally {

@@ -2,7 +2,9 @@ import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { createId } from '../../src/score/id';
+import type { Score } from '../../src/score/types';
 import { setDevSettings, tapButton } from './app';
+import { addScore } from './scores';
 
 export interface TransferredFile {
   readonly name: string;
@@ -45,4 +47,11 @@ export async function signInToDrive(page: Page, driveAccount: string): Promise<v
 export async function saveToDrive(page: Page, title: string): Promise<void> {
   await tapButton(page, 'Save a score to Drive');
   await page.getByRole('dialog').getByRole('button', { name: title, exact: true }).tap();
+}
+
+/** Adds `score` to the Library, opens it and opens its Export sheet. */
+export async function openExportSheet(page: Page, score: Score): Promise<void> {
+  await addScore(page, score);
+  await tapButton(page, score.title);
+  await tapButton(page, 'Export');
 }

@@ -1,5 +1,8 @@
-import { Sheet } from '@/src/components/controls/Sheet';
+import { useLocalSearchParams } from 'expo-router';
+
+import { ExportScreen } from '@/src/components/export/ExportScreen';
 
 export default function ExportRoute() {
-  return <Sheet title="Export">{null}</Sheet>;
+  const { scoreId } = useLocalSearchParams<{ scoreId: string }>();
+  return <ExportScreen scoreId={scoreId} />;
 }

@@ -1,8 +1,8 @@
 import { Button } from '@/src/components/controls/Button';
-import { StatusView } from '@/src/components/controls/StatusView';
 import type { DriveFailure } from '@/src/jobs/drive/driveRequest';
 
 import { DRIVE_FAILURE_DESCRIPTIONS } from './driveFailures';
+import { OutcomeView } from './OutcomeView';
 
 export interface DriveFailureViewProps {
   failure: DriveFailure;
@@ -12,8 +12,8 @@ export interface DriveFailureViewProps {
 export function DriveFailureView({ failure, onRetry }: DriveFailureViewProps) {
   const { actionLabel, ...description } = DRIVE_FAILURE_DESCRIPTIONS[failure];
   return (
-    <StatusView {...description}>
+    <OutcomeView {...description}>
       {actionLabel && <Button label={actionLabel} onPress={onRetry} />}
-    </StatusView>
+    </OutcomeView>
   );
 }

@@ -1,11 +1,11 @@
 import { Button } from '@/src/components/controls/Button';
 import { ProgressView } from '@/src/components/controls/ProgressView';
-import { StatusView } from '@/src/components/controls/StatusView';
 import { formatFullTime } from '@/src/components/library/timeText';
 import { useStores } from '@/src/hooks/useAppContext';
 import type { DriveTransfer } from '@/src/stores/driveStore';
 
 import { DriveFailureView } from './DriveFailureView';
+import { OutcomeView } from './OutcomeView';
 
 export interface DriveTransferViewProps {
   transfer: DriveTransfer;
@@ -22,7 +22,7 @@ export function DriveTransferView({ transfer }: DriveTransferViewProps) {
       );
     case 'saved':
       return (
-        <StatusView
+        <OutcomeView
           icon="checkCircle"
           title="Saved to Drive"
           message={`On your other device, open Import and choose “${transfer.file.name}”.`}
@@ -31,7 +31,7 @@ export function DriveTransferView({ transfer }: DriveTransferViewProps) {
     case 'conflict': {
       const { name, modifiedTime } = transfer.file;
       return (
-        <StatusView
+        <OutcomeView
           icon="cloudUpload"
           title="Drive has a different version"
           message={`“${name}” was saved on ${formatFullTime(Date.parse(modifiedTime))}, and this device does not have those changes.`}
@@ -39,7 +39,7 @@ export function DriveTransferView({ transfer }: DriveTransferViewProps) {
           <Button label="Keep both" onPress={() => void resolveConflict('keepBoth')} />
           <Button label="Replace on Drive" variant="danger" onPress={() => void resolveConflict('replace')} />
           <Button label="Cancel" variant="text" onPress={closeTransfer} />
-        </StatusView>
+        </OutcomeView>
       );
     }
     case 'failed':

@@ -6,10 +6,10 @@ import { Row } from '@/src/components/controls/Row';
 import { RowGroup } from '@/src/components/controls/RowGroup';
 import { Section } from '@/src/components/controls/Section';
 import { Sheet } from '@/src/components/controls/Sheet';
-import { StatusView } from '@/src/components/controls/StatusView';
 import { useStores } from '@/src/hooks/useAppContext';
 import type { ImportedScore } from '@/src/stores/importStore';
 
+import { OutcomeView } from './OutcomeView';
 import { formatCount } from './quantityText';
 
 const REPORT_SECTIONS = [
@@ -39,7 +39,7 @@ export function ImportResultSheet({ score }: ImportResultSheetProps) {
   return (
     <Sheet title="Imported" onBack={reset} footer={<Button label="Open score" onPress={openScore} />}>
       <View style={sections.length === 0 && styles.centered}>
-        <StatusView icon="checkCircle" title={score.title} message={`${size}\n${outcome}`} />
+        <OutcomeView icon="checkCircle" title={score.title} message={`${size}\n${outcome}`} />
       </View>
       {sections.map(({ key, title, icon }) => (
         <Section key={key} title={title}>

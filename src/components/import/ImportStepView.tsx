@@ -1,8 +1,9 @@
 import { Button } from '@/src/components/controls/Button';
 import { ProgressView } from '@/src/components/controls/ProgressView';
-import { StatusView } from '@/src/components/controls/StatusView';
 import { useStores } from '@/src/hooks/useAppContext';
 import type { ImportStep } from '@/src/stores/importStore';
+
+import { OutcomeView } from './OutcomeView';
 
 export interface ImportStepViewProps {
   step: ImportStep;
@@ -20,7 +21,7 @@ export function ImportStepView({ step }: ImportStepViewProps) {
       );
     case 'duplicate':
       return (
-        <StatusView
+        <OutcomeView
           icon="copy"
           title="You already have this score"
           message={`“${step.title}” is in your Library. If you replace it, Version History keeps what you have now.`}
@@ -28,21 +29,21 @@ export function ImportStepView({ step }: ImportStepViewProps) {
           <Button label="Keep both" onPress={() => void resolveDuplicate('keepBoth')} />
           <Button label="Replace" variant="secondary" onPress={() => void resolveDuplicate('replace')} />
           <Button label="Cancel" variant="text" onPress={reset} />
-        </StatusView>
+        </OutcomeView>
       );
     case 'unreadable':
       return (
-        <StatusView icon="warning" title="This file could not be read" message={step.message}>
+        <OutcomeView icon="warning" title="This file could not be read" message={step.message}>
           <Button label="Choose another file" onPress={() => void pickFile()} />
           <Button label="Back" variant="text" onPress={reset} />
-        </StatusView>
+        </OutcomeView>
       );
     case 'unsaved':
       return (
-        <StatusView icon="warning" title="The score was not added" message={step.message}>
+        <OutcomeView icon="warning" title="The score was not added" message={step.message}>
           <Button label="Try again" onPress={() => void retrySaving()} />
           <Button label="Cancel" variant="text" onPress={reset} />
-        </StatusView>
+        </OutcomeView>
       );
     default:
       return <ProgressView label="Adding to your Library" />;

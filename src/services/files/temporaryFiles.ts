@@ -37,9 +37,8 @@ export const deviceTemporaryFiles: TemporaryFiles = {
   async createPdf(name, { html, widthPoints, heightPoints }) {
     const { uri } = await printToFileAsync({
       html,
-      // Android takes whole points. Rounding down would push the foot of each page onto another.
-      width: Math.ceil(widthPoints),
-      height: Math.ceil(heightPoints),
+      width: widthPoints,
+      height: heightPoints,
       margins: { top: 0, right: 0, bottom: 0, left: 0 },
       textZoom: 100,
     });
