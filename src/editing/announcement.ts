@@ -41,7 +41,7 @@ export function describeDuration({ base, dots, tuplet }: Duration): string {
 }
 
 /** Returns a description such as "measure 3, beat 2 and 1/2". */
-export function describePosition(score: Score, { measureIndex, offset }: ScorePosition): string {
+function describePosition(score: Score, { measureIndex, offset }: ScorePosition): string {
   const measure = score.measures[measureIndex];
   const time = addFractions(offset, getMetricOffset(measure, score.measures[measureIndex - 1]));
   const beat = getBeatLength(measure.timeSignature);

@@ -12,7 +12,7 @@ import { findEventAt, getPaddedEventAt } from './traversal';
 import { findTupletsAt, isInSpan } from './voiceSpans';
 
 /** Returns the time that the note or rest at `address` takes in its measure. */
-export function getEventSpan(score: Score, address: EventAddress): Span {
+function getEventSpan(score: Score, address: EventAddress): Span {
   const start = getPaddedEventAt(score.measures, address).address.offset;
   return { start, end: createRange(score, address, address).end.offset };
 }

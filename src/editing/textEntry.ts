@@ -39,9 +39,9 @@ export type TextEntryMove = 'previous' | 'next' | 'nextMeasure';
 
 function getStart(score: Score, selection: Selection, target: TextTarget): EventAddress {
   if (target.kind === 'lyric') return requireLyricNote(score, selection).address;
-  const isOnDirection = selection.kind === 'mark' && 'direction' in selection.mark;
-  return isOnDirection
-    ? { ...selection.address, offset: selection.mark.direction.offset }
+  const direction = selection.kind === 'mark' && 'direction' in selection.mark && selection.mark.direction;
+  return direction && direction.kind === target.kind
+    ? { ...selection.address, offset: direction.offset }
     : selection.address;
 }
 

@@ -55,7 +55,7 @@ export function findTupletsAt(measures: readonly Measure[], address: EventAddres
   return tuplets.filter((tuplet) => isInSpan(address.offset, getTupletSpan(tuplet)));
 }
 
-export function multiplyRatios(ratios: readonly TupletRatio[]): TupletRatio {
+function multiplyRatios(ratios: readonly TupletRatio[]): TupletRatio {
   return ratios.reduce(
     (product, ratio) => ({ actual: product.actual * ratio.actual, normal: product.normal * ratio.normal }),
     { actual: 1, normal: 1 },

@@ -4,14 +4,14 @@ import { AppText } from '@/src/components/controls/AppText';
 import { Touchable, type TouchableProps } from '@/src/components/controls/Touchable';
 import { colors, radii, sizes, spacing } from '@/src/theme';
 
-export interface ConfirmButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+export interface ConfirmButtonProps extends Omit<TouchableProps, 'children'> {
   text: string;
 }
 
 /** The main action of a row of fields, narrow enough to share that row on a small phone. */
-export function ConfirmButton({ text, ...props }: ConfirmButtonProps) {
+export function ConfirmButton({ text, style, ...props }: ConfirmButtonProps) {
   return (
-    <Touchable {...props} style={[styles.button, props.isDisabled && styles.disabled]}>
+    <Touchable {...props} style={[styles.button, props.isDisabled && styles.disabled, style]}>
       <AppText
         variant="control"
         color={props.isDisabled ? 'textDisabled' : 'onAccent'}
@@ -26,6 +26,7 @@ export function ConfirmButton({ text, ...props }: ConfirmButtonProps) {
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.gap,
     borderRadius: radii.control,

@@ -83,6 +83,7 @@ export function CustomTupletControl() {
       <ConfirmButton
         label={`Apply ${actual}:${normal} tuplet`}
         text="Apply"
+        style={styles.apply}
         isDisabled={actual === normal}
         onPress={applyTuplet}
       />
@@ -116,6 +117,7 @@ export function CustomTimeControl() {
       <ConfirmButton
         label={`Apply ${numerator}/${denominator} time`}
         text="Apply"
+        style={styles.apply}
         onPress={() => editor.getState().runCommand(setTimeSignature, { numerator, denominator })}
       />
     </ControlRow>
@@ -218,11 +220,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 2,
+    gap: spacing.tiny,
     padding: spacing.tiny,
     borderRadius: radii.control,
     backgroundColor: colors.card,
   },
-  title: { paddingHorizontal: spacing.small },
+  title: { padding: spacing.small },
+  apply: { flexGrow: 1 },
   passes: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -9,7 +9,7 @@ import type { colors } from '@/src/theme';
 import type { PaletteIcon } from './paletteItem';
 
 /** Every icon takes this height, so that the captions of a row line up. */
-const ICON_HEIGHT = 28;
+const ICON_HEIGHT = 24;
 
 export interface PaletteIconViewProps {
   icon: PaletteIcon;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/src/components/controls/AppText';
@@ -11,7 +11,6 @@ import { PaletteTabs } from './PaletteTabs';
 
 /** From this height, in points, every category is listed at once and a mark takes one tap. */
 const MIN_LIST_HEIGHT = 520;
-const MIN_TILE_HEIGHT = 48;
 const MAX_TILE_HEIGHT = 58;
 /** Part of a third row shows that the grid scrolls. */
 const VISIBLE_ROW_COUNT = 2.35;
@@ -34,10 +33,11 @@ function AllCategories({ width }: { width: number }) {
 
 function TabbedCategories({ width, height }: { width: number; height: number }) {
   const { editor } = useStores();
+  const gridRef = useRef<ScrollView>(null);
   const selectedId = useStoreValue('editor', (state) => state.paletteCategoryId);
   const category = PALETTE_CATEGORIES.find(({ id }) => id === selectedId) ?? PALETTE_CATEGORIES[0];
   const rowHeight = (height - sizes.touchTarget) / VISIBLE_ROW_COUNT;
-  const tileHeight = Math.round(Math.min(Math.max(rowHeight - TILE_GAP, MIN_TILE_HEIGHT), MAX_TILE_HEIGHT));
+  const tileHeight = Math.round(Math.min(Math.max(rowHeight - TILE_GAP, sizes.touchTarget), MAX_TILE_HEIGHT));
   return (
     <>
       <PaletteTabs
@@ -47,6 +47,8 @@ function TabbedCategories({ width, height }: { width: number; height: number }) 
       />
       <ScrollView
         key={selectedId}
+        ref={gridRef}
+        onContentSizeChange={() => gridRef.current?.flashScrollIndicators()}
         persistentScrollbar
         indicatorStyle="white"
         contentContainerStyle={styles.grid}

@@ -1,6 +1,7 @@
 import { Tile } from '@/src/components/controls/Tile';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 import { getEditState } from '@/src/stores/editor/editorState';
+import { sizes } from '@/src/theme';
 
 import { PaletteIconView } from './PaletteIconView';
 import type { PaletteItem } from './paletteItem';
@@ -31,7 +32,7 @@ export function PaletteTile({ item, width, height }: PaletteTileProps) {
       isDisabled={!isEnabled}
       renderIcon={(color) => <PaletteIconView icon={item.icon} color={color} />}
       onPress={() => item.apply(editor.getState())}
-      style={{ width, minHeight: height, gap: 0, paddingHorizontal: 0 }}
+      style={{ width, minHeight: height, gap: height > sizes.button ? 2 : 0, paddingHorizontal: 0 }}
     />
   );
 }

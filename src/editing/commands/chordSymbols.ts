@@ -59,11 +59,11 @@ export function findAdjacentBeat(
   });
 }
 
-export function findChordSymbol(score: Score, address: EventAddress): ChordSymbolDirection | undefined {
+function findChordSymbol(score: Score, address: EventAddress): ChordSymbolDirection | undefined {
   return listDirectionsAt(score, address).find((direction) => direction.kind === 'chordSymbol');
 }
 
-export function getViewInterval(score: Score, address: EventAddress, isConcertPitch: boolean): Interval {
+function getViewInterval(score: Score, address: EventAddress, isConcertPitch: boolean): Interval {
   const part = getPart(score, address.partId);
   return getStaffNotation(score.measures[address.measureIndex], part, address.staffIndex, isConcertPitch)
     .interval;

@@ -29,7 +29,7 @@ export interface TypedLyrics {
   readonly previousText: string;
 }
 
-export function findLyric(event: ScoreEvent | undefined, verse: number): Lyric | undefined {
+function findLyric(event: ScoreEvent | undefined, verse: number): Lyric | undefined {
   return event?.lyrics?.find((lyric) => lyric.verse === verse);
 }
 

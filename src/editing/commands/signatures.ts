@@ -26,7 +26,7 @@ function getChangedMeasures(
 }
 
 /** Sets the concert key from the selected measure up to the next key change. The notes keep their pitches. */
-export function setKey(score: Score, selection: Selection, key: KeySignature): Edit {
+function setKey(score: Score, selection: Selection, key: KeySignature): Edit {
   const { firstIndex, lastIndex } = getChangedMeasures(score, selection, (left, right) =>
     areKeysEqual(left.key, right.key),
   );

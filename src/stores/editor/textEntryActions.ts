@@ -9,7 +9,7 @@ import {
 } from '@/src/editing/textEntry';
 import { comparePositions } from '@/src/score/measure';
 
-import { TYPING_GESTURE_ID } from './commandActions';
+import { showState, TYPING_GESTURE_ID } from './commandActions';
 import { getEditState, type EditorSlice, type TextEntryActions } from './editorState';
 
 export const createTextEntryActions: EditorSlice<TextEntryActions> = (set, get) => {
@@ -33,11 +33,12 @@ export const createTextEntryActions: EditorSlice<TextEntryActions> = (set, get) 
       const isSelectionKept =
         selection.kind === 'entry' && comparePositions(selection.address, entry.start) === 0;
       get().endGesture();
-      set({
-        textEntry: entry,
-        textEntryError: null,
+      const data = { ...get(), textEntry: entry };
+      const shown = showState(data, {
+        score,
         selection: isSelectionKept ? selection : createCursor(entry.start),
       });
+      set({ ...shown, textEntry: entry, textEntryError: null });
       if (target.kind === 'rehearsal' && entry.text === '') {
         get().changeTextEntry({ text: suggestRehearsalMark(score, entry.start) });
       }

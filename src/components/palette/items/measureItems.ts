@@ -89,7 +89,12 @@ function createTimeSymbolItem(
   glyph: MusicGlyphName,
   timeSignature: TimeSignature,
 ): PaletteItem {
-  return { ...createTimeItem(timeSignature), label: `${name} time`, caption: name, icon: { glyph } };
+  return {
+    ...createTimeItem(timeSignature),
+    label: `${name} time`,
+    caption: formatTimeSignature(timeSignature),
+    icon: { glyph },
+  };
 }
 
 function createClefItem(name: string, glyph: MusicGlyphName, staffSpace: number, clef: Clef): PaletteItem {
@@ -183,6 +188,6 @@ export const CLEF_ITEMS: readonly PaletteItem[] = [
   createClefItem('Bass', 'fClef', 6, CLEFS.bass),
   createClefItem('Alto', 'cClef', 5.5, CLEFS.alto),
   createClefItem('Tenor', 'cClef', 5.5, CLEFS.tenor),
-  createClefItem('Octave treble', 'gClef8vb', 3.5, CLEFS.trebleOctaveDown),
+  createClefItem('Treble 8vb', 'gClef8vb', 3.5, CLEFS.trebleOctaveDown),
   createClefItem('Percussion', 'unpitchedPercussionClef1', 8, CLEFS.percussion),
 ];

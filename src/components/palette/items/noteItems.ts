@@ -108,9 +108,11 @@ function createTupletItem(label: string, ratio: TupletRatio): PaletteItem {
   };
 }
 
-function createIntervalItem(name: string, stepCount: number): PaletteItem {
+function createIntervalItem(name: string, shortName: string, stepCount: number): PaletteItem {
+  const side = stepCount > 0 ? 'above' : 'below';
   return {
-    label: `${name} ${stepCount > 0 ? 'above' : 'below'}`,
+    label: `${name} ${side}`,
+    caption: `${shortName} ${side}`,
     icon: { text: `${stepCount > 0 ? '+' : '−'}${Math.abs(stepCount) + 1}` },
     ...createAction(addInterval, stepCount),
     hint: 'Adds this note to the selected chords',
@@ -203,13 +205,13 @@ export const TUPLET_ITEMS: readonly PaletteItem[] = [
 ];
 
 export const CHORD_ITEMS: readonly PaletteItem[] = [
-  createIntervalItem('Third', 2),
-  createIntervalItem('Fourth', 3),
-  createIntervalItem('Fifth', 4),
-  createIntervalItem('Octave', 7),
-  createIntervalItem('Third', -2),
-  createIntervalItem('Sixth', -5),
-  createIntervalItem('Octave', -7),
+  createIntervalItem('Third', '3rd', 2),
+  createIntervalItem('Fourth', '4th', 3),
+  createIntervalItem('Fifth', '5th', 4),
+  createIntervalItem('Octave', '8ve', 7),
+  createIntervalItem('Third', '3rd', -2),
+  createIntervalItem('Sixth', '6th', -5),
+  createIntervalItem('Octave', '8ve', -7),
   {
     label: 'Arpeggio',
     icon: { glyph: 'arpeggiato', staffSpace: 4.5 },
