@@ -4,7 +4,13 @@ import { z } from 'zod';
 
 import { runSubtask, type Task } from '@/src/score/task';
 import type { Measure, Part, Score } from '@/src/score/types';
-import { computeChecksum, concatenateChunks, decodeChunks, inflateChunks } from '../byteChunks';
+import {
+  computeChecksum,
+  concatenateChunks,
+  decodeChunks,
+  inflateChunks,
+  splitIntoChunks,
+} from '../byteChunks';
 import { checkMeasureCount, checkPartCount } from '../limits';
 import { createDamageError, FOREIGN_FILE_MESSAGE, UnreadableFileError } from '../unreadableFileError';
 import { checkInvariants } from './checkInvariants';
@@ -18,6 +24,8 @@ const FORMAT_NAME = 'stavelet';
 const GZIP_TRAILER_BYTES = 8;
 /** Higher levels save little on this repetitive text and take several times as long. */
 const COMPRESSION_LEVEL = 2;
+/** Without a flush, fflate collects more text than a phone can compress between two frames. */
+const BYTES_PER_STEP = 12 * 1024;
 
 /** The part of the header that every version keeps. */
 const versionSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().positive() });
@@ -43,11 +51,20 @@ export function* encodeScoreFile(score: Score): Task<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const gzip = new Gzip({ level: COMPRESSION_LEVEL, mtime: 0 }, (chunk) => chunks.push(chunk));
   gzip.push(encodeLine({ format: FORMAT_NAME, version: SCORE_FILE_VERSION, ...header }));
+  let pendingByteCount = 0;
   for (const [index, measure] of measures.entries()) {
     const stored: StoredMeasure = { ...measure, parts: score.parts.map((part) => measure.parts[part.id]) };
-    gzip.push(encodeLine(stored), index === measures.length - 1);
-    yield (index + 1) / measures.length;
+    for (const chunk of splitIntoChunks(encodeLine(stored), BYTES_PER_STEP)) {
+      gzip.push(chunk);
+      pendingByteCount += chunk.length;
+      if (pendingByteCount >= BYTES_PER_STEP) {
+        gzip.flush();
+        pendingByteCount = 0;
+      }
+      yield index / measures.length;
+    }
   }
+  gzip.push(new Uint8Array(), true);
   return concatenateChunks(chunks);
 }
 

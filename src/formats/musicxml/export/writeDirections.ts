@@ -73,7 +73,8 @@ function describeTempo({ text, metronome }: TempoDirection): DirectionContent {
   const symbols: XmlNode[] = [];
   const isPrinted = metronome && !metronome.isHidden;
   // A direction needs a symbol, so a hidden tempo gets empty words.
-  if (text || !isPrinted) symbols.push(createNode('words', text ?? '', { 'font-weight': 'bold' }));
+  if (text || !isPrinted)
+    symbols.push(createNode('words', isPrinted ? `${text} ` : (text ?? ''), { 'font-weight': 'bold' }));
   if (isPrinted) {
     const { beatUnit, bpm } = metronome;
     const unit = [createNode('beat-unit', beatUnit.base), ...repeatNode('beat-unit-dot', beatUnit.dots)];

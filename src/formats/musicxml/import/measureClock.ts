@@ -6,10 +6,14 @@ import type { NoteItem } from './items';
 
 /** Divisions and durations can be decimal numbers. */
 const DECIMAL_SCALE = 1000;
-const MAX_MEASURE_WHOLES = 1024;
+/** Eight times the longest note value of MusicXML. Anything longer has wrong divisions. */
+const MAX_DURATION_WHOLES = 64;
+/** Keeps the products of fractions within the exact integers. */
+const MAX_DIVISIONS_PER_WHOLE = 2 ** 40;
 /** The most by which rounded durations can miss a position, in whole notes. */
 const ROUNDING_TOLERANCE_WHOLES = 1 / 128;
 const ROUNDING_TOLERANCE_RATIO = 0.15;
+const FLOATING_POINT_TOLERANCE = 1e-9;
 /** Holds every plain and triplet position down to a 128th note. */
 const GRID_DENOMINATOR = 384;
 
@@ -34,7 +38,10 @@ export class MeasureClock {
 
   convertToLength(duration: number): Fraction {
     const divisionsPerWhole = this.divisions * QUARTERS_PER_WHOLE;
-    if (!(Math.abs(duration) <= divisionsPerWhole * MAX_MEASURE_WHOLES && divisionsPerWhole < 2 ** 40)) {
+    if (!(
+      Math.abs(duration) <= divisionsPerWhole * MAX_DURATION_WHOLES &&
+      divisionsPerWhole < MAX_DIVISIONS_PER_WHOLE
+    )) {
       throw createDamageError(`duration ${duration} at ${this.divisions} divisions is out of range`);
     }
     if (Number.isInteger(duration) && Number.isInteger(divisionsPerWhole)) {
@@ -80,7 +87,7 @@ export class MeasureClock {
     const isNear = (wholes: number, tolerance: number) => Math.abs(wholes - countedWholes) < tolerance;
     if (isNear(0, ROUNDING_TOLERANCE_WHOLES)) return ZERO;
     const match =
-      this.visited.find((visit) => isNear(visit.countedWholes, 1e-9)) ??
+      this.visited.find((visit) => isNear(visit.countedWholes, FLOATING_POINT_TOLERANCE)) ??
       this.visited.find((visit) => isNear(convertToNumber(visit.position), ROUNDING_TOLERANCE_WHOLES / 2));
     return match?.position ?? createFraction(Math.round(countedWholes * GRID_DENOMINATOR), GRID_DENOMINATOR);
   }

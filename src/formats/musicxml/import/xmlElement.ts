@@ -5,7 +5,7 @@ export interface XmlElement {
   readonly name: string;
   readonly attributes: Readonly<Record<string, string | undefined>>;
   readonly children: readonly XmlElement[];
-  /** Trimmed, with each run of spaces and line breaks as one space. */
+  /** Trimmed and composed, with each run of spaces and line breaks as one space. */
   readonly text: string;
 }
 
@@ -13,7 +13,8 @@ export interface XmlElement {
 type OrderedNode = Record<string, unknown>;
 
 const NO_ATTRIBUTES = {};
-const WHITESPACE_PATTERN = /[ \t\r\n]+/g;
+const WHITESPACE_PATTERN = /[ \t\r\n\u00A0]+/g;
+const NON_ASCII_PATTERN = /[^ -~]/;
 
 const parser = new XMLParser({
   preserveOrder: true,
@@ -27,6 +28,11 @@ const parser = new XMLParser({
   jPath: false,
 });
 
+function normalizeText(text: string): string {
+  const singleLine = text.replace(WHITESPACE_PATTERN, ' ');
+  return NON_ASCII_PATTERN.test(singleLine) ? singleLine.normalize('NFC') : singleLine;
+}
+
 function createElement(name: string, nodes: OrderedNode[], attributes: unknown): XmlElement {
   const children: XmlElement[] = [];
   let text = '';
@@ -39,7 +45,7 @@ function createElement(name: string, nodes: OrderedNode[], attributes: unknown):
     name,
     attributes: (attributes ?? NO_ATTRIBUTES) as XmlElement['attributes'],
     children,
-    text: text && text.replace(WHITESPACE_PATTERN, ' '),
+    text: text && normalizeText(text),
   };
 }
 
