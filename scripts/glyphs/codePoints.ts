@@ -65,6 +65,7 @@ export const MUSIC_CODE_POINTS: readonly [name: string, codePoint: number][] = [
   ...createRange(0xe539, 'dynamicSforzato'),
   ...createRange(0xe53c, 'dynamicRinforzando1 dynamicRinforzando2'),
   ...createRange(0xe53e, 'dynamicCrescendoHairpin dynamicDiminuendoHairpin'),
+  ...createRange(0xe551, 'lyricsElision'),
   ...createRange(0xe560, 'graceNoteAcciaccaturaStemUp'),
   ...createRange(0xe562, 'graceNoteAppoggiaturaStemUp'),
   ...createRange(0xe566, 'ornamentTrill ornamentTurn ornamentTurnInverted'),

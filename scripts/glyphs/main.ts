@@ -32,7 +32,6 @@ const LATIN_RANGES: CodePointRange[] = [
   [0x218, 0x21b],
   [0x2bb, 0x2bc],
   [0x2013, 0x2026],
-  [0x203f, 0x203f],
   [0x2116, 0x2116],
 ];
 const GREEK_AND_CYRILLIC_RANGES: CodePointRange[] = [

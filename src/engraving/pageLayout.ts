@@ -4,6 +4,7 @@ import type { Score, ScoreViewOptions } from '@/src/score/types';
 
 import type { MeasureLayout } from './measure/types';
 import { BalancedBreaker } from './pages/balancedBreaks';
+import type { HeadingText } from './pages/heading';
 import { layOutMeasureOrRests } from './pages/multiMeasureRests';
 import { PageBuilder } from './pages/pageBuilder';
 import { chooseSpacePoints, type PageSize } from './pages/paper';
@@ -14,6 +15,9 @@ import type { Page } from './types';
 
 /** A page that must shrink for its system shrinks a little more, since the system is engraved anew. */
 const SHRINK_SAFETY_RATIO = 0.99;
+
+/** Staff sizes to try when only the last system spills onto a second page. */
+const ORPHAN_SHRINK_RATIOS = [0.95, 0.9, 0.86];
 
 export type PageContent =
   | { readonly kind: 'score' }
@@ -26,41 +30,49 @@ export interface PageOptions {
   readonly isConcertPitch: boolean;
 }
 
+interface PageStyle {
+  readonly pageSize: PageSize;
+  readonly headingText: HeadingText;
+  readonly isPart: boolean;
+}
+
+interface Pagination {
+  readonly pages: Page[];
+  /** Whether the second page holds nothing but the last system. */
+  readonly hasOrphan: boolean;
+}
+
 function listViews(score: Score, { content, isConcertPitch }: PageOptions): ScoreViewOptions[] {
   if (content.kind === 'allParts') return score.parts.map((part) => ({ partId: part.id, isConcertPitch }));
   return [{ partId: content.kind === 'part' ? content.partId : null, isConcertPitch }];
 }
 
-/** Engraves the score or one part, up to `maxPageCount` pages. */
-function* engraveView(
-  score: Score,
-  view: ScoreViewOptions,
-  pageSize: PageSize,
+/** Engraves `source` with staff spaces of `usualSpacePoints`, up to `maxPageCount` pages. */
+function* paginate(
+  source: ScoreSource,
+  style: PageStyle,
+  usualSpacePoints: number,
   maxPageCount: number,
-): Task<Page[]> {
-  const source = new ScoreSource(score, view, 'page');
+): Task<Pagination> {
   const pages: Page[] = [];
-  const partName = view.partId === null ? '' : getPart(score, view.partId).name;
-  const headingText = { title: score.title, composer: score.composer, partName };
-  const usualSpacePoints = chooseSpacePoints(source.arrangement, pageSize);
   const startPage = (spacePoints: number) =>
-    new PageBuilder(pageSize, spacePoints, headingText, pages.length + 1);
+    new PageBuilder(style.pageSize, spacePoints, style.headingText, pages.length + 1);
   let page = startPage(usualSpacePoints);
-  const usualWidth = page.contentWidth;
-  const margins = layOutLeftMargins(source, usualWidth);
+  let hasOrphan = false;
+  const margins = layOutLeftMargins(source, page.contentWidth);
+  const breaker = new BalancedBreaker(source, margins, page.contentWidth);
   const engrave = (layouts: readonly MeasureLayout[]) =>
-    engraveSystem(source, layouts, {
-      width: page.contentWidth,
-      margins,
-    });
+    engraveSystem(source, layouts, { width: page.contentWidth, margins });
   const layOutAt = (measureIndex: number) =>
-    view.partId === null ? source.layOutMeasure(measureIndex) : layOutMeasureOrRests(source, measureIndex);
+    style.isPart ? layOutMeasureOrRests(source, measureIndex) : source.layOutMeasure(measureIndex);
 
-  for (const layouts of new BalancedBreaker(source, margins, usualWidth).breakIntoSystems(layOutAt)) {
+  for (const layouts of breaker.breakIntoSystems(layOutAt)) {
     let system = engrave(layouts);
+    const progress = (system.lastMeasureIndex + 1) / source.measures.length;
     if (!page.isEmpty() && page.getFitRatio(system) < 1) {
       pages.push(page.finish(false));
-      if (pages.length === maxPageCount) return pages;
+      hasOrphan = pages.length === 1 && pages[0].systems.length > 1 && progress === 1;
+      if (pages.length === maxPageCount) return { pages, hasOrphan };
       const wasShrunk = page.spacePoints !== usualSpacePoints;
       page = startPage(usualSpacePoints);
       if (wasShrunk) system = engrave(layouts);
@@ -71,9 +83,33 @@ function* engraveView(
       system = engrave(layouts);
     }
     page.add(system);
-    yield (system.lastMeasureIndex + 1) / score.measures.length;
+    yield progress;
   }
-  return [...pages, page.finish(true)];
+  return { pages: [...pages, page.finish(true)], hasOrphan };
+}
+
+/** Engraves the score or one part, up to `maxPageCount` pages. */
+function* engraveView(
+  score: Score,
+  view: ScoreViewOptions,
+  pageSize: PageSize,
+  maxPageCount: number,
+): Task<Page[]> {
+  const source = new ScoreSource(score, view, 'page');
+  const partName = view.partId === null ? '' : getPart(score, view.partId).name;
+  const style = {
+    pageSize,
+    headingText: { title: score.title, composer: score.composer, partName },
+    isPart: view.partId !== null,
+  };
+  const spacePoints = chooseSpacePoints(source.arrangement, pageSize);
+  const { pages, hasOrphan } = yield* paginate(source, style, spacePoints, maxPageCount);
+  if (!hasOrphan) return pages;
+  for (const ratio of ORPHAN_SHRINK_RATIOS) {
+    const smaller = completeTask(paginate(source, style, spacePoints * ratio, Infinity));
+    if (smaller.pages.length === 1) return smaller.pages;
+  }
+  return pages;
 }
 
 /** Engraves every page. Each part starts on a new page and counts its pages from 1. */

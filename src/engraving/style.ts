@@ -100,15 +100,15 @@ export const BEAM = {
 } as const;
 
 export const CURVE = {
-  endThickness: 0.06,
-  middleThickness: 0.22,
+  endThickness: 0.08,
+  middleThickness: 0.25,
   heightRatio: 0.2,
   minimumSlurHeight: 0.55,
   maximumSlurHeight: 1.6,
   /** The height to which a slur arches over obstacles before its ends move. */
   maximumArchHeight: 3.2,
   minimumTieHeight: 0.35,
-  maximumTieHeight: 0.95,
+  maximumTieHeight: 0.8,
   clearance: 0.45,
   /** The least length of the half of a tie or slur at a system break. */
   brokenLength: 1.6,

@@ -142,6 +142,12 @@ describe('lyrics', () => {
     expect(right).toBeCloseTo(getShapeBounds(listShapes(system, 'notehead')[1]).right, 1);
   });
 
+  it('runs an extender past a syllable of another verse', () => {
+    const score = decorate(buildMelody('G4/2 A4'), addLyrics(0, 'la la'), addLyrics(0, 'o_', 2));
+
+    expect(listShapes(engraveOneSystem(score), 'lyricLine')).toHaveLength(1);
+  });
+
   it('continues an extender in the next system', () => {
     const score = decorate(buildMelody('G4/1 | A4/2 B4'), BREAK_AFTER_FIRST_MEASURE, addLyrics(0, 'o_'));
 

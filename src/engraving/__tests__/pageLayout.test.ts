@@ -43,6 +43,17 @@ describe('pages', () => {
     expect(Math.max(...counts) - Math.min(...counts)).toBeLessThanOrEqual(2);
   });
 
+  it('shrinks the staves rather than leave one system on a second page', () => {
+    const breakEveryMeasure = (count: number) =>
+      decorate(
+        buildMelody(repeatMeasure(count)),
+        ...Array.from({ length: count }, (_, index) => setMeasure(index, { hasSystemBreak: true })),
+      );
+    const fullPageSystemCount = engraveAllPages(breakEveryMeasure(30))[0].systems.length;
+
+    expect(engraveAllPages(breakEveryMeasure(fullPageSystemCount + 1))).toHaveLength(1);
+  });
+
   it('ends a system at a manual break', () => {
     const score = decorate(buildMelody(repeatMeasure(5)), setMeasure(1, { hasSystemBreak: true }));
 

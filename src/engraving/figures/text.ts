@@ -15,6 +15,9 @@ const SYMBOLS: Record<string, readonly [MusicGlyphName, sizeEm: number, liftEm: 
   '♯': ['accidentalSharp', 1.2, 0.36],
   '♩': ['metNoteQuarterUp', 1.2, 0.15],
   '♪': ['metNote8thUp', 1.2, 0.15],
+  '‿': ['lyricsElision', 1.1, -0.05],
+  // The combining double breve below, which some programs write for an elision.
+  '\u035c': ['lyricsElision', 1.1, -0.05],
   '△': ['csymMajorSeventh', 1.2, 0.1],
 };
 const SYMBOL_BEARING_EM = 0.05;

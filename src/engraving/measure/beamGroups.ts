@@ -7,6 +7,8 @@ import type { ChordLayout, PartInput, VoiceLayout } from './types';
 
 const EIGHTH = 1 / 8;
 const QUARTER = 1 / 4;
+/** Three beats of wider leaps are beamed by the beat, which keeps their stems short. */
+const MAX_LONG_RUN_RANGE_STEPS = 8;
 
 /** Returns the index of the beat that contains `time`, where a beat is what one beam may span. */
 function getBeatIndex(time: number, timeSignature: TimeSignature): number {
@@ -46,7 +48,12 @@ function findEighthRun(chords: readonly ChordLayout[], startIndex: number, runLe
     span.every((chord, step) => chord.length === EIGHTH && chord.time === span[0].time + step * EIGHTH);
   if (!isFilled) return [];
   const run = span[0].rest ? span.slice(1) : span[count - 1].rest ? span.slice(0, -1) : span;
-  return run.every((chord) => chord.flagCount === 1) ? run : [];
+  if (!run.every((chord) => chord.flagCount === 1)) return [];
+  const positions = run.map(({ notes }) => notes[0].position);
+  return runLength < 3 * QUARTER ||
+    Math.max(...positions) - Math.min(...positions) <= MAX_LONG_RUN_RANGE_STEPS
+    ? run
+    : [];
 }
 
 /** Returns a value that is equal for the chords of `voice` that may share a beam. */

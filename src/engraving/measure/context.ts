@@ -55,8 +55,10 @@ function advanceExtenders(openVerses: readonly number[], events: readonly ScoreE
   let verses = openVerses;
   for (let index = 0; index < events.length; index++) {
     const { notes, lyrics } = events[index];
-    if (verses.length > 0 && (notes.length === 0 || lyrics)) verses = [];
-    if (lyrics) verses = lyrics.filter((lyric) => lyric.hasExtender).map((lyric) => lyric.verse);
+    if (verses.length > 0 && notes.length === 0) verses = [];
+    if (!lyrics) continue;
+    const heldVerses = verses.filter((verse) => lyrics.every((lyric) => lyric.verse !== verse));
+    verses = heldVerses.concat(lyrics.filter((lyric) => lyric.hasExtender).map((lyric) => lyric.verse));
   }
   return verses;
 }

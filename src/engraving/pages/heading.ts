@@ -3,7 +3,8 @@ import { createParagraph, type Alignment } from '../figures/paragraph';
 import type { Figure, PlacedFigure } from '../types';
 
 /** Headings keep their size on paper whatever the staff size. */
-const SIZE_POINTS = { title: 21, credit: 11, runningHead: 9 };
+const SIZE_POINTS = { title: 21, longTitle: 16, credit: 11, runningHead: 9 };
+const MAX_SHORT_TITLE_LENGTH = 42;
 const GAP_POINTS = 10;
 /** Sizes are rounded so that pages share their scaled letters. */
 const SIZE_STEPS_PER_SPACE = 10;
@@ -37,7 +38,12 @@ export function createHeading(
     addText(partName ? `${title} – ${partName}` : title, SIZE_POINTS.runningHead, 0, 'center');
     addText(String(pageNumber), SIZE_POINTS.runningHead, 0, pageNumber % 2 === 0 ? 'left' : 'right');
   } else {
-    addText(title, SIZE_POINTS.title, 0, 'center');
+    addText(
+      title,
+      title.length > MAX_SHORT_TITLE_LENGTH ? SIZE_POINTS.longTitle : SIZE_POINTS.title,
+      0,
+      'center',
+    );
     const creditTop = getBottom();
     if (partName) addText(partName, SIZE_POINTS.credit, creditTop, 'left');
     if (composer) addText(composer, SIZE_POINTS.credit, creditTop, 'right');

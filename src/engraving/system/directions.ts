@@ -21,7 +21,7 @@ const CHORD_SYMBOL_DISTANCE_SPACES = 1.6;
 const HAIRPIN_AXIS_Y = -0.5;
 /** The opening of a hairpin where a system break cuts it, as shares of its full opening. */
 const BROKEN_OPENING = { narrow: 0.35, wide: 0.7 };
-/** How far text may move right to follow a dynamic on its line. */
+/** How far text may move to share the line of a dynamic. */
 const MAX_TEXT_SHIFT_SPACES = 5;
 
 /** Returns the first x from `left` on that none of `marks` covers. */
@@ -32,6 +32,15 @@ function skipMarks(marks: readonly PendingMark[], left: number): number {
     if (isCovering) freeX = x + figure.right + SPACING.mark;
   }
   return freeX;
+}
+
+/** Returns an x near `x` at which text follows the marks that it starts on, or precedes the next one. */
+function fitBetweenMarks(marks: readonly PendingMark[], text: Figure, x: number): number {
+  const freeX = skipMarks(marks, x);
+  if (freeX > x) return freeX - x < MAX_TEXT_SHIFT_SPACES ? freeX : x;
+  const nextLeft = Math.min(...marks.map((mark) => mark.x + mark.figure.left).filter((left) => left > x));
+  const precedingX = Math.min(x, nextLeft - SPACING.mark - text.right);
+  return x - precedingX < MAX_TEXT_SHIFT_SPACES ? precedingX : x;
 }
 
 function createHairpin({ startMarker, start, end }: SpannerSegment, width: number): Figure {
@@ -143,9 +152,13 @@ export class StaffDirections {
       const isExpression = direction.isItalic || side === DOWN;
       const marks = isExpression ? this.getExpressions(side) : this.texts;
       const timeX = getTimeX(measure, convertToNumber(direction.offset));
-      const freeX = isExpression ? skipMarks(marks, timeX) : timeX;
       marks.push(
-        this.createMark(measure, direction, figure, freeX - timeX < MAX_TEXT_SHIFT_SPACES ? freeX : timeX),
+        this.createMark(
+          measure,
+          direction,
+          figure,
+          isExpression ? fitBetweenMarks(marks, figure, timeX) : timeX,
+        ),
       );
     }
   }

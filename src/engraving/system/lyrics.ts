@@ -44,36 +44,36 @@ function collectVoiceLines(
   openVerses: readonly number[],
 ): LyricLine[] {
   const lines: LyricLine[] = [];
-  const append = (verse: number, syllable: Syllable): Syllable => {
+  /** The last syllable of each verse, while its notes continue. */
+  const heldSyllables = new Map<number, Syllable>();
+  const append = (verse: number, syllable: Syllable) => {
     const line = lines.find((candidate) => candidate.verse === verse);
     if (line) line.syllables.push(syllable);
     else lines.push({ verse, syllables: [syllable] });
-    return syllable;
+    heldSyllables.set(verse, syllable);
   };
   const startX = part.frame.measures[0].contentLeft;
-  let heldSyllables = openVerses.map((verse) =>
-    append(verse, { left: startX, right: startX, melismaRight: startX }),
-  );
+  for (const verse of openVerses) append(verse, { left: startX, right: startX, melismaRight: startX });
   let previous: PlacedChord | undefined;
   for (const chord of chords) {
     const { layout, columnX, address } = chord;
     if (layout.role === 'event') {
-      if (layout.rest || !followsWithoutGap(previous, chord)) heldSyllables = [];
+      if (layout.rest || !followsWithoutGap(previous, chord)) heldSyllables.clear();
       previous = chord;
-    }
-    if (layout.lyrics.length > 0) {
-      heldSyllables = layout.lyrics.map((lyric) => {
-        const left = columnX + lyric.x;
-        return append(lyric.lyric.verse, {
-          layout: lyric,
-          address,
-          left,
-          right: left + lyric.figure.right,
-          melismaRight: left,
-        });
+      heldSyllables.forEach((syllable, verse) => {
+        if (layout.lyrics.every(({ lyric }) => lyric.verse !== verse))
+          syllable.melismaRight = chord.centerX + layout.width / 2;
       });
-    } else if (layout.role === 'event') {
-      for (const syllable of heldSyllables) syllable.melismaRight = chord.centerX + layout.width / 2;
+    }
+    for (const lyric of layout.lyrics) {
+      const left = columnX + lyric.x;
+      append(lyric.lyric.verse, {
+        layout: lyric,
+        address,
+        left,
+        right: left + lyric.figure.right,
+        melismaRight: left,
+      });
     }
   }
   return lines;

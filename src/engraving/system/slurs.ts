@@ -8,7 +8,7 @@ import type { Point } from '../types';
 import { getChordEdge, hasStemTowards } from './chordPlacement';
 import { drawArch, getArchWidth, getIncomingX, getOutgoingX, type Arch } from './curves';
 import type { PartCanvas } from './partCanvas';
-import { getMarkerX, type SpannerEnd, type SpannerSegment } from './spanners';
+import type { SpannerEnd, SpannerSegment } from './spanners';
 import type { StaffCanvas } from './staffCanvas';
 import type { PlacedChord } from './types';
 
@@ -25,6 +25,13 @@ const MAX_SLOPE = 0.55;
 /** Obstacles where the arch is lower than this share of its height move the ends, not the middle. */
 const MIN_ARCHING_ELEVATION = 0.55;
 const MAX_HEIGHT_RATIO = 0.33;
+
+/** `first` or `last` is absent when that end is in another system or hidden. */
+interface Slur {
+  readonly segment: SpannerSegment;
+  readonly first: PlacedChord | undefined;
+  readonly last: PlacedChord | undefined;
+}
 
 function findChord(end: SpannerEnd | undefined): PlacedChord | undefined {
   return end?.placed.chords.find(
@@ -139,9 +146,7 @@ function getOpenEndY(side: Side, otherY: number | undefined): number {
     : getOutermostY(side, otherY, clamp(staffY, otherY - FREE_RISE_SPACES, otherY + FREE_RISE_SPACES));
 }
 
-function drawSlur(part: PartCanvas, segment: SpannerSegment): void {
-  const first = findChord(segment.start);
-  const last = findChord(segment.end);
+function drawSlur(part: PartCanvas, { segment, first, last }: Slur): void {
   // An end on a hidden event, or a slur from a chord to itself, leaves nothing to draw.
   if ((segment.start && !first) || (segment.end && !last) || (first && first === last)) return;
   const { placement, voiceNumber = 1 } = segment.startMarker;
@@ -173,12 +178,23 @@ function drawSlur(part: PartCanvas, segment: SpannerSegment): void {
   drawArch(canvas, fitArch(canvas, start, end, side, samples), segment.mark, samples);
 }
 
-/** Draws the shortest slurs first, so that longer ones pass over them. */
+/** Draws the shortest slurs first, so that longer ones pass over them. Slurs that coincide show as one. */
 export function drawSlurs(part: PartCanvas, segments: readonly SpannerSegment[]): void {
-  const getSpan = ({ start, end }: SpannerSegment) =>
-    (end ? getMarkerX(end) : part.frame.staffRight) - (start ? getMarkerX(start) : 0);
-  const slurs = segments
-    .filter(({ startMarker }) => startMarker.kind === 'slur')
-    .map((segment) => ({ segment, span: getSpan(segment) }));
-  for (const { segment } of slurs.sort((left, right) => left.span - right.span)) drawSlur(part, segment);
+  const getSpan = ({ first, last }: Slur) => (last?.centerX ?? part.frame.staffRight) - (first?.centerX ?? 0);
+  const slurs: Slur[] = [];
+  for (const segment of segments) {
+    if (segment.startMarker.kind !== 'slur') continue;
+    const first = findChord(segment.start);
+    const last = findChord(segment.end);
+    const isDuplicate =
+      (first ?? last) !== undefined &&
+      slurs.some(
+        (other) =>
+          other.first === first &&
+          other.last === last &&
+          other.segment.startMarker.placement === segment.startMarker.placement,
+      );
+    if (!isDuplicate) slurs.push({ segment, first, last });
+  }
+  for (const slur of slurs.sort((left, right) => getSpan(left) - getSpan(right))) drawSlur(part, slur);
 }

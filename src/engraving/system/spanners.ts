@@ -57,7 +57,7 @@ export function collectSpanners(part: PartCanvas): SpannerSegment[] {
   return segments;
 }
 
-export function getMarkerX({ placed, marker }: SpannerEnd): number {
+function getMarkerX({ placed, marker }: SpannerEnd): number {
   return getTimeX(placed.measure, convertToNumber(marker.offset));
 }
 

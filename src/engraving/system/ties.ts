@@ -17,7 +17,7 @@ import type { PlacedChord } from './types';
 /** The end of an outer tie lies over the head; that of an inner tie lies beside it. */
 const OUTER_END = { inset: 0.3, lift: 0.7 };
 const INNER_END = { gap: 0.18, lift: 0.28 };
-const TIE_HEIGHT_RATIO = 0.13;
+const TIE_HEIGHT_RATIO = 0.11;
 /** The apex of a tie keeps this distance from a staff line. */
 const LINE_CLEARANCE_SPACES = 0.22;
 
