@@ -16,7 +16,7 @@ export interface ExampleCardProps {
 
 export function ExampleCard({ topic }: ExampleCardProps) {
   const [score] = useState(topic.createExample);
-  const { addScore, isAdding, errorMessage } = useAddScore('navigate');
+  const { addScore, isAdding, failureMessage } = useAddScore('navigate');
   return (
     <View style={styles.card}>
       <View style={styles.header}>
@@ -35,7 +35,7 @@ export function ExampleCard({ topic }: ExampleCardProps) {
         <AppText variant="detail" color="textSecondary">
           {topic.caption}
         </AppText>
-        {errorMessage !== undefined && <Banner isError message={errorMessage} />}
+        {failureMessage !== null && <Banner isError message={failureMessage} />}
         <Button
           label="Open as a new score"
           icon="edit"

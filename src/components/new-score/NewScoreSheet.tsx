@@ -17,13 +17,13 @@ import { hasTypedText, useNewScoreForm } from './useNewScoreForm';
 
 export function NewScoreSheet() {
   const { form, discardDraft } = useNewScoreForm();
-  const { addScore, isAdding, errorMessage } = useAddScore('replace');
+  const { addScore, isAdding, failureMessage } = useAddScore('replace', discardDraft);
   const closeScreen = useCloseScreen();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const submitForm = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit((values) => {
     Keyboard.dismiss();
-    if (await addScore(createScoreFromValues(values))) discardDraft();
+    addScore(createScoreFromValues(values));
   });
   const requestClose = () => {
     Keyboard.dismiss();
@@ -32,7 +32,7 @@ export function NewScoreSheet() {
   };
   const footer = (
     <>
-      {errorMessage !== undefined && <Banner isError message={errorMessage} />}
+      {failureMessage !== null && <Banner isError message={failureMessage} />}
       <Button label="Create" isBusy={isAdding} onPress={submitForm} />
     </>
   );

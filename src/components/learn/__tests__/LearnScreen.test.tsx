@@ -1,4 +1,4 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { pressControl } from '@/testing/plan/screenActions';
 import { renderApp } from '@/testing/renderApp';
@@ -26,6 +26,17 @@ it('opens the example as a new score', async () => {
 
   await waitFor(() => expect(screen).toHaveSegments(['score', '[scoreId]']));
   expect(stores.library.getState().summaries.map((summary) => summary.title)).toEqual(['Ode to Joy']);
+});
+
+it('ignores a second tap that lands after the score is stored', async () => {
+  const { stores } = await renderApp('/learn/first-melody');
+  const openButton = await screen.findByRole('button', { name: 'Open as a new score' });
+  await act(async () => fireEvent.press(openButton));
+  await waitFor(() => expect(screen).toHaveSegments(['score', '[scoreId]']));
+
+  await act(async () => fireEvent.press(openButton));
+
+  expect(stores.library.getState().summaries).toHaveLength(1);
 });
 
 it('shows the topic list for an unknown topic', async () => {
