@@ -10,10 +10,12 @@ import { spacing } from '@/src/theme';
 import { useDevHandle } from '../devHandle';
 import { FakeAdView } from '../plan/FakeAdView';
 import { DevPanel } from './DevPanel';
+import { useDrawerDragExemption } from './useDrawerDragExemption';
 
 /** Opens the dev panel from a button beside the Settings title, and on a phone from the dev menu. */
 export function DevOverlay() {
   useDevHandle();
+  useDrawerDragExemption();
   const pathname = usePathname();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 

@@ -27,7 +27,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
         title="Something went wrong"
         message={
           isSaved
-            ? 'Your scores are saved. Try again to carry on.'
+            ? 'Your scores are saved.'
             : 'Your latest edits are still being saved. Keep Stavelet open and try again.'
         }
       >

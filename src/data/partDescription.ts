@@ -13,7 +13,8 @@ const CLEF_NAMES: Record<keyof typeof CLEFS, string> = {
   percussion: 'Percussion clef',
 };
 
-const PITCH_CLASS_NAMES = ['C', 'C♯', 'D', 'E♭', 'E', 'F', 'F♯', 'G', 'A♭', 'A', 'B♭', 'B'];
+const SHARP_NAMES = ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A', 'A♯', 'B'];
+const FLAT_NAMES = ['C', 'D♭', 'D', 'E♭', 'E', 'F', 'G♭', 'G', 'A♭', 'A', 'B♭', 'B'];
 
 /** Indexed by semitones. */
 const INTERVAL_NAMES = [
@@ -70,8 +71,8 @@ export function describePartOptions(options: PartOptions): { title: string; deta
 
 /** Returns the open strings from lowest to highest, such as "D A D G B E". */
 export function formatTuning(tuning: readonly number[]): string {
-  return tuning
-    .map((midiKey) => PITCH_CLASS_NAMES[midiKey % SEMITONES_PER_OCTAVE])
-    .reverse()
-    .join(' ');
+  const pitchClasses = tuning.map((midiKey) => midiKey % SEMITONES_PER_OCTAVE).reverse();
+  // A guitar that is tuned down to E♭ is named in flats.
+  const names = FLAT_NAMES[pitchClasses[0]].endsWith('♭') ? FLAT_NAMES : SHARP_NAMES;
+  return pitchClasses.map((pitchClass) => names[pitchClass]).join(' ');
 }

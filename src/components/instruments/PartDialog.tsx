@@ -66,7 +66,7 @@ export function PartDialog({ kind, part, parts, onOpen, onDismiss }: PartDialogP
         {
           icon: 'text',
           title: 'Change short name',
-          detail: `“${part.shortName}” labels the staff after the first line`,
+          detail: `“${part.shortName}” labels the staff where space is tight`,
           onPress: () => onOpen('shortName'),
         },
         {

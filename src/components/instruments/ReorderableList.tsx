@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/src/components/controls/Icon';
-import { sizes, spacing } from '@/src/theme';
+import { colors, radii, sizes, spacing } from '@/src/theme';
 
 import { getDropIndex } from './dropIndex';
 
@@ -75,7 +75,9 @@ function ReorderableItem({
       style={isDragged && styles.dragged}
       onLayout={(event) => onMeasure(event.nativeEvent.layout.height)}
     >
-      <Animated.View style={animatedStyle}>{renderContent(dragHandle)}</Animated.View>
+      <Animated.View style={[isDragged && styles.outline, animatedStyle]}>
+        {renderContent(dragHandle)}
+      </Animated.View>
     </View>
   );
 }
@@ -128,7 +130,13 @@ export function ReorderableList<Item extends { readonly id: string }>({
 
 const styles = StyleSheet.create({
   list: { gap: spacing.gap },
-  dragged: { zIndex: 1, opacity: 0.9 },
+  dragged: { zIndex: 1 },
+  outline: {
+    borderRadius: radii.card,
+    outlineWidth: 1.5,
+    outlineStyle: 'solid',
+    outlineColor: colors.accent,
+  },
   handle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -126,7 +126,7 @@ export function SettingsScreen() {
       )}
       {dialogName === 'snapshotInterval' && (
         <ActionMenu
-          title="Keep a version while you edit"
+          title="Snapshot interval"
           onDismiss={closeDialog}
           actions={SNAPSHOT_INTERVALS_MIN.map((snapshotIntervalMin) => ({
             title: snapshotIntervalMin === 1 ? 'Every minute' : `Every ${snapshotIntervalMin} minutes`,

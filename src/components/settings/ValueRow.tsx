@@ -16,7 +16,7 @@ export function ValueRow({ value, onPress, ...props }: ValueRowProps) {
     <Touchable label={value ? `${props.title}: ${value}` : props.title} hint={props.detail} onPress={onPress}>
       <Row {...props}>
         {value !== undefined && (
-          <AppText variant="value" color="textSecondary" numberOfLines={1} style={styles.value}>
+          <AppText variant="value" color="textSecondary" style={styles.value}>
             {value}
           </AppText>
         )}
@@ -27,5 +27,5 @@ export function ValueRow({ value, onPress, ...props }: ValueRowProps) {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '55%', marginRight: -6 },
+  value: { maxWidth: '55%', textAlign: 'right', marginRight: -6 },
 });

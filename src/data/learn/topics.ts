@@ -22,7 +22,7 @@ export const LEARN_TOPICS: readonly LearnTopic[] = [
   {
     id: 'first-melody',
     title: 'Your first melody',
-    summary: 'From an empty staff to a tune you can hear',
+    summary: 'From an empty staff to a tune',
     icon: { glyph: 'gClef' },
     paragraphs: [
       'Music is written on a staff of five lines and read from left to right. The higher a note sits, the higher it sounds. The treble clef curls around the line of the G above middle C, and every other note is counted from there.',
@@ -87,8 +87,8 @@ export const LEARN_TOPICS: readonly LearnTopic[] = [
     caption: 'A tie carries the C into measure 2, where a triplet follows. Measure 3 is slurred.',
     steps: [
       'Tap a note, then Tie, to join it to the next one. A note that is too long for its measure is tied for you.',
-      'For a slur, touch and hold the first note, drag to the last, and choose Slur under Lines in the Palette.',
-      'For a triplet, choose the length of its notes, tap Triplet under Tuplets in the Palette, and enter three notes.',
+      'For a slur, touch and hold a measure, drag the handles to the first and last note, and choose Slur under Lines in the Palette.',
+      'For a triplet, choose the length of its notes, tap Triplet under Tuplets in the Palette, then close the Palette and enter three notes.',
     ],
     createExample: examples.createTiesExample,
   },
@@ -166,7 +166,7 @@ export const LEARN_TOPICS: readonly LearnTopic[] = [
   {
     id: 'transposing',
     title: 'Transposing instruments',
-    summary: 'Why the clarinet reads a different note',
+    summary: 'Written pitch and concert pitch',
     icon: { glyph: 'accidentalFlat' },
     paragraphs: [
       'Some instruments sound a different note from the one they read. When a clarinet in B♭ reads C, you hear B♭, so its part is written a whole step higher. A horn in F is written a fifth higher.',
