@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AppProviders } from '@/src/components/AppProviders';
 import { PalettePanel } from '@/src/components/palette/PalettePanel';
@@ -10,8 +10,14 @@ import { openTestEditor } from './openTestEditor';
 
 const PHONE_BOX = { x: 0, y: 0, width: 390, height: 190 };
 
-export function resizePalette(size: { width: number; height: number }): void {
+/** On Android a newly mounted icon loads its font and then renders again. */
+function waitForIcons(): Promise<void> {
+  return act(async () => {});
+}
+
+export async function resizePalette(size: { width: number; height: number }): Promise<void> {
   fireEvent(screen.getByTestId('palette'), 'layout', { nativeEvent: { layout: { ...PHONE_BOX, ...size } } });
+  await waitForIcons();
 }
 
 /** Renders the Palette and the text entry bar over an open score of one part. */
@@ -23,15 +29,21 @@ export async function renderPalette(music: string, instrument: InstrumentId = 'f
       <TextEntryBar />
     </AppProviders>,
   );
-  resizePalette(PHONE_BOX);
+  await resizePalette(PHONE_BOX);
   return context;
 }
 
-export function pressButton(name: string): void {
+export async function pressButton(name: string): Promise<void> {
   fireEvent.press(screen.getByRole('button', { name }));
+  await waitForIcons();
 }
 
-export function pressPaletteItem(categoryName: string, itemName: string): void {
-  fireEvent.press(screen.getByRole('tab', { name: categoryName }));
-  pressButton(itemName);
+export async function pressTab(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await waitForIcons();
+}
+
+export async function pressPaletteItem(categoryName: string, itemName: string): Promise<void> {
+  await pressTab(categoryName);
+  await pressButton(itemName);
 }

@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectMeasure } from '@/src/editing/commands/navigation';
 import { findInvariantViolations } from '@/src/score/invariants';
-import { pressButton, pressPaletteItem, renderPalette, resizePalette } from '@/testing/editing/renderPalette';
+import {
+  pressButton,
+  pressPaletteItem,
+  pressTab,
+  renderPalette,
+  resizePalette,
+} from '@/testing/editing/renderPalette';
 
 import { PALETTE_CATEGORIES } from '../paletteCategories';
 
@@ -19,7 +25,7 @@ it.each(TOGGLED_CATEGORIES)(
   'selects each mark of $name on one tap and clears it on the next',
   async ({ name, items }) => {
     const { editor, getEditState } = await renderPalette(MELODY);
-    fireEvent.press(screen.getByRole('tab', { name }));
+    await pressTab(name);
     for (const { label } of items.filter((item) => item.isActive)) {
       act(() => void editor.runCommand(selectMeasure, 2));
       const getTile = () => screen.getByLabelText(label);
@@ -37,68 +43,68 @@ it.each(TOGGLED_CATEGORIES)(
 it('makes a mark one undo step', async () => {
   const { editor, getEditState } = await renderPalette(MELODY);
   const { score } = getEditState();
-  pressPaletteItem('Time', '3/4 time');
+  await pressPaletteItem('Time', '3/4 time');
   act(editor.undo);
   expect(getEditState().score).toBe(score);
 });
 
 it('says why a mark cannot be added', async () => {
   const { getState } = await renderPalette('');
-  pressPaletteItem('Marks', 'Staccato');
+  await pressPaletteItem('Marks', 'Staccato');
   expect(getState().message?.text).toBe('Select a note first');
 });
 
 it('applies a custom tuplet', async () => {
   const { getMusic } = await renderPalette('');
-  pressPaletteItem('Tuplets', 'Increase tuplet notes');
-  pressButton('Apply 5:3 tuplet');
+  await pressPaletteItem('Tuplets', 'Increase tuplet notes');
+  await pressButton('Apply 5:3 tuplet');
   expect(getMusic()).toBe('r/4t r/4t r/4t r/4t r/4t r/4');
 });
 
 it('applies a custom time signature', async () => {
   const { getEditState } = await renderPalette('');
-  pressPaletteItem('Time', 'Increase beat unit');
-  pressButton('Apply 5/16 time');
+  await pressPaletteItem('Time', 'Increase beat unit');
+  await pressButton('Apply 5/16 time');
   expect(getEditState().score.measures[0].timeSignature).toEqual({ numerator: 5, denominator: 16 });
 });
 
 it('raises the count of a repeat', async () => {
   const { getEditState } = await renderPalette('');
-  pressPaletteItem('Repeats', 'End repeat');
-  pressButton('Increase times to play');
+  await pressPaletteItem('Repeats', 'End repeat');
+  await pressButton('Increase times to play');
   expect(getEditState().score.measures[0].repeatCount).toBe(3);
 });
 
 it('adds a pass to an ending', async () => {
   const { getEditState } = await renderPalette('');
-  pressPaletteItem('Repeats', 'Ending 3');
+  await pressPaletteItem('Repeats', 'Ending 3');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Ending plays on pass 1' }));
   expect(getEditState().score.measures[0].voltaPasses).toEqual([1, 3]);
 });
 
 it('shortens one measure', async () => {
   const { getEditState } = await renderPalette('');
-  pressPaletteItem('Measures', 'Decrease measure length');
+  await pressPaletteItem('Measures', 'Decrease measure length');
   expect(getEditState().score.measures[0].irregularLength).toEqual({ numerator: 7, denominator: 8 });
 });
 
 it('removes a mark from the list of those at the selection', async () => {
   const { getEditState } = await renderPalette(MELODY);
   const { score } = getEditState();
-  pressPaletteItem('Dynamics', 'Forte');
-  pressPaletteItem('Remove', 'Remove Dynamic f');
+  await pressPaletteItem('Dynamics', 'Forte');
+  await pressPaletteItem('Remove', 'Remove Dynamic f');
   expect(getEditState().score).toEqual(score);
 });
 
 it('offers drums only their own clef', async () => {
   await renderPalette('', 'drums');
-  fireEvent.press(screen.getByRole('tab', { name: 'Clef' }));
+  await pressTab('Clef');
   expect(screen.getByRole('button', { name: 'Bass clef' })).toBeDisabled();
 });
 
 it('lists every category without tabs in a tall box', async () => {
   await renderPalette('');
-  resizePalette({ width: 360, height: 900 });
+  await resizePalette({ width: 360, height: 900 });
   expect(screen.queryByRole('tab')).toBeNull();
   expect(screen.getAllByRole('heading')).toHaveLength(PALETTE_CATEGORIES.length);
 });

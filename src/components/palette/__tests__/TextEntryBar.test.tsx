@@ -27,23 +27,23 @@ function listSyllables(score: Score): string[] {
 
 it('types lyrics straight through', async () => {
   const { getEditState } = await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Lyrics');
+  await pressPaletteItem('Text', 'Lyrics');
   typeText('Lyrics', 'Hel-lo you');
   expect(listSyllables(getEditState().score)).toEqual(['Hel', 'lo', 'you']);
 });
 
 it('types a hyphen from the bar', async () => {
   const { getEditState } = await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Lyrics');
+  await pressPaletteItem('Text', 'Lyrics');
   typeText('Lyrics', 'Hel');
-  pressButton('Hyphen');
+  await pressButton('Hyphen');
   typeText('Lyrics', 'lo');
   expect(listSyllables(getEditState().score)).toEqual(['Hel', 'lo', '']);
 });
 
 it('starts the next verse where the last one began', async () => {
   const { getEditState } = await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Lyrics');
+  await pressPaletteItem('Text', 'Lyrics');
   typeText('Lyrics', 'a b');
   fireEvent.press(screen.getByRole('radio', { name: 'Verse 2' }));
   typeText('Lyrics', 'c');
@@ -52,7 +52,7 @@ it('starts the next verse where the last one began', async () => {
 
 it('shows the syllable of a note that is tapped while typing', async () => {
   const { editor } = await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Lyrics');
+  await pressPaletteItem('Text', 'Lyrics');
   typeText('Lyrics', 'one two three');
   act(() => void editor.runCommand(selectMeasure, 1));
   expect(getField('Lyrics')).toHaveDisplayValue('one');
@@ -60,7 +60,7 @@ it('shows the syllable of a note that is tapped while typing', async () => {
 
 it('undoes a typed line in one step and empties the field', async () => {
   const { editor, getEditState } = await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Lyrics');
+  await pressPaletteItem('Text', 'Lyrics');
   typeText('Lyrics', 'one two');
   act(editor.undo);
   expect([listSyllables(getEditState().score), getField('Lyrics').props.value]).toEqual([['', '', ''], '']);
@@ -68,9 +68,9 @@ it('undoes a typed line in one step and empties the field', async () => {
 
 it('moves a chord symbol on by a measure', async () => {
   const { getEditState } = await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Chord symbol');
+  await pressPaletteItem('Text', 'Chord symbol');
   typeText('Chord symbols', 'C');
-  pressButton('Next measure');
+  await pressButton('Next measure');
   typeText('Chord symbols', 'G7');
   expect(listStaves(getEditState().score)[1].directions).toMatchObject([
     { symbol: { root: { step: 'G' }, suffix: '7' } },
@@ -79,16 +79,16 @@ it('moves a chord symbol on by a measure', async () => {
 
 it('stays open with an error for text that is not a chord', async () => {
   await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Chord symbol');
+  await pressPaletteItem('Text', 'Chord symbol');
   typeText('Chord symbols', 'H7');
-  pressButton('Done');
+  await pressButton('Done');
   expect(screen.getByRole('alert')).toHaveTextContent(/“H7” is not a chord/);
 });
 
 it('sets the words and the number of a tempo', async () => {
   const { getEditState } = await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Tempo');
-  pressButton('Type Andante');
+  await pressPaletteItem('Text', 'Tempo');
+  await pressButton('Type Andante');
   fireEvent.changeText(getField('Beats per minute'), '76');
   expect(getEditState().score.measures[0].directions).toMatchObject([
     { text: 'Andante', metronome: { bpm: 76 } },
@@ -97,7 +97,7 @@ it('sets the words and the number of a tempo', async () => {
 
 it('adds the next rehearsal letter without typing', async () => {
   const { getEditState } = await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Rehearsal');
+  await pressPaletteItem('Text', 'Rehearsal');
   expect(getEditState().score.measures[0].directions).toContainEqual(
     expect.objectContaining({ kind: 'rehearsal', text: 'A' }),
   );
@@ -105,9 +105,9 @@ it('adds the next rehearsal letter without typing', async () => {
 
 it('closes on Done and shows the text as present', async () => {
   await renderPalette(MELODY);
-  pressPaletteItem('Text', 'Text below');
+  await pressPaletteItem('Text', 'Text below');
   typeText('Text below', 'V7');
-  pressButton('Done');
+  await pressButton('Done');
   expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Text below' })).toBeSelected();
 });
