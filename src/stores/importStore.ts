@@ -98,6 +98,15 @@ export function createImportStore({ services, library }: ImportDependencies) {
     if (!signal.aborted) store.setState({ step });
   }
 
+  /** A copy that cannot be deleted is no reason to fail the import. */
+  function releaseSource(source: SourceFile): void {
+    try {
+      source.release?.();
+    } catch (error) {
+      services.crashReporter.reportError(error as Error);
+    }
+  }
+
   async function readSource(source: SourceFile, signal: AbortSignal): Promise<ImportResult> {
     const showProgress = (progress?: number) =>
       showStep(signal, { status: 'reading', fileName: source.name, progress });
@@ -108,7 +117,7 @@ export function createImportStore({ services, library }: ImportDependencies) {
       const bytes = await source.readBytes(signal);
       return await runTask(importScore(bytes, source.name), { signal, onProgress: showProgress });
     } finally {
-      source.release?.();
+      releaseSource(source);
     }
   }
 

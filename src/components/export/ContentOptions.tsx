@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/controls/AppText';
 import { SegmentedControl } from '@/src/components/controls/SegmentedControl';
 import { formatCount } from '@/src/components/import/quantityText';
+import { PAGE_SIZE_OPTIONS } from '@/src/data/pageSizes';
 import { EXPORT_FORMATS } from '@/src/jobs/export/exportFormats';
 import { getAudibleVolume } from '@/src/playback/mix';
 import type { Score } from '@/src/score/types';
@@ -14,10 +15,6 @@ import { getPageOptions, type ExportChoices } from './useExportChoices';
 import type { PagePreview } from './usePagePreview';
 
 const CONTENT_LABELS = { score: 'Score', part: 'Part', allParts: 'All' } as const;
-const PAGE_SIZE_OPTIONS = [
-  { value: 'a4', label: 'A4' },
-  { value: 'letter', label: 'Letter' },
-] as const;
 
 export interface ContentOptionsProps {
   score: Score;

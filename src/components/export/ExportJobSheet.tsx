@@ -6,6 +6,7 @@ import { Sheet } from '@/src/components/controls/Sheet';
 import { OutcomeView } from '@/src/components/import/OutcomeView';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 
+import { DeliveryBanner } from './DeliveryBanner';
 import { DestinationButtons } from './DestinationButtons';
 import { ExportResult } from './ExportResult';
 import { FORMAT_DESCRIPTIONS } from './formatDescriptions';
@@ -22,11 +23,14 @@ export function ExportJobSheet({ children }: ExportJobSheetProps) {
 
   if (job.status === 'done') {
     const footer = (
-      <DestinationButtons format={job.format} onChoose={(destination) => void deliverFile(destination)} />
+      <>
+        {job.delivery && <DeliveryBanner delivery={job.delivery} />}
+        <DestinationButtons format={job.format} onChoose={(destination) => void deliverFile(destination)} />
+      </>
     );
     return (
       <Sheet title="Export" onBack={closeJob} footer={footer}>
-        <ExportResult format={job.format} file={job.file} delivery={job.delivery} />
+        <ExportResult format={job.format} file={job.file} />
       </Sheet>
     );
   }

@@ -1,10 +1,13 @@
 import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Sheet } from '@/src/components/controls/Sheet';
 import { DriveTransferView } from '@/src/components/import/DriveTransferView';
+import { getFormFactor } from '@/src/components/score-view/formFactor';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 import type { Score } from '@/src/score/types';
 import type { ExportDestination } from '@/src/stores/exportStore';
+import { spacing } from '@/src/theme';
 
 import { ContentOptions } from './ContentOptions';
 import { DestinationButtons } from './DestinationButtons';
@@ -27,6 +30,7 @@ export function ExportSheet({ score }: ExportSheetProps) {
   const preview = usePagePreview(score, choices, hasJob);
   const { capturePage, captureView } = usePageCapture();
   const [isViewingPages, setIsViewingPages] = useState(false);
+  const isSideBySide = getFormFactor(useWindowDimensions()) === 'landscapePhone';
   const { format } = choices;
 
   const startExport = (destination: ExportDestination) => {
@@ -57,14 +61,30 @@ export function ExportSheet({ score }: ExportSheetProps) {
         />
       }
     >
-      <ContentOptions
-        score={score}
-        choices={choices}
-        preview={preview}
-        onChange={updateChoices}
-        onViewPages={() => setIsViewingPages(true)}
-      />
-      <FormatPicker format={format} onChange={(newFormat) => updateChoices({ format: newFormat })} />
+      <View style={[styles.groups, isSideBySide && styles.row]}>
+        <View style={isSideBySide && styles.column}>
+          <ContentOptions
+            score={score}
+            choices={choices}
+            preview={preview}
+            onChange={updateChoices}
+            onViewPages={() => setIsViewingPages(true)}
+          />
+        </View>
+        <View style={isSideBySide && styles.column}>
+          <FormatPicker
+            format={format}
+            isCompact={isSideBySide}
+            onChange={(newFormat) => updateChoices({ format: newFormat })}
+          />
+        </View>
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  groups: { rowGap: spacing.gap, columnGap: spacing.screen },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/src/components/controls/AppText';
 import { Icon } from '@/src/components/controls/Icon';
 import { Section } from '@/src/components/controls/Section';
 import { Tile } from '@/src/components/controls/Tile';
-import { AppText } from '@/src/components/controls/AppText';
 import type { ExportFormat } from '@/src/jobs/export/exportFormats';
 import { spacing } from '@/src/theme';
 
@@ -16,10 +16,11 @@ const FORMAT_GROUPS: readonly { title: string; formats: readonly ExportFormat[] 
 
 export interface FormatPickerProps {
   format: ExportFormat;
+  isCompact: boolean;
   onChange: (format: ExportFormat) => void;
 }
 
-export function FormatPicker({ format, onChange }: FormatPickerProps) {
+export function FormatPicker({ format, isCompact, onChange }: FormatPickerProps) {
   return (
     <View role="radiogroup" aria-label="Format" style={styles.groups}>
       {FORMAT_GROUPS.map(({ title, formats }) => (
@@ -37,7 +38,7 @@ export function FormatPicker({ format, onChange }: FormatPickerProps) {
                   isSelected={option === format}
                   renderIcon={(color) => <Icon name={icon} size={22} color={color} />}
                   onPress={() => onChange(option)}
-                  style={styles.tile}
+                  style={[styles.tile, isCompact && styles.compactTile]}
                 />
               );
             })}
@@ -55,4 +56,5 @@ const styles = StyleSheet.create({
   groups: { gap: spacing.gap },
   row: { flexDirection: 'row', gap: spacing.small },
   tile: { flex: 1, minHeight: 68, paddingHorizontal: 0 },
+  compactTile: { minHeight: 54 },
 });

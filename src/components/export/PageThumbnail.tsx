@@ -12,7 +12,7 @@ const A4_HEIGHT_RATIO = Math.SQRT2;
 // The thumbnail leaves room for the options beside it and the formats under it.
 const MAX_WINDOW_WIDTH_SHARE = 0.42;
 const MAX_WINDOW_HEIGHT_SHARE = 0.27;
-const MIN_WIDTH_POINTS = 104;
+const MIN_WIDTH_POINTS = 88;
 
 export interface PageThumbnailProps {
   preview: PagePreview;

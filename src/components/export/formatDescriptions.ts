@@ -8,7 +8,7 @@ interface FormatDescription {
 }
 
 export const FORMAT_DESCRIPTIONS: Record<ExportFormat, FormatDescription> = {
-  pdf: { label: 'PDF', icon: 'pdf', purpose: 'Sharp pages to print or to read on a tablet.' },
+  pdf: { label: 'PDF', icon: 'pdf', purpose: 'Sharp pages to print or read on screen.' },
   png: {
     label: 'PNG',
     icon: 'image',

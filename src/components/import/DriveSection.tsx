@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 
 import { Button } from '@/src/components/controls/Button';
 import { Card } from '@/src/components/controls/Card';
+import { Icon } from '@/src/components/controls/Icon';
 import { ProgressView } from '@/src/components/controls/ProgressView';
 import { Row } from '@/src/components/controls/Row';
 import { RowGroup } from '@/src/components/controls/RowGroup';
 import { Section } from '@/src/components/controls/Section';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
-import { Icon } from '@/src/components/controls/Icon';
 
 import { DriveFailureView } from './DriveFailureView';
 import { DriveFileList } from './DriveFileList';

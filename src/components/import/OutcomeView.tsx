@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 
 import { StatusView, type StatusViewProps } from '@/src/components/controls/StatusView';
+import { getFormFactor } from '@/src/components/score-view/formFactor';
 
 /** The end of a transfer. It appears without a touch, so a screen reader has to be told. */
 export function OutcomeView(props: StatusViewProps) {
@@ -9,5 +10,7 @@ export function OutcomeView(props: StatusViewProps) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
-  return <StatusView {...props} />;
+  // The icon would push the buttons out of a short sheet.
+  const hasIcon = getFormFactor(useWindowDimensions()) !== 'landscapePhone';
+  return <StatusView {...props} icon={hasIcon ? props.icon : undefined} />;
 }

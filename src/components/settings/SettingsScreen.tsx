@@ -15,17 +15,13 @@ import { SwitchRow } from '@/src/components/controls/SwitchRow';
 import { tabContentStyle, TabScreen } from '@/src/components/controls/TabScreen';
 import { TextPromptDialog } from '@/src/components/controls/TextPromptDialog';
 import { PLAN_NAMES } from '@/src/data/planText';
+import { PAGE_SIZE_OPTIONS } from '@/src/data/pageSizes';
 import { useStoreValue } from '@/src/hooks/useAppContext';
 import { tempoSchema } from '@/src/score/fieldSchemas';
 
 import { ValueRow } from './ValueRow';
 
 const SNAPSHOT_INTERVALS_MIN = [1, 2, 5, 10, 15, 30, 60];
-
-const PAGE_SIZES = [
-  { value: 'a4', label: 'A4' },
-  { value: 'letter', label: 'Letter' },
-] as const;
 
 export function SettingsScreen() {
   const settings = useStoreValue('settings', (state) => state);
@@ -73,7 +69,7 @@ export function SettingsScreen() {
               <View style={styles.pageSize}>
                 <SegmentedControl
                   label="Page size"
-                  options={PAGE_SIZES}
+                  options={PAGE_SIZE_OPTIONS}
                   value={settings.pageSize}
                   onChange={(pageSize) => updateSettings({ pageSize })}
                 />

@@ -94,19 +94,12 @@ async function renderPdf(rendering: Rendering): Promise<ExportedFile> {
 
 /** Streams each image into the archive, so only one is in memory at a time. */
 async function writePageArchive(rendering: Rendering, pages: readonly Page[], writer: FileWriter) {
-  const chunks: Uint8Array[] = [];
-  // fflate passes an error in its callback back to that callback, so chunks are written outside it.
+  let offset = 0;
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
-    chunks.push(chunk);
+    writer.write(chunk, offset);
+    offset += chunk.length;
   });
-  let offset = 0;
-  const writeChunks = () => {
-    for (const chunk of chunks.splice(0)) {
-      writer.write(chunk, offset);
-      offset += chunk.length;
-    }
-  };
   for (const [index, page] of pages.entries()) {
     throwIfCancelled(rendering.signal);
     rendering.onProgress(ENGRAVING_END + ((1 - ENGRAVING_END) * index) / pages.length);
@@ -115,10 +108,8 @@ async function writePageArchive(rendering: Rendering, pages: readonly Page[], wr
     const entry = new ZipPassThrough(`Page ${pageNumber}.png`);
     zip.add(entry);
     entry.push(await rendering.capturePage(page), true);
-    writeChunks();
   }
   zip.end();
-  writeChunks();
 }
 
 async function renderImages(rendering: Rendering): Promise<ExportedFile> {

@@ -125,6 +125,19 @@ describe('jobs', () => {
     expect(getExporting().job).toMatchObject({ status: 'done', delivery: { status: 'saved' } });
   });
 
+  it('fails when the disk fills up inside a ZIP', async () => {
+    const { temporaryFiles } = app.services;
+    const { createFile } = temporaryFiles;
+    const write = jest.fn().mockImplementationOnce(() => {
+      throw new Error('ENOSPC');
+    });
+    jest.spyOn(temporaryFiles, 'createFile').mockImplementation((name) => ({ ...createFile(name), write }));
+
+    await getExporting().startExport(createRequest('png', { kind: 'allParts' }), 'share');
+
+    expect([getExporting().job?.status, listTemporaryUris()]).toEqual(['failed', []]);
+  });
+
   it('stops capturing pages and leaves no file when it is cancelled', async () => {
     const request = createRequest('png', { kind: 'score' }, longDuet);
     request.capturePage.mockImplementation(async () => {

@@ -64,6 +64,17 @@ it("releases the system's copy of a file that fails to open", async () => {
   expect(source.release).toHaveBeenCalled();
 });
 
+it('imports a file whose copy cannot be deleted', async () => {
+  const source = createScoreSource(createDuet());
+  source.release.mockImplementation(() => {
+    throw new Error('permission denied');
+  });
+
+  await getImporting().importFile(source);
+
+  expect(getTitles()).toEqual(['Air']);
+});
+
 it('stores nothing when it is cancelled while reading', async () => {
   const source = createScoreSource(createDuet());
   const readBytes = () => {
