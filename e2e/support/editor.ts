@@ -21,7 +21,7 @@ const DURATION_NAMES: Record<string, string> = {
   32: 'Thirty-second',
   64: 'Sixty-fourth',
 };
-const DRAG_STEP_COUNT = 6;
+const DRAG_STEP_COUNT = 10;
 const REST_SECONDS = 0.2;
 
 /** A point of the score. */
@@ -111,7 +111,8 @@ export async function dragFingers(
   await dispatchTouches('touchStart', starts);
   await whileHeld?.();
   for (let step = 1; ends !== starts && step <= DRAG_STEP_COUNT; step++) {
-    const ratio = step / DRAG_STEP_COUNT;
+    // Fingers slow down towards the end, as real ones do.
+    const ratio = 1 - (1 - step / DRAG_STEP_COUNT) ** 3;
     await dispatchTouches(
       'touchMove',
       starts.map(({ x, y }, index) => ({

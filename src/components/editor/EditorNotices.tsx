@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     pointerEvents: 'box-none',
   },
-  hint: { width: '100%', maxWidth: 560 },
+  hint: { width: '100%', maxWidth: 620 },
   message: {
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.gap,

@@ -30,7 +30,7 @@ export interface EditorWorkspaceProps {
   scoreId: string;
 }
 
-/** A fretboard or drum pads need more height than a phone in landscape has under the score. */
+/** A fretboard or drum pads need more height than a keyboard. */
 function hasTallInputSurface({ score, view }: EditorState): boolean {
   return (
     score !== null &&
@@ -59,6 +59,7 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
   };
   const formFactor = getFormFactor(frame);
   const isLandscapePhone = formFactor === 'landscapePhone';
+  const isWide = formFactor !== 'phone';
   const hasControls = !isReading && !isTyping;
   const hasPaletteColumn = formFactor === 'tablet' && openPanel === 'palette';
   const hasSidePanel = isLandscapePhone && (isSurfaceTall || openPanel === 'palette');
@@ -96,7 +97,7 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
               onOpenViewMenu={() => setOpenMenu('view')}
               onOpenScoreMenu={() => setOpenMenu('score')}
             />
-            {isLandscapePhone && <View style={{ width: getSidePanelWidth(size.width) }}>{playbackBar}</View>}
+            {isWide && <View style={{ width: getSidePanelWidth(size.width) }}>{playbackBar}</View>}
           </View>
         )}
         <SaveFailureBanner style={styles.banner} />
@@ -114,12 +115,12 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
             </View>
           )}
         </View>
-        {!isLandscapePhone && !isTyping && playbackBar}
+        {!isWide && !isTyping && playbackBar}
         {isTyping && <TextEntryBar />}
         {hasControls && (
           <>
             <ControlRows
-              isSingleRow={formFactor !== 'phone'}
+              isSingleRow={isWide}
               openPanel={openPanel}
               onSetPanel={setOpenPanel}
               onTranspose={() => setOpenDialog('transposeSelection')}
@@ -128,7 +129,7 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
             {!hasSidePanel && (
               <InputPanel
                 width={size.width}
-                height={getBottomPanelHeight(formFactor, size.height)}
+                height={getBottomPanelHeight(formFactor, size.height, isSurfaceTall)}
                 openPanel={hasPaletteColumn ? null : openPanel}
               />
             )}

@@ -62,7 +62,6 @@ function RangeHandle({ scroll, range, edge, rect, onSelect }: RangeHandleProps) 
       });
     })
     .onUpdate(selectToFinger)
-    .onEnd((finger, isCompleted) => isCompleted && selectToFinger(finger))
     .onFinalize(() => setDrag(undefined));
   const targetPosition = { left: corner.x - sizes.touchTarget / 2, top: corner.y - sizes.touchTarget / 2 };
   return (

@@ -9,6 +9,7 @@ import {
 } from '@/src/components/score-view/scoreFrame';
 import { getColumnRect, getStavesExtent } from '@/src/components/score-view/scoreRects';
 import { getRectStyle } from '@/src/components/score-view/SpanHighlight';
+import { findSelectedNote } from '@/src/editing/selectedEvents';
 import { getSelectedNoteIndex, type RangeSelection, type Selection } from '@/src/editing/selection';
 import { drawEvent, drawMark, getPositionX } from '@/src/engraving/geometry';
 import { clamp } from '@/src/engraving/numbers';
@@ -51,12 +52,15 @@ export function Cursor({ frame, selection }: SelectionOverlayProps) {
   if (!placed || selection.kind === 'mark') return null;
   const rect = getColumnRect(frame, placed, position, [selection.address]);
   const isCaret = selection.kind === 'entry';
+  // A selected note is coloured, and a bar beside it would read as a second stem.
+  const hasBar = isCaret || !findSelectedNote(frame.layout.score, selection);
   return (
     <View
       testID="cursor"
       style={[
         getRectStyle(isCaret ? { ...rect, width: CARET_WIDTH } : rect),
         styles.cursor,
+        hasBar && styles.bar,
         { backgroundColor: colors.selectionSurface, borderColor: colors.selection },
       ]}
     />
@@ -91,6 +95,7 @@ export function SelectedShapes({ frame, selection }: SelectionOverlayProps) {
 }
 
 const styles = StyleSheet.create({
-  cursor: { borderLeftWidth: CARET_WIDTH, borderRadius: 2 },
+  cursor: { borderRadius: 2 },
+  bar: { borderLeftWidth: CARET_WIDTH },
   system: { position: 'absolute', left: SIDE_MARGIN, pointerEvents: 'none' },
 });

@@ -35,6 +35,7 @@ export interface ControlCellProps extends Omit<TouchableProps, 'children' | 'sty
   /** Notation symbols, side by side. */
   glyphs?: readonly MusicGlyphName[];
   staffSpace?: number;
+  /** A character that serves as the symbol. */
   text?: string;
 }
 
@@ -52,7 +53,7 @@ export function ControlCell({ caption, icon, glyphs, staffSpace, text, ...props 
           <NotationIcon key={index} glyph={glyph} staffSpace={staffSpace} color={stateColor} />
         ))}
         {text !== undefined && (
-          <AppText variant="heading" color={stateColor} maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+          <AppText variant="heading" color={stateColor} allowFontScaling={false}>
             {text}
           </AppText>
         )}

@@ -5,14 +5,13 @@ import { NotationIcon } from '@/src/components/controls/NotationIcon';
 import type { MusicGlyphName } from '@/src/engraving/fonts/musicGlyphs.generated';
 import { DRUM_KIT, type Drum } from '@/src/score/drums';
 import type { Notehead } from '@/src/score/types';
-import { colors, radii, sizes } from '@/src/theme';
+import { colors, radii } from '@/src/theme';
 
 import { InputTarget } from './InputTarget';
 import { TouchSurface } from './TouchSurface';
 import type { TouchTracker } from './touchTracker';
 
 const DRUMS: readonly Drum[] = Object.values(DRUM_KIT);
-const MAX_ROW_COUNT = 4;
 const MIN_TWO_ROW_WIDTH = 640;
 
 const NOTEHEAD_GLYPHS: Record<Notehead, MusicGlyphName> = {
@@ -29,9 +28,8 @@ export interface DrumPadsProps {
   height: number;
 }
 
-function arrangeDrums(width: number, height: number): Drum[][] {
-  const rowCount =
-    width >= MIN_TWO_ROW_WIDTH ? 2 : Math.min(MAX_ROW_COUNT, Math.floor(height / sizes.touchTarget));
+function arrangeDrums(width: number): Drum[][] {
+  const rowCount = width >= MIN_TWO_ROW_WIDTH ? 2 : 4;
   const columnCount = Math.ceil(DRUMS.length / rowCount);
   return Array.from({ length: rowCount }, (_, row) =>
     DRUMS.slice(row * columnCount, (row + 1) * columnCount),
@@ -67,7 +65,7 @@ function createDrumInput(drum: Drum) {
 }
 
 export function DrumPads({ tracker, width, height }: DrumPadsProps) {
-  const rows = arrangeDrums(width, height);
+  const rows = arrangeDrums(width);
   const findInput = (x: number, y: number) => {
     const row = rows.at(Math.floor((y / height) * rows.length));
     const drum = row?.at(Math.floor((x / width) * row.length));

@@ -2,7 +2,7 @@ import { C_MAJOR, spellInKey } from '@/src/score/key';
 import { createNaturalPitch, getDiatonicIndex, getMidiKey } from '@/src/score/pitch';
 import type { Pitch } from '@/src/score/types';
 
-const PREFERRED_WHITE_KEY_WIDTH = 43;
+const MIN_WHITE_KEY_WIDTH = 40;
 const BLACK_KEY_WIDTH_RATIO = 0.64;
 export const BLACK_KEY_HEIGHT_RATIO = 0.6;
 
@@ -41,7 +41,7 @@ function getWhiteKeyIndex(midiKey: number, direction: 1 | -1): number {
 export function layOutKeyboard(range: KeyRange, viewportWidth: number): KeyboardLayout {
   const firstIndex = getWhiteKeyIndex(range.lowestKey, -1);
   const whiteKeyCount = getWhiteKeyIndex(range.highestKey, 1) - firstIndex + 1;
-  const visibleCount = Math.min(whiteKeyCount, Math.floor(viewportWidth / PREFERRED_WHITE_KEY_WIDTH));
+  const visibleCount = Math.min(whiteKeyCount, Math.floor(viewportWidth / MIN_WHITE_KEY_WIDTH));
   const whiteKeyWidth = viewportWidth / visibleCount;
   const blackKeyWidth = whiteKeyWidth * BLACK_KEY_WIDTH_RATIO;
   const keys: PianoKey[] = [];

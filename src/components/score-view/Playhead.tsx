@@ -10,6 +10,7 @@ import { findPlacedSystem, type Rect, type ScoreFrame } from './scoreFrame';
 import { getColumnRect } from './scoreRects';
 
 const WIDTH = 2.5;
+const UNSCALED_HEIGHT = 100;
 
 export interface PlayheadProps {
   frame: ScoreFrame;
@@ -38,12 +39,16 @@ export function Playhead({ frame, previewedScore, onMove }: PlayheadProps) {
       rect.set(null);
     };
   }, [playback, previewedScore, rect]);
-  // Only a transform changes, which needs no layout: the bar is one point high and is stretched.
+  // Only a transform changes, which needs no layout: the bar is stretched to the system.
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y, height } = rect.get() ?? { x: 0, y: 0, height: 1 };
     return {
       opacity: rect.get() ? 1 : 0,
-      transform: [{ translateX: x + WIDTH }, { translateY: y + height / 2 }, { scaleY: height }],
+      transform: [
+        { translateX: x + WIDTH },
+        { translateY: y + (height - UNSCALED_HEIGHT) / 2 },
+        { scaleY: height / UNSCALED_HEIGHT },
+      ],
     };
   });
   return (
@@ -52,5 +57,12 @@ export function Playhead({ frame, previewedScore, onMove }: PlayheadProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', left: 0, top: 0, width: WIDTH, height: 1, pointerEvents: 'none' },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width: WIDTH,
+    height: UNSCALED_HEIGHT,
+    pointerEvents: 'none',
+  },
 });

@@ -9,7 +9,7 @@ const MIN_TABLET_WIDTH = 700;
 const MAX_LANDSCAPE_PHONE_HEIGHT = 480;
 
 /** Points for each staff space at 100% zoom. */
-const STAFF_SPACES: Record<FormFactor, number> = { phone: 7.5, landscapePhone: 6.5, tablet: 9 };
+const STAFF_SPACES: Record<FormFactor, number> = { phone: 7.5, landscapePhone: 6.5, tablet: 10 };
 /** An ensemble starts smaller, so that more of a system is in view. */
 const ENSEMBLE_STAFF_COUNT = 4;
 const ENSEMBLE_SCALE = 0.8;

@@ -22,13 +22,9 @@ export function getRevealY(
 ): number {
   if (placed.bottom - placed.top <= viewportHeight)
     return getNearestOffset(scrollY, viewportHeight, placed.top, placed.bottom);
-  const y = getNearestOffset(
-    scrollY,
-    viewportHeight,
-    rect.y - STAFF_CLEARANCE,
-    rect.y + rect.height + STAFF_CLEARANCE,
-  );
-  return y === scrollY ? y : clamp(y, placed.top, placed.bottom - viewportHeight);
+  const start = Math.max(placed.top, rect.y - STAFF_CLEARANCE);
+  const end = Math.min(placed.bottom, rect.y + rect.height + STAFF_CLEARANCE);
+  return getNearestOffset(scrollY, viewportHeight, start, end);
 }
 
 /** Returns the horizontal offset that shows `rect` with the music that follows it. */

@@ -6,6 +6,8 @@ export const SIDE_MARGIN = 10;
 const VERTICAL_MARGIN = 4;
 /** Content this far outside the viewport is mounted, so that a scroll does not outrun it. */
 export const OVERSCAN = 500;
+/** A correction stops a fling, so it waits for the start of the score unless the error grows past this. */
+const MAX_DRIFT = 2000;
 
 export interface Size {
   readonly width: number;
@@ -100,7 +102,7 @@ export function createFrame(scaled: ScaledLayout, anchor: ScrollAnchor, viewport
 export function createAnchor(frame: ScoreFrame, scrollY: number): ScrollAnchor {
   const { systems } = frame.layout;
   let { index, top } = frame.systems[0];
-  while (index > 0 && top > scrollY) top -= estimateHeight(frame, --index);
+  while (index > 0 && top > scrollY + OVERSCAN) top -= estimateHeight(frame, --index);
   while (index < systems.length - 1 && top + estimateHeight(frame, index) <= scrollY)
     top += estimateHeight(frame, index++);
   return { measureIndex: systems[index].firstMeasureIndex, top, scrollY };
@@ -109,7 +111,8 @@ export function createAnchor(frame: ScoreFrame, scrollY: number): ScrollAnchor {
 /** Returns how far the systems and the scroll position must both move for the score to start at the top. */
 export function getTopCorrection(frame: ScoreFrame): number {
   const [{ index, top }] = frame.systems;
-  return index === 0 || top < VERTICAL_MARGIN ? VERTICAL_MARGIN + estimateHeight(frame, 0, index) - top : 0;
+  const correction = VERTICAL_MARGIN + estimateHeight(frame, 0, index) - top;
+  return index === 0 || top < VERTICAL_MARGIN || Math.abs(correction) > MAX_DRIFT ? correction : 0;
 }
 
 export function findPlacedSystem(frame: ScoreFrame, measureIndex: number): PlacedSystem | undefined {

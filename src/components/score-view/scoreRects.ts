@@ -13,6 +13,8 @@ import { SIDE_MARGIN, type PlacedSystem, type Rect, type ScoreFrame } from './sc
 const STAFF_PADDING_SPACES = 1.6;
 /** A highlight starts this far before a notehead. */
 const NOTE_PADDING_SPACES = 0.6;
+/** Room for an accidental before the first note of a measure. */
+const MEASURE_PADDING_SPACES = 2.2;
 const NOTEHEAD_WIDTH_SPACES = 1.2;
 
 /** The music from `start` up to `end`, on `staves` or on every staff. */
@@ -62,8 +64,10 @@ export function getColumnRect(
 /** Returns the x between the notes before `position` and those from it on, clamped to the system. */
 function getBoundaryX(score: Score, system: EngravedSystem, position: ScorePosition): number {
   const measureIndex = clamp(position.measureIndex, system.firstMeasureIndex, system.lastMeasureIndex);
-  const { left, right } = findMeasureBox(system, measureIndex) ?? system.measures[0];
-  if (comparePositions(position, { measureIndex, offset: ZERO }) <= 0) return left;
+  const { left, right, columnXs } = findMeasureBox(system, measureIndex) ?? system.measures[0];
+  // Leaving out the clef also keeps a range handle away from Android's back gesture at the edge.
+  if (comparePositions(position, { measureIndex, offset: ZERO }) <= 0)
+    return Math.max(left, columnXs[0] - MEASURE_PADDING_SPACES);
   if (comparePositions(position, getMeasureEnd(score, measureIndex)) >= 0) return right;
   return (getPositionX(system, position) ?? right) - NOTE_PADDING_SPACES;
 }

@@ -90,7 +90,7 @@ export function useScoreScroll(scaled: ScaledLayout, viewport: Size) {
     const mounted = findPlacedSystem(frame, position.measureIndex);
     const placed = mounted ?? placeDistantSystem(frame, position.measureIndex);
     const rect = getColumnRect(frame, placed, position, [staff ?? placed.system.staves[0]]);
-    const x = getRevealX(offsetRef.current.x, viewport.width, rect);
+    const x = placed.system.isOverfull ? getRevealX(offsetRef.current.x, viewport.width, rect) : 0;
     if (x !== offsetRef.current.x) horizontalRef.current?.scrollTo({ x, animated: false });
     if (mounted && getRevealY(getScrollY(), viewport.height, placed, rect) === getScrollY()) return;
     // A jump, like a page turn in playback, puts the system at the top to show what follows it.
@@ -126,8 +126,9 @@ export function useScoreScroll(scaled: ScaledLayout, viewport: Size) {
 
     handleVerticalScroll({ nativeEvent: { contentOffset } }: ScrollEvent) {
       const { y } = contentOffset;
-      const isUserScroll = targetYRef.current === null && Math.abs(y - offsetRef.current.y) >= 1;
-      if (isUserScroll) handleUserScroll();
+      const expectedY = getScrollY();
+      // A scroll that was asked for only ever approaches its target.
+      if (Math.abs(y - expectedY) >= Math.abs(offsetRef.current.y - expectedY) + 1) handleUserScroll();
       offsetRef.current = { ...offsetRef.current, y };
       if (Math.abs(y - Math.min(getScrollY(), maxScrollY)) < 1) targetYRef.current = null;
       const isFarFromAnchor = Math.abs(y - anchor.scrollY) > REANCHOR_DISTANCE;

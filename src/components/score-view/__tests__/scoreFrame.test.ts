@@ -55,6 +55,16 @@ it('corrects the error of the estimates on reaching the start', () => {
   expect(getTopCorrection(frame)).toBe(-90);
 });
 
+it('corrects a large error at once, as after a change from the full score to a part', () => {
+  const frame = createFrame(
+    createLongFrame(),
+    { measureIndex: 100, top: 90_000, scrollY: 90_000 },
+    PHONE_VIEWPORT,
+  );
+
+  expect(getTopCorrection(frame)).toBeLessThan(-50_000);
+});
+
 it('widens the content for a measure that is too dense for the screen', () => {
   const frame = createTestFrame(
     buildScore([{ instrument: 'flute', staves: [`C#5/64 ${'Db5 D5 D#5 '.repeat(21)}`] }]),
