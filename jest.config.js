@@ -29,7 +29,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first screen test on a new machine also waits for Babel to transform React Native.
+  testTimeout: 240_000,
   projects: [
     {
       ...sharedConfig,

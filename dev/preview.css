@@ -15,13 +15,38 @@ textarea:focus {
 [role='tablist'][aria-label='Main'] {
   top: auto !important;
   bottom: 16px;
-  height: 56px !important;
+  height: 64px !important;
   border: 1px solid #2a2a2a;
-  border-radius: 28px !important;
+  border-radius: 32px !important;
 }
 
 [role='tablist'][aria-label='Main'] [role='tab'] {
-  border-radius: 23px;
+  width: 88px;
+  padding: 0;
+  border-radius: 27px;
+}
+
+[role='tablist'][aria-label='Main'] [role='tab'] span {
+  font:
+    600 11px system-ui,
+    sans-serif !important;
+}
+
+[role='tablist'][aria-label='Main'] [role='tab'] span::before {
+  display: block;
+  font: 24px/26px MaterialSymbols_400Regular;
+}
+
+[role='tablist'][aria-label='Main'] [role='tab']:nth-child(1) span::before {
+  content: '\e030' / '';
+}
+
+[role='tablist'][aria-label='Main'] [role='tab']:nth-child(2) span::before {
+  content: '\ea19' / '';
+}
+
+[role='tablist'][aria-label='Main'] [role='tab']:nth-child(3) span::before {
+  content: '\e8b8' / '';
 }
 
 /* A form sheet gets the dimmed backdrop, grabber and tablet size that it has on a device. */
@@ -33,6 +58,12 @@ textarea:focus {
 }
 
 /* A drawer is as tall as the window and moved down to its detent, which would cut off its footer. */
+[data-vaul-drawer] {
+  box-sizing: border-box;
+  padding-bottom: var(--snap-point-height, 0);
+}
+
+/* The drawer is as tall as the window and is moved down to its detent, which would hide its footer. */
 [data-vaul-drawer] {
   box-sizing: border-box;
   padding-bottom: var(--snap-point-height, 0);

@@ -31,7 +31,7 @@ export function AppDialog({ title, onDismiss, actions, children }: AppDialogProp
             <ScrollView
               nestedScrollEnabled
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, actions !== undefined && styles.contentAboveActions]}
             >
               {children}
             </ScrollView>
@@ -55,12 +55,13 @@ const styles = StyleSheet.create({
   },
   title: { marginHorizontal: spacing.screen, marginBottom: spacing.gap },
   content: { gap: spacing.card, paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  contentAboveActions: { paddingBottom: spacing.tiny },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: spacing.small,
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.screen,
+    padding: spacing.screen,
+    paddingTop: spacing.gap,
   },
 });

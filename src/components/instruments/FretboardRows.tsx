@@ -5,7 +5,7 @@ import { ActionMenu } from '@/src/components/controls/ActionMenu';
 import { Row } from '@/src/components/controls/Row';
 import { Stepper } from '@/src/components/controls/Stepper';
 import { SwitchRow } from '@/src/components/controls/SwitchRow';
-import { ValueRow } from '@/src/components/settings/ValueRow';
+import { ValueRow } from '@/src/components/controls/ValueRow';
 import { formatTuning, getTuningName } from '@/src/data/partDescription';
 import { MAX_CAPO_FRET, setCapo, setLinkedTab, setTuning } from '@/src/editing/commands/parts';
 import { useStores } from '@/src/hooks/useAppContext';

@@ -6,7 +6,7 @@ import { ActionMenu } from '@/src/components/controls/ActionMenu';
 import { FieldError } from '@/src/components/controls/FieldError';
 import { RowGroup } from '@/src/components/controls/RowGroup';
 import { Section } from '@/src/components/controls/Section';
-import { ValueRow } from '@/src/components/settings/ValueRow';
+import { ValueRow } from '@/src/components/controls/ValueRow';
 import { isPickupValid, PICKUPS, type NewScoreFields } from '@/src/data/newScoreForm';
 import { formatKey } from '@/src/score/key';
 import { formatTimeSignature } from '@/src/score/meter';

@@ -10,7 +10,7 @@ import { ASSET_NOTICES, NOTICE_TEXTS, PACKAGE_NOTICES } from '@/src/data/notices
 import type { Notice } from '@/src/types/notice';
 import { colors, radii, sizes, spacing } from '@/src/theme';
 
-import { ValueRow } from './ValueRow';
+import { ValueRow } from '@/src/components/controls/ValueRow';
 
 const SECTIONS = [
   { title: 'Fonts, sounds and encoders', data: ASSET_NOTICES },

@@ -19,7 +19,7 @@ import { PAGE_SIZE_OPTIONS } from '@/src/data/pageSizes';
 import { useStoreValue } from '@/src/hooks/useAppContext';
 import { tempoSchema } from '@/src/score/fieldSchemas';
 
-import { ValueRow } from './ValueRow';
+import { ValueRow } from '@/src/components/controls/ValueRow';
 
 const SNAPSHOT_INTERVALS_MIN = [1, 2, 5, 10, 15, 30, 60];
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/src/components/controls/AppText';
-import { Icon } from '@/src/components/controls/Icon';
-import { Row, type RowProps } from '@/src/components/controls/Row';
-import { Touchable } from '@/src/components/controls/Touchable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row, type RowProps } from './Row';
+import { Touchable } from './Touchable';
 
 export interface ValueRowProps extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
   value?: string;
