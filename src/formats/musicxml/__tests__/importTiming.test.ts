@@ -88,10 +88,22 @@ describe('positions', () => {
     expect(formatVoices(getFirstPartStaff(score))[1]).toBe('2: 1/2 C4/2');
   });
 
+  it('stops an oversized backup at the barline', () => {
+    const { score } = importMeasures(createNote('C5', 4) + createBackup(384) + createNote('C4', 4));
+
+    expect(formatVoices(getFirstPartStaff(score))[1]).toBe('2: 0/1 C4/1');
+  });
+
   it('follows a change of divisions inside a measure', () => {
     const { score } = importMeasures(
       createDivisions(1) + createNote('C4', 2) + createDivisions(8) + createNote('D4', 16),
     );
+
+    expect(formatVoices(getFirstPartStaff(score))).toEqual(['1: 0/1 C4/2, 1/2 D4/2']);
+  });
+
+  it('infers absent divisions from a note value', () => {
+    const { score } = importMeasures(createNote('C4', 960, '<type>half</type>') + createNote('D4', 960));
 
     expect(formatVoices(getFirstPartStaff(score))).toEqual(['1: 0/1 C4/2, 1/2 D4/2']);
   });

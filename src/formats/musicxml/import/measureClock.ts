@@ -76,6 +76,12 @@ export class MeasureClock {
 
   /** Applies a backup or a forward. */
   move(duration: number): void {
+    // Some programs return to the barline with an arbitrarily large backup.
+    if (-duration > (this.countedWholes + 1) * this.divisions * QUARTERS_PER_WHOLE) {
+      this.position = ZERO;
+      this.countedWholes = 0;
+      return;
+    }
     const position = addFractions(this.position, this.convertToLength(duration));
     this.countedWholes = Math.max(0, this.countedWholes + duration / this.divisions / QUARTERS_PER_WHOLE);
     if (this.hasRoundedDuration) this.position = this.findExactPosition();

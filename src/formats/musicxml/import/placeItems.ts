@@ -1,9 +1,16 @@
-import { addFractions, areFractionsEqual, compareFractions, ZERO } from '@/src/score/fraction';
+import {
+  addFractions,
+  areFractionsEqual,
+  compareFractions,
+  convertToNumber,
+  ZERO,
+} from '@/src/score/fraction';
 import { C_MAJOR } from '@/src/score/key';
 import { FOUR_FOUR, getTimeSignatureLength } from '@/src/score/meter';
 import type { Task } from '@/src/score/task';
 import { UNISON } from '@/src/score/transposition';
 import type { Fraction, Interval, KeySignature } from '@/src/score/types';
+import { QUARTERS_PER_WHOLE } from '../vocabulary';
 import type { AttributesItem, DirectionItem, MeasureItem, NoteItem, StaffValue } from './items';
 import type { LossCounter } from './losses';
 import { MeasureClock } from './measureClock';
@@ -34,6 +41,20 @@ function applyStaffValues<Value>(
   }, values);
 }
 
+/** Some programs state the divisions after the first notes, or never. A note value then implies them. */
+function findOpeningDivisions(measures: readonly ItemizedMeasure[], items: readonly MeasureItem[]): number {
+  for (const { itemIndexes } of measures) {
+    let implied: number | undefined;
+    for (const item of itemIndexes.map((index) => items[index])) {
+      if (item.kind === 'attributes' && item.divisions) return item.divisions;
+      if (item.kind !== 'note' || !item.pitch || !item.notated || item.duration === 0) continue;
+      implied ??= item.duration / convertToNumber(item.notated.length) / QUARTERS_PER_WHOLE;
+    }
+    if (implied) return implied;
+  }
+  return 1;
+}
+
 /** Walks through the items of one part, and keeps the state that carries from one to the next. */
 class ItemPlacer {
   readonly part: SourcePart = {
@@ -51,16 +72,10 @@ class ItemPlacer {
 
   constructor(
     private readonly items: readonly MeasureItem[],
+    divisions: number,
     private readonly losses: LossCounter,
-  ) {}
-
-  /** Some programs state the divisions only after the first notes. */
-  readOpeningDivisions({ itemIndexes }: ItemizedMeasure): void {
-    const stated = itemIndexes.flatMap((index) => {
-      const item = this.items[index];
-      return item.kind === 'attributes' ? (item.divisions ?? []) : [];
-    });
-    this.clock.divisions = stated[0] ?? this.clock.divisions;
+  ) {
+    this.clock.divisions = divisions;
   }
 
   addMeasure({ isImplicit, itemIndexes }: ItemizedMeasure): void {
@@ -194,8 +209,8 @@ export function* placeItems(
   items: readonly MeasureItem[],
   losses: LossCounter,
 ): Task<SourcePart> {
-  const placer = new ItemPlacer(items, losses);
-  placer.readOpeningDivisions(measures[0] ?? EMPTY_MEASURE);
+  const placer = new ItemPlacer(items, findOpeningDivisions(measures, items), losses);
+
   for (let index = 0; index < measureCount; index++) {
     placer.addMeasure(measures[index] ?? EMPTY_MEASURE);
     if (index % MEASURES_PER_STEP === 0) yield index / measureCount;
