@@ -54,10 +54,21 @@ test('acceptance check 8: a restored version from the middle is still current af
   const [, middle] = await editForTwentyMinutes(page);
 
   await getVersionRows(page).nth(1).tap();
-  await expect(page.getByTestId('marked-measure')).toHaveCount(1);
+
   await restorePreviewedVersion(page);
   await page.goto(`/score/${middle.id}`);
   await waitForEditor(page);
 
   expect(await readOpenScore(page)).toEqual(middle);
+});
+
+test('the preview marks the changed measure and plays the version', async ({ page }) => {
+  const [, middle] = await editForTwentyMinutes(page);
+
+  await getVersionRows(page).nth(1).tap();
+  await expect(page.getByTestId('marked-measure')).toHaveCount(1);
+  await page.getByRole('dialog').last().getByRole('button', { name: 'Play', exact: true }).tap();
+
+  await page.waitForFunction(() => stavelet.stores.playback.getState().status === 'playing');
+  expect(await page.evaluate(() => stavelet.stores.playback.getState().previewedScore)).toEqual(middle);
 });
