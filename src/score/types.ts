@@ -97,6 +97,8 @@ export interface Note {
   readonly pitch: Pitch;
   /** Ties to the note of equal sound that starts, in the same part, where this one ends. */
   readonly tieNext?: true;
+  /** An imported tie that reaches no adjacent note, as in "let ring". It is drawn short and not played. */
+  readonly hasOpenTie?: true;
   /** General MIDI percussion key. Every note of a percussion part has one. */
   readonly drumKey?: number;
   readonly notehead?: Notehead;

@@ -2,6 +2,7 @@
 import { Gunzip, Gzip, strToU8 } from 'fflate';
 import { z } from 'zod';
 
+import { checkInvariants } from '@/src/score/invariants';
 import { runSubtask, type Task } from '@/src/score/task';
 import type { Measure, Part, Score } from '@/src/score/types';
 import {
@@ -13,11 +14,10 @@ import {
 } from '../byteChunks';
 import { checkMeasureCount, checkPartCount } from '../limits';
 import { createDamageError, FOREIGN_FILE_MESSAGE, UnreadableFileError } from '../unreadableFileError';
-import { checkInvariants } from './checkInvariants';
 import { scoreHeaderSchema, storedMeasureSchema, type StoredMeasure } from './scoreSchema';
 
 export const SCORE_FILE_EXTENSION = 'stavelet';
-/** Raise this with any change to the schema, and upgrade older lines in `decodeScoreFile`. */
+/** Raise this with any change to the schema, and upgrade older lines in `decodeTrustedScoreFile`. */
 export const SCORE_FILE_VERSION = 1;
 
 const FORMAT_NAME = 'stavelet';
@@ -108,8 +108,11 @@ function parseMeasure(line: string, parts: readonly Part[]): Measure {
   return { ...stored, parts: Object.fromEntries(parts.map((part, index) => [part.id, stored.parts[index]])) };
 }
 
-/** Returns the validated score in the bytes of a `.stavelet` file, or throws an `UnreadableFileError`. */
-export function* decodeScoreFile(bytes: Uint8Array): Task<Score> {
+/**
+ * Checks the checksum, version and schema, but not the invariants: a version that the app itself stored
+ * must open whenever the score that it was taken from did.
+ */
+export function* decodeTrustedScoreFile(bytes: Uint8Array): Task<Score> {
   const [headerLine, ...measureLines] = yield* runSubtask(readLines(bytes), 0, 0.3);
   checkVersion(headerLine);
   const header = parseLine(headerLine, scoreHeaderSchema);
@@ -118,9 +121,15 @@ export function* decodeScoreFile(bytes: Uint8Array): Task<Score> {
   const measures: Measure[] = [];
   for (const line of measureLines) {
     measures.push(parseMeasure(line, header.parts));
-    yield 0.3 + (0.6 * measures.length) / measureLines.length;
+    yield 0.3 + (0.7 * measures.length) / measureLines.length;
   }
-  const score = { ...header, measures };
-  yield* runSubtask(checkInvariants(score), 0.9, 1);
+  return { ...header, measures };
+}
+
+/** Returns the validated score in the bytes of a `.stavelet` file, or throws an `UnreadableFileError`. */
+export function* decodeScoreFile(bytes: Uint8Array): Task<Score> {
+  const score = yield* runSubtask(decodeTrustedScoreFile(bytes), 0, 0.9);
+  const violations = yield* runSubtask(checkInvariants(score), 0.9, 1);
+  if (violations.length > 0) throw createDamageError(violations[0]);
   return score;
 }

@@ -62,6 +62,7 @@ const clef = z.object({
 const note = z.object({
   pitch: pitchClass.extend({ octave: createIntegerSchema(MIN_OCTAVE, MAX_OCTAVE) }),
   tieNext: flag,
+  hasOpenTie: flag,
   drumKey: midiKey.optional(),
   notehead: z.enum(NOTEHEADS).optional(),
   string: count.optional(),

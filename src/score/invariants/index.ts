@@ -10,6 +10,7 @@ import {
 } from '../limits';
 import { getMeasureLength } from '../measure';
 import { formatTimeSignature } from '../meter';
+import { completeTask, type Task } from '../task';
 import type { Fraction, Measure, Part, Score } from '../types';
 import { hasUniqueIds, isAscending, isIntegerInRange, type ReportViolation } from './checks';
 import { checkSpanners, checkTies } from './linkViolations';
@@ -73,15 +74,7 @@ function checkPart(part: Part, report: ReportViolation): void {
   if (part.staffType === 'tabLinked' && !part.fretboard) report('staffType tabLinked has no fretboard');
 }
 
-/** Returns a description of each invariant of the score model that `score` breaks. Empty for a valid score. */
-export function findInvariantViolations(score: Score): string[] {
-  const violations: string[] = [];
-  const createReporter =
-    (scope: string): ReportViolation =>
-    (message) =>
-      violations.push(`${scope}: ${message}`);
-  const report = createReporter('score');
-  const { title, parts, measures } = score;
+function checkHeader({ title, parts, measures }: Score, report: ReportViolation): void {
   if (!isIntegerInRange(title.length, 1, MAX_TITLE_LENGTH))
     report(`title length ${title.length} is out of range`);
   if (!isIntegerInRange(parts.length, 1, MAX_PART_COUNT))
@@ -90,13 +83,37 @@ export function findInvariantViolations(score: Score): string[] {
     report(`measure count ${measures.length} is out of range`);
   if (!hasUniqueIds(parts) || !hasUniqueIds(measures)) report('part or measure ids are not unique');
   if (parts.filter((part) => part.isSolo).length > 1) report('more than one part is solo');
+}
+
+/** The share of the progress of `checkInvariants` that precedes the checks of links. */
+const MEASURE_CHECK_SHARE = 0.7;
+
+/** Returns a description of each invariant of the score model that `score` breaks. Empty for a valid score. */
+export function* checkInvariants(score: Score): Task<string[]> {
+  const { parts, measures } = score;
+  const violations: string[] = [];
+  const createReporter =
+    (scope: string): ReportViolation =>
+    (message) =>
+      violations.push(`${scope}: ${message}`);
+  checkHeader(score, createReporter('score'));
   parts.forEach((part, index) => checkPart(part, createReporter(`part ${index}`)));
-  measures.forEach((measure, index) => checkMeasure(measure, parts, createReporter(`measure ${index}`)));
+  for (const [index, measure] of measures.entries()) {
+    checkMeasure(measure, parts, createReporter(`measure ${index}`));
+    yield (MEASURE_CHECK_SHARE * index) / measures.length;
+  }
   // Links between measures can be followed only when every measure is well formed.
   if (violations.length > 0) return violations;
-  parts.forEach((part, index) => {
-    checkSpanners(score, part, createReporter(`part ${index}`));
-    checkTies(score, part, createReporter(`part ${index}`));
-  });
+  for (const [index, part] of parts.entries()) {
+    for (const checkLinks of [checkSpanners, checkTies]) {
+      checkLinks(score, part, createReporter(`part ${index}`));
+      yield MEASURE_CHECK_SHARE + ((1 - MEASURE_CHECK_SHARE) * index) / parts.length;
+    }
+  }
   return violations;
+}
+
+/** Runs `checkInvariants` without pausing. */
+export function findInvariantViolations(score: Score): string[] {
+  return completeTask(checkInvariants(score));
 }

@@ -95,7 +95,7 @@ function createNote(note: Note | undefined, isFirst: boolean, request: ChordRequ
   const staffIndex = isTab ? request.staffIndex : (note?.displayStaffIndex ?? request.staffIndex);
   const pitch = note && transposePitch(note.pitch, request.intervals[isTab ? 0 : staffIndex]);
   const isTieEnd = note && request.tiedKeys.includes(getSoundingKey(note));
-  const tieTypes = [...(isTieEnd ? ['stop'] : []), ...(note?.tieNext ? ['start'] : [])];
+  const tieTypes = [...(isTieEnd ? ['stop'] : []), ...(note?.tieNext || note?.hasOpenTie ? ['start'] : [])];
   const hasAccidental =
     note && pitch && !isTab && (note.courtesyAccidental || engraved?.notesWithAccidental.has(note));
   const beams = isFirst && !isTab ? (engraved?.beams ?? []) : [];

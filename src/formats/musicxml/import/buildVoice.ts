@@ -39,6 +39,7 @@ function dropLooseGraceTies(events: readonly ScoreEvent[], losses: LossCounter):
       )
         continue;
       delete note.tieNext;
+      note.hasOpenTie = true;
       losses.add('unfinishedTie');
     }
   });

@@ -83,21 +83,18 @@ function getStaffType(source: SourcePart, staffCount: number, isPercussion: bool
   return staffCount > 1 ? 'grand' : 'standard';
 }
 
-function getNames(header: PartHeader, { instrument }: InstrumentMatch): Pick<Part, 'name' | 'shortName'> {
-  const usual = INSTRUMENTS[instrument];
-  const name = header.name || usual.name;
-  const abbreviation =
-    name.length <= SHORT_NAME_LENGTH
-      ? name
-      : `${[...name]
-          .slice(0, SHORT_NAME_LENGTH - 1)
-          .join('')
-          .trim()}.`;
+function abbreviateName(name: string, { instrument, isSubstitute }: InstrumentMatch): string {
+  if (name.length <= SHORT_NAME_LENGTH) return name;
   const number = / (\d+|I+V?)$/.exec(name)?.[0] ?? '';
-  return {
-    name,
-    shortName: header.shortName || (name.startsWith(usual.name) ? usual.shortName : abbreviation) + number,
-  };
+  // "Soprano" and "Tenor" are both the instrument Voice, and a substitute has another name altogether.
+  if (!isSubstitute && instrument !== 'voice') return INSTRUMENTS[instrument].shortName + number;
+  const prefix = [...name].slice(0, SHORT_NAME_LENGTH - 1).join('');
+  return `${prefix.trim()}.${number}`;
+}
+
+function getNames(header: PartHeader, match: InstrumentMatch): Pick<Part, 'name' | 'shortName'> {
+  const name = header.name || INSTRUMENTS[match.instrument].name;
+  return { name, shortName: header.shortName || abbreviateName(name, match) };
 }
 
 export function* describePart(

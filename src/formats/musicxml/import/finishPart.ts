@@ -23,6 +23,7 @@ function dropLooseTies(
       )
         continue;
       delete note.tieNext;
+      note.hasOpenTie = true;
       droppedCount++;
     }
   }
