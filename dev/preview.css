@@ -69,7 +69,7 @@ textarea:focus {
   padding-bottom: var(--snap-point-height, 0);
 }
 
-[data-vaul-drawer] [data-presentation]::before {
+[data-vaul-drawer] [data-presentation='formSheet']::before {
   content: '';
   position: absolute;
   z-index: 1;

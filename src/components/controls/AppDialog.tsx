@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { colors, radii, spacing } from '@/src/theme';
 
 import { AppText } from './AppText';
+
+const MAX_WIDTH = 420;
 
 export interface AppDialogProps {
   title: string;
@@ -20,11 +22,13 @@ export interface AppDialogProps {
  * there is one, so it is never behind a native sheet. Its content has no navigation context.
  */
 export function AppDialog({ title, onDismiss, actions, children }: AppDialogProps) {
+  // On iOS Paper splits the style between two views, so a relative size would apply twice.
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * spacing.section);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={StyleSheet.absoluteFill}>
         <View style={styles.area}>
-          <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+          <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
             <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
@@ -46,9 +50,9 @@ export function AppDialog({ title, onDismiss, actions, children }: AppDialogProp
 const styles = StyleSheet.create({
   area: { flex: 1 },
   dialog: {
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '92%',
+    flexShrink: 1,
+    maxHeight: '100%',
+    marginVertical: spacing.screen,
     alignSelf: 'center',
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
