@@ -58,6 +58,24 @@ describe('systems', () => {
     expect(findCollisions(system.shapes)).toEqual([]);
   });
 
+  it('fits the width while a measure among empty ones is being filled', () => {
+    const arbitraryNote = fc.tuple(
+      fc.constantFrom('C4', 'F#4', 'Bb4', 'A5'),
+      fc.constantFrom('8', '8.', '16', '32', '64'),
+    );
+    const arbitraryEntry = fc.array(
+      arbitraryNote.map((note) => note.join('/')),
+      { minLength: 1, maxLength: 5 },
+    );
+    fc.assert(
+      fc.property(arbitraryEntry, fc.integer({ min: 46, max: 70 }), (notes, width) => {
+        const systems = engraveSystems(buildMelody(`${notes.join(' ')} ||||||||`), width);
+
+        expect(systems.filter((system) => system.isOverfull)).toHaveLength(0);
+      }),
+    );
+  });
+
   it('cuts a tall system into tiles that together hold every subpath', () => {
     const [system] = engraveSystems(
       buildScore(Array(12).fill({ instrument: 'violin', staves: ['G4/2 A4'] })),

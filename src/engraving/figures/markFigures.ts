@@ -1,3 +1,4 @@
+import { NAVIGATION_NAMES } from '@/src/editing/markNames';
 import { formatChordSymbol, transposeChordSymbol } from '@/src/score/chordSymbol';
 import type {
   ChordSymbol,
@@ -53,17 +54,6 @@ const METRONOME_GLYPHS: Record<DurationBase, MusicGlyphName> = {
   '32nd': 'metNote32ndUp',
   '64th': 'metNote64thUp',
   '128th': 'metNote128thUp',
-};
-
-const NAVIGATION_TEXTS: Record<Exclude<NavigationMark, 'segno' | 'coda'>, string> = {
-  fine: 'Fine',
-  toCoda: 'To Coda',
-  daCapo: 'D.C.',
-  daCapoAlFine: 'D.C. al Fine',
-  daCapoAlCoda: 'D.C. al Coda',
-  dalSegno: 'D.S.',
-  dalSegnoAlFine: 'D.S. al Fine',
-  dalSegnoAlCoda: 'D.S. al Coda',
 };
 
 const WORD_GAP_SPACES = 0.55;
@@ -132,5 +122,5 @@ export function isNavigationSign(mark: NavigationMark): mark is 'segno' | 'coda'
 
 export function createNavigationMark(mark: NavigationMark): Figure {
   if (isNavigationSign(mark)) return getGlyph(mark, SCALE.navigationSign);
-  return createText(NAVIGATION_TEXTS[mark], TEXT_STYLES.navigation);
+  return createText(NAVIGATION_NAMES[mark], TEXT_STYLES.navigation);
 }

@@ -1,8 +1,9 @@
 import { getFlagCount } from '@/src/score/duration';
-import { convertToNumber } from '@/src/score/fraction';
+import { convertToNumber, ZERO } from '@/src/score/fraction';
 import { getKeyAlter } from '@/src/score/key';
 import { getMeasureLength } from '@/src/score/measure';
 import { getDiatonicIndex } from '@/src/score/pitch';
+import { padVoice } from '@/src/score/rhythm';
 import { getIntervalFifths, UNISON } from '@/src/score/transposition';
 import type { Measure, MeasureStaff, Part, ScoreEvent } from '@/src/score/types';
 
@@ -43,6 +44,10 @@ function widenColumn(reaches: Map<number, Reach>, time: number, left: number, ri
   if (right > reach.right) reach.right = right;
 }
 
+function isBeamable(event: ScoreEvent | undefined): boolean {
+  return event !== undefined && event.notes.length > 0 && getFlagCount(event.duration.base) > 0;
+}
+
 function addEvents(
   reaches: Map<number, Reach>,
   events: readonly ScoreEvent[],
@@ -55,10 +60,9 @@ function addEvents(
     const { notes, lyrics, graceNotes, trailingGraceNotes } = event;
     let accidentalCount = 0;
     let right = TYPICAL.head + extraWidth + event.duration.dots * TYPICAL.dot;
-    // A short note beside a rest has a flag instead of a beam.
-    const isBesideRest =
-      events[eventIndex - 1]?.notes.length === 0 || events[eventIndex + 1]?.notes.length === 0;
-    if (isBesideRest && notes.length > 0 && getFlagCount(event.duration.base) > 0) right += TYPICAL.flag;
+    const hasBeam =
+      isBeamable(event) && (isBeamable(events[eventIndex - 1]) || isBeamable(events[eventIndex + 1]));
+    if (!hasBeam && getFlagCount(event.duration.base) > (notes.length > 0 ? 0 : 1)) right += TYPICAL.flag;
     let gap: number = SPACING.minimumGap;
     let previousIndex = -Infinity;
     for (let index = 0; index < notes.length; index++) {
@@ -87,9 +91,16 @@ function addEvents(
 }
 
 /** Adds the content of `staff` to `reaches`, and returns the width that it needs besides. */
-function addStaff(reaches: Map<number, Reach>, staff: MeasureStaff, keyFifths: number): number {
-  for (const voice of staff.voices)
-    addEvents(reaches, voice.events, keyFifths, staff.voices.length > 1 ? TYPICAL.voices : 0);
+function addStaff(
+  reaches: Map<number, Reach>,
+  staff: MeasureStaff,
+  measure: Measure,
+  keyFifths: number,
+): number {
+  for (const voice of staff.voices) {
+    const events = voice.number === 1 ? padVoice(voice, measure, ZERO) : voice.events;
+    addEvents(reaches, events, keyFifths, staff.voices.length > 1 ? TYPICAL.voices : 0);
+  }
   staff.directions?.forEach((direction) => {
     if (direction.kind === 'text') return;
     const { figure, x } = createSymbol(direction, UNISON);
@@ -119,7 +130,7 @@ export function estimateMeasureWidth(measure: Measure, parts: readonly Part[]): 
         keyOverrideFifths === undefined
           ? measure.key.fifths
           : keyOverrideFifths - getIntervalFifths(transposition);
-      clefWidth = Math.max(clefWidth, addStaff(reaches, staff, keyFifths));
+      clefWidth = Math.max(clefWidth, addStaff(reaches, staff, measure, keyFifths));
     }
   }
   const measureLength = convertToNumber(getMeasureLength(measure));
