@@ -68,6 +68,7 @@ describe('tuplets', () => {
   it.each([
     ['3:2[ C5/8 D5 E5 ]', 0],
     ['3:2[ C5/4 D5 E5 ]', 1],
+    ['C5/8 3:2[ C5/16 D5 E5 ]', 1],
   ])('gives "%s" %i brackets', (text, bracketCount) => {
     expect(listShapes(engraveOneSystem(text), 'tupletBracket')).toHaveLength(bracketCount);
   });

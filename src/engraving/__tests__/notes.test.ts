@@ -138,6 +138,18 @@ describe('stems and beams', () => {
     expect(figure.bottom - figure.top).toBe(0.5);
   });
 
+  it('keeps a beam clear of a chord that lies on both staves', () => {
+    const score = buildScore([{ instrument: 'piano', staves: ['E3/8 G3+E4', ''] }]);
+    const onLowerStaff = { displayStaffIndex: 1 };
+
+    const system = engraveOneSystem(
+      decorate(score, setNotes([0, 0], onLowerStaff), setNotes([0, 1], onLowerStaff, 0)),
+    );
+
+    const headTops = listShapes(system, 'notehead').map((head) => getShapeBounds(head).top);
+    expect(getShapeBounds(listShapes(system, 'beam')[0]).bottom).toBeLessThan(Math.min(...headTops));
+  });
+
   it('puts the beam of a group on two staves between them', () => {
     const score = buildScore([{ instrument: 'piano', staves: ['E3/8 G4 G4 G4', ''] }]);
 

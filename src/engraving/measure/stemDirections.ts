@@ -87,8 +87,8 @@ function directGroup(
   fallback: Side | undefined,
   hasSeveralStaves: boolean,
 ): void {
-  if (!hasSeveralStaves || !directKneedBeam(group)) {
-    const splitDirection = hasSeveralStaves ? findSplitDirection(group) : undefined;
+  const splitDirection = hasSeveralStaves ? findSplitDirection(group) : undefined;
+  if (!hasSeveralStaves || splitDirection !== undefined || !directKneedBeam(group)) {
     const direction = voiceDirection ?? splitDirection ?? fallback ?? getNaturalDirection(group);
     for (const chord of group) chord.direction = direction;
   }

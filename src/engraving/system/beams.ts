@@ -3,7 +3,7 @@ import { clamp, TIME_EPSILON } from '../numbers';
 import { DOWN, getOutermostY, UP, type Side } from '../side';
 import { BEAM, STAFF, STEM, THICKNESS } from '../style';
 import type { PartCanvas } from './partCanvas';
-import { createShape } from './staffCanvas';
+import { createShape, type StaffCanvas } from './staffCanvas';
 import { drawStem, getStemLength } from './stems';
 import type { PlacedChord } from './types';
 
@@ -14,8 +14,9 @@ const MAX_SNAP_STEPS = 2;
 /** A second beam lengthens the stems by less than its own distance. */
 const SECOND_BEAM_LENGTH_SPACES = 0.35;
 
-/** The outer edge of the primary beam, on the staff of its first chord. */
+/** The outer edge of the primary beam, on the staff at `staffIndex`. */
 interface BeamLine {
+  readonly staffIndex: number;
   readonly x: number;
   readonly y: number;
   readonly slope: number;
@@ -26,11 +27,11 @@ function getLineY(line: BeamLine, x: number): number {
 }
 
 /** Follows the outer notes, unless an inner note lies nearer to the beam than both. */
-function chooseRise(chords: readonly PlacedChord[], direction: Side, width: number): number {
-  const firstY = chords[0].tipNoteY;
-  const lastY = chords[chords.length - 1].tipNoteY;
+function chooseRise(tipYs: readonly number[], direction: Side, width: number): number {
+  const firstY = tipYs[0];
+  const lastY = tipYs[tipYs.length - 1];
   const outerY = getOutermostY(direction, firstY, lastY);
-  if (chords.some((chord) => direction * (chord.tipNoteY - outerY) > 0)) return 0;
+  if (tipYs.some((y) => direction * (y - outerY) > 0)) return 0;
   const limit = BEAM.riseLimits.find((candidate) => width < candidate.width)?.rise ?? 0;
   return clamp((lastY - firstY) * 2 * BEAM.risePerStep, -limit, limit);
 }
@@ -56,22 +57,29 @@ function snapToStaff(y: number, rise: number, direction: Side): number {
   return gridY;
 }
 
-function fitLine(chords: readonly PlacedChord[], isLevel: boolean): BeamLine {
+/** Fits a beam whose stems all point one way, on the outermost staff that they reach. */
+function fitLine(part: PartCanvas, chords: readonly PlacedChord[]): BeamLine {
   const { direction, scale } = chords[0].layout;
+  const { tipStaffIndex: staffIndex } = chords.reduce((outer, chord) =>
+    direction * (chord.tipStaffIndex - outer.tipStaffIndex) > 0 ? chord : outer,
+  );
+  const tipYs = chords.map(
+    (chord) => chord.tipNoteY + part.getStaffOffset(chord.layout.staffIndex, staffIndex),
+  );
   const x = chords[0].stemX;
   const width = chords[chords.length - 1].stemX - x;
-  const rise = isLevel ? 0 : chooseRise(chords, direction, width);
+  const rise = part.part.staffType === 'percussion' ? 0 : chooseRise(tipYs, direction, width);
   const slope = width > 0 ? rise / width : 0;
   // A full-size beam reaches the middle line with both ends.
   let y = scale === 1 ? getOutermostY(direction, STAFF.middleY, STAFF.middleY - rise) : -direction * Infinity;
-  for (const chord of chords) {
+  chords.forEach((chord, index) => {
     y = getOutermostY(
       direction,
       y,
-      chord.tipNoteY + direction * getBeamedStemLength(chord) - slope * (chord.stemX - x),
+      tipYs[index] + direction * getBeamedStemLength(chord) - slope * (chord.stemX - x),
     );
-  }
-  return { x, y: scale === 1 ? snapToStaff(y, rise, direction) : y, slope };
+  });
+  return { staffIndex, x, y: scale === 1 ? snapToStaff(y, rise, direction) : y, slope };
 }
 
 function getBeamStackDepth(beamCount: number, scale: number): number {
@@ -94,7 +102,7 @@ function fitKneedLine(part: PartCanvas, chords: readonly PlacedChord[]): BeamLin
     if (side === DOWN) upperY = Math.max(upperY, y);
     else lowerY = Math.min(lowerY, y);
   }
-  return { x: left, y: (upperY + lowerY + direction * depth) / 2, slope: 0 };
+  return { staffIndex, x: left, y: (upperY + lowerY + direction * depth) / 2, slope: 0 };
 }
 
 /** Returns whether `elapsed` whole notes are a whole number of notes with `flagCount` flags. */
@@ -109,12 +117,19 @@ function pointsRight(chords: readonly PlacedChord[], index: number, level: numbe
   return isOnDivision(chords[index].layout.time - chords[0].layout.time, level);
 }
 
-function drawSegment(first: PlacedChord, line: BeamLine, level: number, left: number, right: number): void {
+function drawSegment(
+  canvas: StaffCanvas,
+  first: PlacedChord,
+  line: BeamLine,
+  level: number,
+  left: number,
+  right: number,
+): void {
   const { direction, scale } = first.layout;
   const thickness = BEAM.thickness * scale;
   const outerY = getLineY(line, left) - direction * level * BEAM.distance * scale;
   const figure = createSlopedBar(right - left, line.slope * (right - left), thickness);
-  first.canvas.shapes.push(createShape('beam', figure, left, direction === UP ? outerY : outerY - thickness));
+  canvas.shapes.push(createShape('beam', figure, left, direction === UP ? outerY : outerY - thickness));
 }
 
 /** Runs of 32nd notes or shorter are joined by only the primary beam from one eighth to the next. */
@@ -126,7 +141,7 @@ function continuesBeam(chords: readonly PlacedChord[], index: number, level: num
 }
 
 /** Draws the beams of `level`, where 0 is the primary beam. */
-function drawLevel(chords: readonly PlacedChord[], line: BeamLine, level: number): void {
+function drawLevel(canvas: StaffCanvas, chords: readonly PlacedChord[], line: BeamLine, level: number): void {
   for (let start = 0; start < chords.length; start++) {
     if (chords[start].layout.flagCount <= level) continue;
     let end = start;
@@ -138,28 +153,31 @@ function drawLevel(chords: readonly PlacedChord[], line: BeamLine, level: number
       if (pointsRight(chords, start, level)) right = left + length;
       else left = right - length;
     }
-    drawSegment(chords[0], line, level, left, right);
+    drawSegment(canvas, chords[0], line, level, left, right);
     start = end;
   }
 }
 
 /** Draws the beams and stems of one beamed group. */
 export function drawBeam(part: PartCanvas, chords: readonly PlacedChord[]): void {
-  const first = chords[0];
-  const { direction, staffIndex, scale } = first.layout;
-  const isKneed = chords.some((chord) => chord.layout.staffIndex !== staffIndex);
-  const line = isKneed ? fitKneedLine(part, chords) : fitLine(chords, part.part.staffType === 'percussion');
+  const { direction, scale } = chords[0].layout;
+  const isKneed = chords.some((chord) => chord.layout.direction !== direction);
+  const line = isKneed ? fitKneedLine(part, chords) : fitLine(part, chords);
+  const canvas = part.staves[line.staffIndex];
   let beamCount = 0;
   for (const chord of chords) {
     const { layout } = chord;
     // A stem from the other side runs through its beams. Every stem ends just inside a beam.
     const depth = layout.direction === direction ? 0 : getBeamStackDepth(layout.flagCount, scale);
     const endY =
-      getLineY(line, chord.stemX) - direction * depth + part.getStaffOffset(staffIndex, layout.staffIndex);
-    drawStem(chord, endY - (layout.direction * THICKNESS.stem) / 2, isKneed ? chord.tipNoteY : endY);
+      getLineY(line, chord.stemX) -
+      direction * depth +
+      part.getStaffOffset(line.staffIndex, layout.staffIndex);
+    const crossesStaves = isKneed || chord.tipStaffIndex !== line.staffIndex;
+    drawStem(chord, endY - (layout.direction * THICKNESS.stem) / 2, crossesStaves ? chord.tipNoteY : endY);
     beamCount = Math.max(beamCount, layout.flagCount);
   }
-  for (let level = 0; level < beamCount; level++) drawLevel(chords, line, level);
+  for (let level = 0; level < beamCount; level++) drawLevel(canvas, chords, line, level);
   const right = chords[chords.length - 1].stemX;
-  if (!isKneed) first.canvas.reserveSlope(direction, line, { x: right, y: getLineY(line, right) });
+  if (!isKneed) canvas.reserveSlope(direction, line, { x: right, y: getLineY(line, right) });
 }

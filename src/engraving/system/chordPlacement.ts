@@ -34,8 +34,10 @@ function placeChord(part: PartCanvas, measure: PlacedMeasure, layout: ChordLayou
   let bottomNoteY = rest ? layout.restY : notes[0].y;
   const topY = topNoteY + (rest ? rest.top : -HEAD_HALF_HEIGHT_SPACES * layout.scale);
   const bottomY = bottomNoteY + (rest ? rest.bottom : HEAD_HALF_HEIGHT_SPACES * layout.scale);
+  let tipStaffIndex = staffIndex;
   for (let index = 0; index < layout.splitChords.length; index++) {
     const split = layout.splitChords[index];
+    if (layout.direction * (split.staffIndex - tipStaffIndex) > 0) tipStaffIndex = split.staffIndex;
     const offset = part.getStaffOffset(split.staffIndex, staffIndex);
     topNoteY = Math.min(topNoteY, split.notes[split.notes.length - 1].y + offset);
     bottomNoteY = Math.max(bottomNoteY, split.notes[0].y + offset);
@@ -58,6 +60,9 @@ function placeChord(part: PartCanvas, measure: PlacedMeasure, layout: ChordLayou
     topNoteY,
     bottomNoteY,
     tipNoteY: isUp ? topNoteY : bottomNoteY,
+    tipStaffIndex,
+    tipCanvas: part.staves[tipStaffIndex],
+    tipOffset: part.getStaffOffset(staffIndex, tipStaffIndex),
     stemEndY: 0,
     topY,
     bottomY,

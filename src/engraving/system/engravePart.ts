@@ -15,7 +15,7 @@ import type { StaffCanvas } from './staffCanvas';
 import { drawFrets, drawStaffLines } from './staffLines';
 import { drawAlternatingTremolo, drawFreeStem } from './stems';
 import { drawTies } from './ties';
-import { drawTuplets } from './tuplets';
+import { drawCrossStaffTuplets, drawTuplets } from './tuplets';
 import type { PlacedPart, SystemFrame } from './types';
 
 export interface EngravedPart {
@@ -96,6 +96,7 @@ function drawPart(part: PartCanvas, rows: readonly StaffRow[]): PartCanvas {
   part.measures.forEach(drawTuplets);
   const segments = collectSpanners(part);
   drawSlurs(part, segments);
+  if (part.part.staffCount > 1) part.measures.forEach(drawCrossStaffTuplets);
   for (const { chords } of part.measures) {
     chords.forEach(drawOuterArticulations);
     if (part.showsWarnings) chords.forEach(drawWarningSign);

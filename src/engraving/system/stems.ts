@@ -22,11 +22,11 @@ function getBeamDepth({ isBeamed, flagCount }: ChordLayout): number {
 
 /** Returns the length from the tip note, shortened when the stem points away from the staff. */
 export function getStemLength(
-  { layout, tipNoteY }: PlacedChord,
+  { layout, tipNoteY, tipOffset }: PlacedChord,
   usualLength: number,
   canShorten: boolean,
 ): number {
-  const outwardDistance = layout.direction * (tipNoteY - STAFF.middleY);
+  const outwardDistance = layout.direction * (tipNoteY + tipOffset - STAFF.middleY);
   const shortening = canShorten ? clamp(outwardDistance * STEM.shorteningRate, 0, STEM.maximumShortening) : 0;
   const length = (usualLength - shortening) * layout.scale;
   const { tremolo } = layout.source;
@@ -70,7 +70,7 @@ export function drawStem(chord: PlacedChord, endY: number, reservedEndY = endY):
       direction === UP ? chord.bottomNoteY + stemUpY * scale : chord.topNoteY + stemDownY * scale;
     const figure = createRectangle(THICKNESS.stem, Math.abs(endY - startY));
     canvas.shapes.push(createShape('stem', figure, stemX, Math.min(startY, endY), chord.address));
-    canvas.reserveEdge(direction, stemX, stemX + THICKNESS.stem, reservedEndY);
+    chord.tipCanvas.reserveEdge(direction, stemX, stemX + THICKNESS.stem, reservedEndY + chord.tipOffset);
     extendChordEdge(chord, endY);
     if (layout.graceIndex !== undefined) drawSlash(chord);
   }
@@ -84,7 +84,7 @@ export function drawFreeStem(chord: PlacedChord): void {
   const endY = scale === 1 && hasStem ? getOutermostY(direction, tipY, STAFF.middleY) : tipY;
   if (flagCount === 0) return drawStem(chord, endY);
   const flag = getFlag(flagCount, direction, scale);
-  chord.canvas.add('flag', flag, chord.stemX, endY, chord.address);
+  chord.tipCanvas.add('flag', flag, chord.stemX, endY + chord.tipOffset, chord.address);
   drawStem(chord, endY + (direction === UP ? flag.top : flag.bottom));
 }
 

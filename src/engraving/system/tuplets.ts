@@ -24,6 +24,10 @@ function chooseSide(chords: readonly PlacedChord[]): Side {
   return directionSum > 0 ? DOWN : UP;
 }
 
+function createNumber({ actual }: Tuplet): Figure {
+  return composeNumber(actual, 'tuplet', SCALE.tupletNumber);
+}
+
 function drawNumber(canvas: StaffCanvas, chords: readonly PlacedChord[], number: Figure, side: Side): void {
   const x = getCenteredX(number, (chords[0].stemX + chords[chords.length - 1].stemX) / 2);
   canvas.add('tuplet', number, x, canvas.getStackedY(side, number, x, CLEARANCE_SPACES, CLEARANCE_SPACES));
@@ -75,35 +79,57 @@ function drawBracket(chords: readonly PlacedChord[], number: Figure, side: Side)
   canvas.add('tuplet', number, getCenteredX(number, left + width / 2), y + (slope * width) / 2 + halfHeight);
 }
 
-function drawTuplet({ layout }: PlacedPart, tuplet: Tuplet, voiceChords: readonly PlacedChord[]): void {
-  const startTime = convertToNumber(tuplet.offset);
-  const endTime = startTime + convertToNumber(tuplet.length) - TIME_EPSILON;
-  const chords = voiceChords.filter((chord) => chord.layout.time >= startTime && chord.layout.time < endTime);
-  if (chords.length === 0) return;
+function drawOnOneStaff({ layout }: PlacedPart, tuplet: Tuplet, chords: readonly PlacedChord[]): void {
   const side = chooseSide(chords);
-  const number = composeNumber(tuplet.actual, 'tuplet', SCALE.tupletNumber);
   const first = chords[0].layout;
   const last = chords[chords.length - 1].layout;
-  const isUnderOneBeam =
-    first !== last && layout.beams.some((beam) => beam.includes(first) && beam.includes(last));
-  const upperChord = chords.reduce((upper, chord) =>
-    chord.layout.staffIndex < upper.layout.staffIndex ? chord : upper,
-  );
-  // Stems and the beam fill the space between the staves of a tuplet that crosses them.
-  if (chords.some((chord) => chord.canvas !== upperChord.canvas))
-    drawNumber(upperChord.canvas, chords, number, UP);
-  else if (isUnderOneBeam && first.direction === side) drawNumber(upperChord.canvas, chords, number, side);
-  else drawBracket(chords, number, side);
+  const beam =
+    first === last ? undefined : layout.beams.find((group) => group.includes(first) && group.includes(last));
+  // A beam shows the extent of a tuplet only if it holds no notes of another ratio.
+  const isShownByBeam = beam?.every(({ source }) => source.duration.tuplet?.actual === tuplet.actual);
+  if (isShownByBeam && first.direction === side)
+    drawNumber(chords[0].canvas, chords, createNumber(tuplet), side);
+  else drawBracket(chords, createNumber(tuplet), side);
 }
 
-/** Draws each tuplet's number, with a bracket unless a beam shows its extent. */
-export function drawTuplets(placed: PlacedPart): void {
+/** Calls `visit` for each visible tuplet of `placed`, a nested one before its outer one. */
+function visitTuplets(
+  placed: PlacedPart,
+  visit: (tuplet: Tuplet, chords: readonly PlacedChord[], crossesStaves: boolean) => void,
+): void {
   if (placed.chords.length === 0) return;
   for (const voice of placed.layout.voices) {
-    if (voice.tuplets.length === 0) continue;
-    const voiceChords = voice.chords.map((chord) => placed.chords[chord.index]);
-    // Nested tuplets follow their outer one and must be drawn before it.
-    for (const tuplet of [...voice.tuplets].reverse())
-      if (!tuplet.isHidden) drawTuplet(placed, tuplet, voiceChords);
+    for (let index = voice.tuplets.length - 1; index >= 0; index--) {
+      const tuplet = voice.tuplets[index];
+      const startTime = convertToNumber(tuplet.offset);
+      const endTime = startTime + convertToNumber(tuplet.length) - TIME_EPSILON;
+      const chords = voice.chords
+        .filter(({ time }) => time >= startTime && time < endTime)
+        .map((chord) => placed.chords[chord.index]);
+      if (tuplet.isHidden || chords.length === 0) continue;
+      visit(
+        tuplet,
+        chords,
+        chords.some(({ canvas }) => canvas !== chords[0].canvas),
+      );
+    }
   }
+}
+
+/** Draws the number of each tuplet on one staff, with a bracket unless a beam shows its extent. */
+export function drawTuplets(placed: PlacedPart): void {
+  visitTuplets(placed, (tuplet, chords, crossesStaves) => {
+    if (!crossesStaves) drawOnOneStaff(placed, tuplet, chords);
+  });
+}
+
+/** Stems fill the space between the staves, so these numbers stand above the upper staff and its slurs. */
+export function drawCrossStaffTuplets(placed: PlacedPart): void {
+  visitTuplets(placed, (tuplet, chords, crossesStaves) => {
+    if (!crossesStaves) return;
+    const { canvas } = chords.reduce((upper, chord) =>
+      chord.layout.staffIndex < upper.layout.staffIndex ? chord : upper,
+    );
+    drawNumber(canvas, chords, createNumber(tuplet), UP);
+  });
 }

@@ -46,6 +46,10 @@ export interface PlacedChord {
   readonly bottomNoteY: number;
   /** The y of the notehead nearest to the end of the stem. */
   readonly tipNoteY: number;
+  /** The staff of that notehead, and what converts a y to it. They differ only for a chord on two staves. */
+  readonly tipStaffIndex: number;
+  readonly tipCanvas: StaffCanvas;
+  readonly tipOffset: number;
   stemEndY: number;
   /** The outer edges of the heads, the stem and the articulations drawn so far. */
   topY: number;
