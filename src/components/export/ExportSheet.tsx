@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Sheet } from '@/src/components/controls/Sheet';
-import { DriveTransferView } from '@/src/components/import/DriveTransferView';
+import { DriveTransferSheet } from '@/src/components/import/DriveTransferSheet';
 import { getFormFactor } from '@/src/components/score-view/formFactor';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 import type { Score } from '@/src/score/types';
@@ -39,13 +39,7 @@ export function ExportSheet({ score }: ExportSheetProps) {
   };
 
   if (hasJob) return <ExportJobSheet>{captureView}</ExportJobSheet>;
-  if (transfer) {
-    return (
-      <Sheet title="Google Drive" onBack={drive.getState().closeTransfer}>
-        <DriveTransferView transfer={transfer} />
-      </Sheet>
-    );
-  }
+  if (transfer) return <DriveTransferSheet transfer={transfer} />;
   if (isViewingPages && preview.pages) {
     return <PageViewerSheet pages={preview.pages} onBack={() => setIsViewingPages(false)} />;
   }

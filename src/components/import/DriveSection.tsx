@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/controls/Button';
 import { Card } from '@/src/components/controls/Card';
@@ -40,7 +41,7 @@ export function DriveSection({ onChooseUpload }: DriveSectionProps) {
       <Section title="Google Drive">
         <RowGroup>
           <Row icon="account" title="Signed in" detail={listing.emailAddress}>
-            <Button label="Sign out" variant="text" onPress={() => void signOut()} />
+            <Button label="Sign out" variant="text" onPress={() => void signOut()} style={styles.signOut} />
           </Row>
           <Row icon="cloudUpload" title="Save a score to Drive" onPress={onChooseUpload}>
             <Icon name="chevronRight" size={18} color="textSecondary" />
@@ -52,3 +53,7 @@ export function DriveSection({ onChooseUpload }: DriveSectionProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  signOut: { paddingHorizontal: 0 },
+});

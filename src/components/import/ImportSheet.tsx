@@ -8,7 +8,7 @@ import { Sheet } from '@/src/components/controls/Sheet';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 
 import { DriveSection } from './DriveSection';
-import { DriveTransferView } from './DriveTransferView';
+import { DriveTransferSheet } from './DriveTransferSheet';
 import { ImportResultSheet } from './ImportResultSheet';
 import { ImportStepView } from './ImportStepView';
 import { parseFileParameter, type OpenWithParameters } from './openWith';
@@ -45,13 +45,7 @@ export function ImportSheet({ openWith: { file, requestId } }: ImportSheetProps)
       </Sheet>
     );
   }
-  if (transfer) {
-    return (
-      <Sheet title="Google Drive" onBack={drive.getState().closeTransfer}>
-        <DriveTransferView transfer={transfer} />
-      </Sheet>
-    );
-  }
+  if (transfer) return <DriveTransferSheet transfer={transfer} />;
   if (isChoosingUpload) {
     const uploadScore = (scoreId: string) => {
       setIsChoosingUpload(false);

@@ -1,5 +1,6 @@
 import { Button } from '@/src/components/controls/Button';
 import { ProgressView } from '@/src/components/controls/ProgressView';
+import { Sheet } from '@/src/components/controls/Sheet';
 import { formatFullTime } from '@/src/components/library/timeText';
 import { useStores } from '@/src/hooks/useAppContext';
 import type { DriveTransfer } from '@/src/stores/driveStore';
@@ -7,11 +8,11 @@ import type { DriveTransfer } from '@/src/stores/driveStore';
 import { DriveFailureView } from './DriveFailureView';
 import { OutcomeView } from './OutcomeView';
 
-export interface DriveTransferViewProps {
+export interface DriveTransferSheetProps {
   transfer: DriveTransfer;
 }
 
-export function DriveTransferView({ transfer }: DriveTransferViewProps) {
+function TransferStatus({ transfer }: DriveTransferSheetProps) {
   const { resolveConflict, retryTransfer, closeTransfer } = useStores().drive.getState();
   switch (transfer.status) {
     case 'uploading':
@@ -45,4 +46,14 @@ export function DriveTransferView({ transfer }: DriveTransferViewProps) {
     case 'failed':
       return <DriveFailureView failure={transfer.failure} onRetry={() => void retryTransfer()} />;
   }
+}
+
+export function DriveTransferSheet({ transfer }: DriveTransferSheetProps) {
+  const { closeTransfer } = useStores().drive.getState();
+  const isFinished = transfer.status === 'saved';
+  return (
+    <Sheet title="Google Drive" closeLabel={isFinished ? 'Done' : 'Close'} onBack={closeTransfer}>
+      <TransferStatus transfer={transfer} />
+    </Sheet>
+  );
 }
