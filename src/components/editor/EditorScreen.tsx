@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/src/components/controls/Button';
@@ -42,31 +42,34 @@ export function EditorScreen({ scoreId }: EditorScreenProps) {
       <View style={styles.bar}>
         <IconButton icon="chevronLeft" label="Close score" onPress={closeScreen} />
       </View>
-      {status === 'notFound' ? (
-        <StatusView
-          icon="search"
-          title="Score not found"
-          message="It may have been deleted from this device."
-        >
-          <Button label="Go to Library" onPress={goToLibrary} />
-        </StatusView>
-      ) : status === 'unreadable' ? (
-        <StatusView
-          icon="warning"
-          title="This score could not be read"
-          message="An earlier version may still open."
-        >
-          <Button label="Version history" onPress={() => router.navigate(`/score/${scoreId}/history`)} />
-          <Button label="Go to Library" variant="text" onPress={goToLibrary} />
-        </StatusView>
-      ) : (
-        <ProgressView label="Opening score" />
-      )}
+      <ScrollView contentContainerStyle={styles.content}>
+        {status === 'notFound' ? (
+          <StatusView
+            icon="search"
+            title="Score not found"
+            message="It may have been deleted from this device."
+          >
+            <Button label="Go to Library" onPress={goToLibrary} />
+          </StatusView>
+        ) : status === 'unreadable' ? (
+          <StatusView
+            icon="warning"
+            title="This score could not be read"
+            message="An earlier version may still open."
+          >
+            <Button label="Version history" onPress={() => router.navigate(`/score/${scoreId}/history`)} />
+            <Button label="Go to Library" variant="text" onPress={goToLibrary} />
+          </StatusView>
+        ) : (
+          <ProgressView label="Opening score" />
+        )}
+      </ScrollView>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screen },
+  content: { flexGrow: 1 },
   bar: { minHeight: sizes.button, justifyContent: 'center' },
 });
