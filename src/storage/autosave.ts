@@ -103,17 +103,22 @@ export class Autosave {
     return this.versionMutex.runExclusive(async () => {
       const version = { kind, snapshot: await encodeSnapshot(score) };
       // A damaged score has no state to keep.
-      let replacedScore = await this.readScore(score.id).catch(ignoreDamage);
+      const currentScore = await this.readScore(score.id).catch(ignoreDamage);
       // Compressing ahead fills the cache, so that `writeMutex` waits only if an edit arrives meanwhile.
-      if (replacedScore) await encodeSnapshot(replacedScore);
+      if (currentScore) await encodeSnapshot(currentScore);
       await this.runWrite(async () => {
         const copy = this.copies.get(score.id);
-        replacedScore = copy?.score ?? replacedScore;
-        const replacedVersion = replacedScore && {
-          kind: replacedKind,
-          snapshot: await encodeSnapshot(replacedScore),
-        };
-        await this.options.repository.replaceScore(score, version, replacedVersion);
+        let replacedScore: Score | null;
+        // An edit that arrives during the transaction needs a version too.
+        do {
+          replacedScore = copy?.score ?? currentScore;
+          const replacedVersion = replacedScore && {
+            kind: replacedKind,
+            snapshot: await encodeSnapshot(replacedScore),
+          };
+          await this.options.repository.replaceScore(score, version, replacedVersion);
+          if (copy) copy.storedScore = score;
+        } while (copy && copy.score !== replacedScore);
         copy?.resetTo(score);
       });
     });

@@ -1,4 +1,4 @@
-import { decodeScoreFile, encodeScoreFile } from '@/src/formats/native/scoreFile';
+import { decodeTrustedScoreFile, encodeScoreFile } from '@/src/formats/native/scoreFile';
 import { runTask } from '@/src/score/runTask';
 import type { Score } from '@/src/score/types';
 
@@ -14,5 +14,5 @@ export async function encodeSnapshot(score: Score): Promise<Uint8Array> {
 
 /** Rejects with an `UnreadableFileError` when `snapshot` is damaged. */
 export function decodeSnapshot(snapshot: Uint8Array): Promise<Score> {
-  return runTask(decodeScoreFile(snapshot));
+  return runTask(decodeTrustedScoreFile(snapshot));
 }

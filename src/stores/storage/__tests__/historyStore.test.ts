@@ -222,6 +222,25 @@ describe('restoring', () => {
     expect(await storage.readStoredScore(score.id)).toEqual(writeMeasure(score, 0, 'G5/1'));
   });
 
+  it('keeps an edit that arrives during its transaction as a version', async () => {
+    const { storage, score, session } = await openTestScore();
+    const [created] = await storage.history.listVersions(score.id);
+    const edited = writeMeasure(score, 0, 'G5/1');
+    storage.database.onStatement = (sql) => {
+      if (sql === 'COMMIT') session.save(edited);
+    };
+
+    await storage.history.restoreVersion(score.id, created.id);
+
+    expect(await readVersions(storage, score)).toEqual([score, edited, score]);
+  });
+
+  it('accepts a version of a score that breaks an invariant', async () => {
+    const { storage, score } = await openTestScore(writeMeasure(buildMelody(), 0, 'G5~/1'));
+
+    expect(await readVersions(storage, score)).toEqual([score]);
+  });
+
   it('works on the oldest of 50 versions', async () => {
     const { storage, score, session } = await openTestScore();
     for (let editNumber = 1; editNumber < MAX_VERSION_COUNT; editNumber++) {
