@@ -14,6 +14,9 @@ export interface LyricLine {
   readonly currentIndex: number;
 }
 
+/** Pasted verses hold line breaks, with any blank lines and indentation, and typographic hyphens. */
+const LINE_BREAK_PATTERN = /\s*[\r\n]\s*/g;
+const TYPOGRAPHIC_HYPHEN_PATTERN = /[\u00ad\u2010-\u2013]/g;
 const TOKEN_PATTERN = /[\s_-]|[^\s_-]+/g;
 
 /**
@@ -28,7 +31,8 @@ export function parseLyricLine(text: string): LyricLine {
     const syllable = slots[syllableIndex];
     if (typeof syllable === 'object') slots[syllableIndex] = { ...syllable, ...change };
   };
-  for (const match of text.match(TOKEN_PATTERN) ?? []) {
+  const plainText = text.replace(LINE_BREAK_PATTERN, ' ').replace(TYPOGRAPHIC_HYPHEN_PATTERN, '-');
+  for (const match of plainText.match(TOKEN_PATTERN) ?? []) {
     const token = match.trim() || ' ';
     if (token === ' ') {
       if (previousToken === ' ') slots.push('skipped');

@@ -1,6 +1,6 @@
 import { getFretPositions } from '@/src/score/fretboard';
 import { comparePitches, getMidiKey } from '@/src/score/pitch';
-import type { Chord, Fretboard, GraceNote, Note, Pitch, ScoreEvent } from '@/src/score/types';
+import type { Chord, Duration, Fretboard, GraceNote, Note, Pitch, ScoreEvent } from '@/src/score/types';
 import { EditRefusal } from './command';
 import { mapItems, setField } from './fields';
 
@@ -11,6 +11,11 @@ const HIGHEST_MIDI_KEY = 127;
 export function checkMidiKey(midiKey: number): void {
   if (midiKey < LOWEST_MIDI_KEY) throw new EditRefusal('That is too low to write');
   if (midiKey > HIGHEST_MIDI_KEY) throw new EditRefusal('That is too high to write');
+}
+
+/** Compares the written values, whatever tuplets scale them. */
+export function areNoteValuesEqual(left: Duration, right: Duration): boolean {
+  return left.base === right.base && left.dots === right.dots;
 }
 
 function compareNotes(left: Note, right: Note): number {

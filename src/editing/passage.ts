@@ -145,17 +145,19 @@ function readVoice(voice: Voice, measure: Measure, span: TimelineMeasure, passag
   }
 }
 
-/** Reads one staff. The markers include those on either edge of the passage, and ends without their opposite. */
+/** Reads one staff, or only its voice `voiceNumber`. The markers include those on either edge of the passage, and ends without their opposite. */
 export function readPassage(
   measures: readonly Measure[],
   timeline: Timeline,
   address: StaffAddress,
+  voiceNumber?: number,
 ): StaffPassage {
   const passage: StaffPassage = { voices: [], directions: [], spannerMarkers: [] };
   for (const span of timeline) {
     const measure = measures[span.measureIndex];
     const { voices, directions, spannerMarkers } = getStaff(measure, address);
     for (const voice of voices) {
+      if (voiceNumber !== undefined && voice.number !== voiceNumber) continue;
       let voicePassage = passage.voices.find((other) => other.number === voice.number);
       if (!voicePassage)
         passage.voices.push((voicePassage = { number: voice.number, events: [], tuplets: [] }));

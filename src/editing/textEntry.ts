@@ -31,11 +31,18 @@ export interface TextEntry extends TextFields {
   readonly target: TextTarget;
   /** Where the first word of `text` goes. */
   readonly start: EventAddress;
+  /** The score before the first change of the fields. */
+  readonly originalScore: Score;
   /** The note value that an existing metronome mark counts, kept while its digits are retyped. */
   readonly beatUnit?: Duration;
 }
 
 export type TextEntryMove = 'previous' | 'next' | 'nextMeasure';
+
+/** Returns whether the words typed for `target` spread over several notes or beats. */
+export function isSpreadText(target: TextTarget): boolean {
+  return target.kind === 'lyric' || target.kind === 'chordSymbol';
+}
 
 function getStart(score: Score, selection: Selection, target: TextTarget): EventAddress {
   if (target.kind === 'lyric') return requireLyricNote(score, selection).address;
@@ -77,7 +84,13 @@ export function createTextEntry(
 ): TextEntry {
   const start = getStart(score, selection, target);
   const beatUnit = findTempo(score, start)?.metronome?.beatUnit;
-  return { target, start, beatUnit, ...readTextFields(score, start, target, isConcertPitch) };
+  return {
+    target,
+    start,
+    originalScore: score,
+    beatUnit,
+    ...readTextFields(score, start, target, isConcertPitch),
+  };
 }
 
 /** Like `createTextEntry`, for the moment when the bar opens. */
@@ -90,6 +103,21 @@ export function createOpeningTextEntry(
   const start =
     target.kind === 'lyric' ? createCursor(requireVerseStart(score, selection, target.verse)) : selection;
   return createTextEntry(score, start, target, isConcertPitch);
+}
+
+/** Phone keyboards replace a second space with ". " and a second hyphen with a dash. */
+const SMART_PUNCTUATION = [
+  { key: ' ', replacement: '. ' },
+  { key: '-', replacement: '—' },
+];
+
+/** Returns the field's new `text` with the doubled space or hyphen that was typed, where those skip a note or beat. */
+export function revertSmartPunctuation({ target, text: previousText }: TextEntry, text: string): string {
+  if (!isSpreadText(target)) return text;
+  const replaced = SMART_PUNCTUATION.find(
+    ({ key, replacement }) => previousText.endsWith(key) && text === previousText.slice(0, -1) + replacement,
+  );
+  return replaced ? previousText + replaced.key : text;
 }
 
 function isValidBpmText(bpmText: string): boolean {
@@ -111,12 +139,12 @@ export function writeTextEntry(
   previousText: string,
   isConcertPitch: boolean,
 ): Edit {
-  const { target, start, text, bpmText } = entry;
+  const { target, start, originalScore, text, bpmText } = entry;
   switch (target.kind) {
     case 'lyric':
-      return typeLyrics(score, selection, { start, verse: target.verse, text, previousText });
+      return typeLyrics(score, selection, { start, verse: target.verse, text, previousText, originalScore });
     case 'chordSymbol':
-      return typeChordSymbols(score, selection, { start, text, previousText, isConcertPitch });
+      return typeChordSymbols(score, selection, { start, text, previousText, originalScore, isConcertPitch });
     case 'text':
       return setText(score, selection, start, target.placement, text);
     case 'rehearsal':

@@ -55,7 +55,7 @@ export function findTupletsAt(measures: readonly Measure[], address: EventAddres
   return tuplets.filter((tuplet) => isInSpan(address.offset, getTupletSpan(tuplet)));
 }
 
-function multiplyRatios(ratios: readonly TupletRatio[]): TupletRatio {
+export function multiplyRatios(ratios: readonly TupletRatio[]): TupletRatio {
   return ratios.reduce(
     (product, ratio) => ({ actual: product.actual * ratio.actual, normal: product.normal * ratio.normal }),
     { actual: 1, normal: 1 },
@@ -71,11 +71,20 @@ export function createRest(duration: Duration, offset: Fraction = ZERO): ScoreEv
   return { offset, duration, notes: [] };
 }
 
+/** Returns `event` as the tied pieces that fill `span` inside `tuplets`, which is not empty. */
+export function createTupletPieces(
+  event: ScoreEvent,
+  span: Span,
+  tuplets: readonly TupletRatio[],
+): ScoreEvent[] {
+  const durations = splitTupletLength(subtractFractions(span.end, span.start), multiplyRatios(tuplets));
+  return createPieces(event, span.start, durations);
+}
+
 /** Returns the stored rests that fill `span` inside `tuplets`. Outside a tuplet a gap needs none. */
 export function createFillRests(span: Span, tuplets: readonly TupletRatio[]): ScoreEvent[] {
   if (tuplets.length === 0 || compareFractions(span.start, span.end) >= 0) return [];
-  const durations = splitTupletLength(subtractFractions(span.end, span.start), multiplyRatios(tuplets));
-  return createPieces(createRest(QUARTER), span.start, durations);
+  return createTupletPieces(createRest(QUARTER), span, tuplets);
 }
 
 /**
@@ -138,11 +147,10 @@ export function writeEvent(draft: ScoreDraft, address: EventAddress, event: Scor
   const { measureIndex, offset: start } = address;
   const fullEnd = addFractions(start, length);
   const end = getEarlier(fullEnd, getTupletSpan(innermost).end);
-  const durations =
+  const events =
     end === fullEnd
-      ? [duration]
-      : splitTupletLength(subtractFractions(end, start), multiplyRatios(enclosingTuplets));
-  const events = createPieces(event, start, durations);
+      ? createPieces(event, start, [duration])
+      : createTupletPieces(event, { start, end }, enclosingTuplets);
   replaceSpan(draft, address, { measureIndex, start, end, events, enclosingTuplets });
   return crossBarline(draft.measures, { measureIndex, offset: end });
 }

@@ -20,7 +20,7 @@ import { removeMark } from '@/src/editing/commands/removeMark';
 import { toggleKey, toggleTimeSignature } from '@/src/editing/commands/signatures';
 import { toggleSlur, toggleTie } from '@/src/editing/commands/ties';
 import { transposeScore, transposeSelection } from '@/src/editing/commands/transpose';
-import { toggleTuplet } from '@/src/editing/commands/tuplets';
+import { nestTuplet, toggleTuplet } from '@/src/editing/commands/tuplets';
 import { listMarks } from '@/src/editing/marks';
 import type { NoteInput } from '@/src/editing/noteInput';
 import { createRange } from '@/src/editing/selectedEvents';
@@ -35,8 +35,13 @@ import { GUITAR_TUNINGS } from '@/src/score/fretboard';
 import { getPart } from '@/src/score/parts';
 import type { Duration, EventAddress, Score } from '@/src/score/types';
 
+/** Mostly neighbors, so that ties find equal notes, and both ends of the range. */
+const MIDI_KEYS = [12, 59, 60, 60, 61, 62, 63, 127];
+/** Longer than any field allows, and ends in half a surrogate pair. */
+const LONG_TEXT = `${'a'.repeat(300)}\ud83c`;
+
 /** The choices of one edit. It makes them against the score that it meets, so any sequence is applicable. */
-export class Choices {
+class Choices {
   private index = 0;
 
   constructor(private readonly numbers: readonly number[]) {}
@@ -85,7 +90,7 @@ export class Choices {
       return { kind: 'drum', drumKey: this.pickItem(Object.values(DRUM_KIT)).note.drumKey };
     if (part.fretboard && this.pickBoolean())
       return { kind: 'fret', string: this.pickInteger(1, 6), fret: this.pickInteger(0, 24) };
-    return { kind: 'key', midiKey: this.pickInteger(59, 63), isWritten: this.pickBoolean() };
+    return { kind: 'key', midiKey: this.pickItem(MIDI_KEYS), isWritten: this.pickBoolean() };
   }
 }
 
@@ -116,6 +121,7 @@ const TUPLET_RATIOS = [
   { actual: 2, normal: 3 },
   { actual: 5, normal: 4 },
   { actual: 7, normal: 4 },
+  { actual: 13, normal: 16 },
 ];
 const MEASURE_MARKS = [
   measureMarks.REPEAT_START_MARK,
@@ -173,6 +179,7 @@ const NOTE_EDITS: Record<string, EditFactory> = {
   toggleSlur: () => toggleSlur,
   toggleTuplet: (choices) =>
     bindCommand(toggleTuplet, choices.pickItem(TUPLET_RATIOS), choices.pickDuration()),
+  nestTuplet: (choices) => bindCommand(nestTuplet, choices.pickItem(TUPLET_RATIOS)),
   copyAndPaste: (choices) => (score, selection) =>
     paste(
       score,
@@ -209,15 +216,20 @@ const OTHER_EDITS: Record<string, EditFactory> = {
     return marks.length ? removeMark(score, selection, choices.pickItem(marks)) : { score, selection };
   },
   typeLyrics: (choices) =>
-    typeText({ kind: 'lyric', verse: choices.pickInteger(1, 2) }, choices.pickItem(['', 'la', 'A-men_ so'])),
+    typeText(
+      { kind: 'lyric', verse: choices.pickInteger(1, 2) },
+      choices.pickItem(['', 'la', 'A-men_ so', LONG_TEXT]),
+    ),
   typeChords: (choices) => typeText({ kind: 'chordSymbol' }, choices.pickItem(['', 'Bbm7/F', 'C  G7 N.C.'])),
-  typeText: (choices) => typeText({ kind: 'text', placement: 'above' }, choices.pickItem(['', 'dolce'])),
+  typeText: (choices) =>
+    typeText({ kind: 'text', placement: 'above' }, choices.pickItem(['', 'dolce', LONG_TEXT])),
   typeTempo: (choices) =>
-    typeText({ kind: 'tempo' }, choices.pickItem(['', 'Lento']), choices.pickItem(['', '72'])),
+    typeText({ kind: 'tempo' }, choices.pickItem(['', 'Lento', LONG_TEXT]), choices.pickItem(['', '72'])),
   typeRehearsal: (choices) => typeText({ kind: 'rehearsal' }, choices.pickItem(['', 'A'])),
   toggleMeasureMark: (choices) =>
     bindCommand(measureMarks.toggleMeasureMark, choices.pickItem(MEASURE_MARKS)),
-  toggleVolta: (choices) => bindCommand(measureMarks.toggleVolta, choices.pickItem([[1], [2], [1, 2]])),
+  toggleVolta: (choices) =>
+    bindCommand(measureMarks.toggleVolta, choices.pickItem([[1], [2], [1, 2], [101]])),
   toggleClef: (choices) => bindCommand(toggleClef, choices.pickItem(Object.values(CLEFS))),
   toggleKey: (choices) => bindCommand(toggleKey, { fifths: choices.pickInteger(-7, 7), mode: 'major' }),
   toggleTimeSignature: (choices) =>

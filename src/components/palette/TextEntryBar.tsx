@@ -7,7 +7,7 @@ import { IconButton } from '@/src/components/controls/IconButton';
 import { MAX_TEXT_LENGTH } from '@/src/editing/commands/directions';
 import { MAX_VERSE_COUNT } from '@/src/editing/commands/lyrics';
 import { createCursor } from '@/src/editing/selection';
-import type { TextEntry } from '@/src/editing/textEntry';
+import { isSpreadText, type TextEntry } from '@/src/editing/textEntry';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 import { colors, radii, sizes, spacing, textStyles } from '@/src/theme';
 
@@ -106,7 +106,6 @@ export function TextEntryBar() {
   if (!entry) return null;
   const { changeTextEntry, moveTextEntry, finishTextEntry } = editor.getState();
   const { label, placeholder, autoCapitalize, stepName } = getTextEntryDescription(entry.target);
-  const isLine = entry.target.kind === 'lyric' || entry.target.kind === 'chordSymbol';
   return (
     <View style={styles.bar}>
       <ShortcutRow entry={entry} />
@@ -122,7 +121,7 @@ export function TextEntryBar() {
           autoFocus
           autoCapitalize={autoCapitalize}
           placeholder={placeholder}
-          maxLength={isLine ? MAX_LINE_LENGTH : MAX_TEXT_LENGTH}
+          maxLength={isSpreadText(entry.target) ? MAX_LINE_LENGTH : MAX_TEXT_LENGTH}
           value={entry.text}
           onChangeText={(text) => changeTextEntry({ text })}
           style={styles.text}

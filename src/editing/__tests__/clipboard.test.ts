@@ -72,6 +72,17 @@ it('says when some staves do not fit', () => {
   );
 });
 
+it('copies a note that another voice has a tuplet against', () => {
+  const editor = editMusic('C5/4 & 3:2[ C4/4 D4 E4 ]|');
+  const clipboard = copyFrom(editor);
+  expect(editor.tap(1).run(paste, clipboard).getMusic()).toBe('C5/4 r/4 r/2 | C5/4 r/4 r/2');
+});
+
+it('pastes rests from a pitched part into drums', () => {
+  const clipboard = copyFrom(editMusic('r/2'));
+  expect(editMusic('kick/2', {}, 'drums').run(paste, clipboard).getMusic()).toBe('r/2 r/2');
+});
+
 it('refuses to copy a part of a tuplet', () => {
   expect(() => copyFrom(editMusic('3:2[ C4/2 D4 E4 ]').extendTo(0, '1/3'))).toThrow('whole tuplet');
 });

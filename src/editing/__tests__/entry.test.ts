@@ -3,7 +3,6 @@ import { MAX_MEASURE_COUNT } from '@/src/score/limits';
 import { createKeyInput, editMusic, parseDuration } from '@/testing/editing/testEditor';
 
 import { deleteSelection } from '../commands/deletion';
-import { changeDuration } from '../commands/duration';
 import { enterNotes, enterRest, toggleChordNote } from '../commands/entry';
 import { selectNext, selectPrevious, selectVoice } from '../commands/navigation';
 import { createArticulationMark, toggleEventMark } from '../commands/noteMarks';
@@ -45,6 +44,15 @@ describe('note entry', () => {
 
   it('removes a tie whose second note is replaced', () => {
     expect(editMusic('C4~/1|C4/1').tap(1).enter('D4/1').getMusic()).toBe('C4/1 | D4/1');
+  });
+
+  it('corrects the notes that a tapped note is tied to', () => {
+    expect(editMusic('C4~/1|C4~/2 C4').enter('D4/1').getMusic()).toBe('D4~/1 | D4~/2 D4/2');
+  });
+
+  it('corrects a tied note of a chord alone', () => {
+    const editor = editMusic('C4~+E4~/1|C4+E4/1').tap(0, '0/1', { noteIndex: 1 }).enter('F4/1');
+    expect(editor.getMusic()).toBe('C4~+F4~/1 | C4+F4/1');
   });
 
   it('keeps the marks of a replaced note', () => {
@@ -214,17 +222,6 @@ describe('delete', () => {
   it('keeps a tuplet of which a range covers a part', () => {
     const editor = editMusic('3:2[ C4/2 D4 E4 ]').extendTo(0, '1/3').run(deleteSelection);
     expect(editor.getMusic()).toBe('r/2t r/2t E4/2t');
-  });
-});
-
-describe('changeDuration', () => {
-  it('leaves a rest after a shortened note', () => {
-    expect(editMusic('C4/2 D4').run(changeDuration, QUARTER).getMusic()).toBe('C4/4 r/4 D4/2');
-  });
-
-  it('ties a lengthened note across the barline', () => {
-    const editor = editMusic('C4/2. D4/4|').tap(0, '3/4').run(changeDuration, parseDuration('2'));
-    expect(editor.getMusic()).toBe('C4/2. D4~/4 | D4/4 r/4 r/2');
   });
 });
 

@@ -59,8 +59,16 @@ describe('inserting and deleting', () => {
     expect(getOpeningTempoBpm(editor.score)).toBe(90);
   });
 
-  it('refuses to delete every measure', () => {
-    expect(() => editMusic('|').extendTo(1).run(deleteMeasures)).toThrow('at least one measure');
+  it('leaves one empty measure when every measure is deleted', () => {
+    expect(editMusic('C4/1|D4/1').extendTo(1).run(deleteMeasures).getMusic()).toBe('r/1');
+  });
+
+  it('keeps the opening tempo when every measure is deleted', () => {
+    expect(getOpeningTempoBpm(editMusic('C4/1', { tempoBpm: 72 }).run(deleteMeasures).score)).toBe(72);
+  });
+
+  it('refuses to delete the only measure when it is empty', () => {
+    expect(() => editMusic('').run(deleteMeasures)).toThrow('at least one measure');
   });
 });
 

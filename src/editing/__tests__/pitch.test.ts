@@ -28,6 +28,11 @@ describe('pitch changes', () => {
     );
   });
 
+  it('moves the notes that are tied to a range', () => {
+    const editor = editMusic('C4~/1|C4/2 E4~|E4/1').tap(1).extendTo(1, '1/2').run(movePitch, 'octave', 1);
+    expect(editor.getMusic()).toBe('C5~/1 | C5/2 E5~/2 | E5/1');
+  });
+
   it('keeps a chord note selected when it passes another', () => {
     const editor = editMusic('C4+E4/1')
       .tap(0, '0/1', { noteIndex: 0 })
@@ -80,6 +85,11 @@ describe('transposition', () => {
     expect(
       editMusic('C4/2 E4|G4/1').extendTo(0, '1/2').run(transposeSelection, MAJOR_SECOND).getMusic(),
     ).toBe('D4/2 F#4/2 | G4/1');
+  });
+
+  it('transposes a note that is tied through the range once', () => {
+    const editor = editMusic('C4~/1|C4~/1|C4/1').tap(1).extendTo(1).run(transposeSelection, MAJOR_SECOND);
+    expect(editor.getMusic()).toBe('D4~/1 | D4~/1 | D4/1');
   });
 
   it('transposes the key with the whole score', () => {

@@ -66,6 +66,21 @@ describe('lyrics', () => {
     expect(formatLyrics(changeText(editMusic('C4/2 D4'), VERSE_1, ['Hel-lo', 'Hel']))).toBe('Hel:single .');
   });
 
+  it.each(['a b\r\nc', 'a b \n\n  c'])('takes the line break of the pasted text %j as one space', (text) => {
+    expect(formatLyrics(changeText(editMusic('C4/4 D4 E4 F4'), VERSE_1, [text]))).toBe(
+      'a:single b:single c:single .',
+    );
+  });
+
+  it('splits a pasted word at a typographic hyphen', () => {
+    expect(formatLyrics(changeText(editMusic('C4/2 D4'), VERSE_1, ['A\u2011men']))).toBe('A:begin men:end');
+  });
+
+  it('gives a note its syllable back when backspace leaves it', () => {
+    const editor = typeText(editMusic('C4/4 D4 E4'), VERSE_1, 'the morn-ing').tap(0);
+    expect(formatLyrics(changeText(editor, VERSE_1, ['a', 'a x', 'a ']))).toBe('a:single morn:begin ing:end');
+  });
+
   it('skips rests and tied notes', () => {
     expect(formatLyrics(typeText(editMusic('C4~/4 C4 r D4'), VERSE_1, 'a b'))).toBe('a:single . . b:single');
   });
@@ -115,6 +130,11 @@ describe('chord symbols', () => {
 
   it('removes a symbol whose text is erased', () => {
     expect(listChords(changeText(typeText(editMusic(''), CHORDS, 'C'), CHORDS, ['']))).toEqual([]);
+  });
+
+  it('gives a beat its symbol back when backspace leaves it', () => {
+    const editor = typeText(editMusic(''), CHORDS, 'C G').tap(0);
+    expect(listChords(changeText(editor, CHORDS, ['C F', 'C ']))).toEqual(['C 0:0/1', 'G 0:1/4']);
   });
 
   it('names a word that is not a chord', () => {

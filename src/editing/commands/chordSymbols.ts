@@ -22,8 +22,10 @@ export interface TypedChords {
   readonly start: EventAddress;
   /** Symbols at the pitch that the view shows. Each space moves on one beat. */
   readonly text: string;
-  /** The text before this change. A symbol that only it had is removed. */
+  /** The text before this change. */
   readonly previousText: string;
+  /** The score when typing began. A later beat that only `previousText` reached gets its symbol back from it. */
+  readonly originalScore?: Score;
   readonly isConcertPitch: boolean;
 }
 
@@ -86,6 +88,7 @@ export function findInvalidChord(text: string): string | undefined {
  * reached. A word that is not a symbol, such as the "Csu" of "Csus4", leaves its beat as it is.
  */
 export function typeChordSymbols(score: Score, selection: Selection, typed: TypedChords): Edit {
+  const { originalScore = score } = typed;
   const words = typed.text.split(/\s/);
   const previousWords = typed.previousText.split(/\s/);
   const addresses = [typed.start];
@@ -102,7 +105,8 @@ export function typeChordSymbols(score: Score, selection: Selection, typed: Type
       const interval = invertInterval(getViewInterval(score, address, typed.isConcertPitch));
       const symbol = written && transposeChordSymbol(written, interval);
       const direction = symbol && { kind: 'chordSymbol' as const, offset: address.offset, symbol };
-      replaceDirection(draft, address, findChordSymbol(score, address), direction);
+      const original = index > 0 ? findChordSymbol(originalScore, address) : undefined;
+      replaceDirection(draft, address, findChordSymbol(score, address), direction ?? original);
     });
     const isOnSelectedBeat = words.length === 1 && selection.kind === 'entry';
     return isOnSelectedBeat

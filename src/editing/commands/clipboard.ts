@@ -21,6 +21,7 @@ import {
 } from '../passage';
 import { convertToRange } from '../selectedEvents';
 import { findStaffIndex, listStaves, type RangeSelection, type Selection } from '../selection';
+import { hasNotes } from '../traversal';
 import { findTupletsAt } from '../voiceSpans';
 import { prepareEntryAddress } from './entry';
 
@@ -40,13 +41,11 @@ export function copySelection(score: Score, selection: Selection): Clipboard {
   const range = convertToRange(score, selection);
   const timeline = getRangeTimeline(score.measures, range);
   const spannerIds = findContainedSpannerIds(score.measures, range);
+  const voiceNumber = selection.kind === 'range' ? undefined : selection.address.voiceNumber;
   const staves = range.staves.map((source): CopiedStaff => {
-    const passage = readPassage(score.measures, timeline, source);
+    const passage = readPassage(score.measures, timeline, source, voiceNumber);
     return {
       ...passage,
-      voices: passage.voices.filter(
-        (voice) => selection.kind === 'range' || voice.number === selection.address.voiceNumber,
-      ),
       spannerMarkers: passage.spannerMarkers.filter(
         (marker) => selection.kind === 'range' && spannerIds.has(marker.id),
       ),
@@ -59,7 +58,8 @@ export function copySelection(score: Score, selection: Selection): Clipboard {
 
 /** Fits the strings and cross-staff notes of `copied` to the staff that receives it. */
 function adaptToStaff(copied: CopiedStaff, target: StaffAddress, part: Part): CopiedStaff {
-  if (copied.voices.length > 0 && copied.isPercussion !== (part.staffType === 'percussion')) {
+  const hasCopiedNotes = copied.voices.some(({ events }) => events.some(({ event }) => hasNotes(event)));
+  if (hasCopiedNotes && copied.isPercussion !== (part.staffType === 'percussion')) {
     throw new EditRefusal('Drums and pitched notes cannot be pasted into each other');
   }
   const isSameStaff = findStaffIndex([copied.source], target) === 0;

@@ -8,10 +8,16 @@ import type { ScoreDraft } from '../draft';
 import { editScore } from '../editScore';
 import { setField } from '../fields';
 import { createInputNote, type NoteInput } from '../noteInput';
-import { mapGraceNotes, sortNotes } from '../notes';
-import { findSelectedNote, getSelectedGraceIndex, getSelectedPieces } from '../selectedEvents';
+import { areNoteValuesEqual, mapGraceNotes, sortNotes } from '../notes';
+import {
+  findSelectedNote,
+  getSelectedGraceIndex,
+  getSelectedNotes,
+  getSelectedPieces,
+} from '../selectedEvents';
 import { createCursor, moveAddress, type EntrySelection, type Selection } from '../selection';
 import { addSpanner } from '../spannerEnds';
+import { listTiedSuccessors, replaceNote } from '../tieChains';
 import {
   crossBarline,
   findEqualNote,
@@ -92,6 +98,25 @@ function keepUnselectedNotes(
   return notes.reduce((merged, note) => mergeNote(merged, note, part), others);
 }
 
+/** A key that corrects the pitch of a tapped, tied note also corrects the notes that continue it. */
+function correctTiedSuccessors(
+  draft: ScoreDraft,
+  selection: Selection,
+  entered: readonly Note[],
+  duration: Duration,
+): void {
+  const score = draft.original;
+  const located = selection.kind === 'cursor' && findSelectedNote(score, selection);
+  if (!located || !areNoteValuesEqual(located.event.duration, duration)) return;
+  const replacedNotes = getSelectedNotes(score, selection);
+  if (replacedNotes.length !== 1 || entered.length !== 1 || !replacedNotes[0].tieNext) return;
+  const [note] = entered;
+  replaceNote(draft, { address: located.address, note }, { ...note, tieNext: true });
+  for (const tied of listTiedSuccessors(score, located, replacedNotes[0])) {
+    replaceNote(draft, tied, setField(note, 'tieNext', tied.note.tieNext));
+  }
+}
+
 /** Enters one note or chord of `duration`. A replaced note hands on its lyrics and marks. */
 export function enterNotes(
   score: Score,
@@ -106,9 +131,11 @@ export function enterNotes(
     const address = prepareEntryAddress(draft, selection);
     const replaced = findEventAt(draft.measures, address)?.event;
     const part = getPart(score, address.partId);
-    const notes = keepUnselectedNotes(selection, replaced, createNotes(draft, address, inputs), part);
+    const entered = createNotes(draft, address, inputs);
+    const notes = keepUnselectedNotes(selection, replaced, entered, part);
     const { isHidden, isCue, ...marks } = replaced?.notes.length ? replaced : createRest(duration);
     const caret = writeEvent(draft, address, { ...marks, duration, notes });
+    correctTiedSuccessors(draft, selection, entered, duration);
     const previous = pendingLink && findEventEndingAt(draft.measures, address);
     if (previous && !(pendingLink === 'tie' && tieEqualNotes(draft, previous, notes))) {
       addSpanner(draft, 'slur', previous.address, address);

@@ -25,8 +25,10 @@ export interface TypedLyrics {
   readonly start: EventAddress;
   readonly verse: number;
   readonly text: string;
-  /** The text before this change. A syllable that only it reached is removed. */
+  /** The text before this change. */
   readonly previousText: string;
+  /** The score when typing began. A later note that only `previousText` reached gets its lyric back from it. */
+  readonly originalScore?: Score;
 }
 
 function findLyric(event: ScoreEvent | undefined, verse: number): Lyric | undefined {
@@ -35,6 +37,11 @@ function findLyric(event: ScoreEvent | undefined, verse: number): Lyric | undefi
 
 function hasHyphen(lyric: Lyric | undefined): boolean {
   return lyric?.syllabic === 'begin' || lyric?.syllabic === 'middle';
+}
+
+function findSyllable(event: ScoreEvent | undefined, verse: number): Syllable | undefined {
+  const lyric = findLyric(event, verse);
+  return lyric && { text: lyric.text, hasHyphen: hasHyphen(lyric), hasExtender: lyric.hasExtender === true };
 }
 
 /** Returns the text that types the lyric of the note at `address`. */
@@ -118,10 +125,8 @@ function writeSyllable(draft: ScoreDraft, address: EventAddress, verse: number, 
 function relinkNextSyllable(draft: ScoreDraft, address: EventAddress, verse: number): void {
   const isSung = (event: ScoreEvent) => findLyric(event, verse) !== undefined;
   const next = findNextEvent(draft.measures, address, isSung, address.measureIndex + MAX_WORD_MEASURE_COUNT);
-  const lyric = findLyric(next?.event, verse);
-  if (!next || !lyric) return;
-  const syllable = { text: lyric.text, hasHyphen: hasHyphen(lyric), hasExtender: lyric.hasExtender === true };
-  writeSyllable(draft, next.address, verse, syllable);
+  const syllable = findSyllable(next?.event, verse);
+  if (next && syllable) writeSyllable(draft, next.address, verse, syllable);
 }
 
 export function removeLyric(draft: ScoreDraft, address: EventAddress, verse: number): void {
@@ -134,7 +139,7 @@ export function removeLyric(draft: ScoreDraft, address: EventAddress, verse: num
  * reached. It takes the whole line on each change, so backspace and paste need no key events.
  */
 export function typeLyrics(score: Score, selection: Selection, typed: TypedLyrics): Edit {
-  const { start, verse } = typed;
+  const { start, verse, originalScore = score } = typed;
   const { slots, currentIndex } = parseLyricLine(typed.text);
   const previousSlots = parseLyricLine(typed.previousText).slots;
   const addresses = [start];
@@ -146,11 +151,16 @@ export function typeLyrics(score: Score, selection: Selection, typed: TypedLyric
   const edit = editScore(score, selection, (draft) => {
     addresses.forEach((address, index) => {
       const slot = slots.at(index) ?? 'skipped';
-      if (typeof slot === 'object') writeSyllable(draft, address, verse, slot);
-      else if (slot === 'held' || typeof previousSlots[index] === 'object')
-        removeLyric(draft, address, verse);
+      if (slot === 'skipped' && (previousSlots.at(index) ?? 'skipped') === 'skipped') return;
+      const isRestored = slot === 'skipped' && index > 0;
+      const syllable = isRestored
+        ? findSyllable(findEventAt(originalScore.measures, address)?.event, verse)
+        : slot;
+      if (typeof syllable === 'object') writeSyllable(draft, address, verse, syllable);
+      else removeLyric(draft, address, verse);
     });
-    relinkNextSyllable(draft, addresses[Math.min(Math.max(slots.length, 1), addresses.length) - 1], verse);
+    const lastIndex = Math.min(Math.max(slots.length, previousSlots.length, 1), addresses.length) - 1;
+    relinkNextSyllable(draft, addresses[lastIndex], verse);
     return createCursor(addresses[Math.min(currentIndex, addresses.length - 1)]);
   });
   const hasUnplacedSyllable = slots.slice(addresses.length).some((slot) => typeof slot === 'object');

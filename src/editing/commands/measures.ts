@@ -115,18 +115,30 @@ function keepOpeningTempo(draft: ScoreDraft, removed: readonly Measure[]): void 
 export function removeMeasures(draft: ScoreDraft, range: MeasureRange): void {
   const { firstIndex, lastIndex } = range;
   const removed = draft.measures.slice(firstIndex, lastIndex + 1);
-  if (removed.length === draft.measures.length) throw new EditRefusal('A score needs at least one measure');
   shortenCrossingSpanners(draft, range);
   draft.spliceMeasures(firstIndex, removed.length, []);
   if (firstIndex === 0) keepOpeningTempo(draft, removed);
 }
 
-/** Removes the selected measures from every part. */
+function isEmptyMeasure(measure: Measure): boolean {
+  return Object.values(measure.parts).every(({ staves }) =>
+    staves.every(({ voices }) => voices.length === 0),
+  );
+}
+
+/** Removes the selected measures from every part. Removing all of them leaves one empty measure. */
 export function deleteMeasures(score: Score, selection: Selection): Edit {
   const range = getSelectedMeasures(selection);
+  const measureCount = score.measures.length;
+  if (measureCount === 1 && isEmptyMeasure(score.measures[0]))
+    throw new EditRefusal('A score needs at least one measure');
   return editScore(score, selection, (draft) => {
-    removeMeasures(draft, range);
-    const measureIndex = Math.min(range.firstIndex, draft.measures.length - 1);
-    return createMeasureCursor(selection, measureIndex);
+    if (range.firstIndex === 0 && range.lastIndex === measureCount - 1) {
+      insertEmptyMeasures(draft, 0, 1);
+      removeMeasures(draft, { firstIndex: 1, lastIndex: measureCount });
+    } else {
+      removeMeasures(draft, range);
+    }
+    return createMeasureCursor(selection, Math.min(range.firstIndex, draft.measures.length - 1));
   });
 }

@@ -8,7 +8,6 @@ import {
   spellOnStep,
   STEPS_PER_OCTAVE,
 } from '@/src/score/pitch';
-import { findTieTarget } from '@/src/score/ties';
 import { getStaffNotation, invertInterval, transposePitch } from '@/src/score/transposition';
 import type { EventAddress, Measure, Note, Part, Pitch, Score, ScoreEvent } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
@@ -23,8 +22,9 @@ import {
   requireSelectedNote,
   updateRangeEvents,
 } from '../selectedEvents';
-import { createCursor, getSelectedNoteIndex, type Selection } from '../selection';
-import { findEqualNote, findEventAt, findEventEndingAt, type LocatedEvent } from '../traversal';
+import { createCursor, getSelectedNoteIndex, type RangeSelection, type Selection } from '../selection';
+import { listNotesTiedToRange, listTiedNotes, replaceNote } from '../tieChains';
+import { findEventAt, type LocatedEvent } from '../traversal';
 
 export type PitchUnit = 'semitone' | 'step' | 'octave';
 
@@ -34,57 +34,42 @@ interface NoteContext {
   readonly staffIndex: number;
 }
 
-type NoteChange = (note: Note, context: NoteContext) => Note;
+export type NoteChange = (note: Note, context: NoteContext) => Note;
 
-/** Returns `note` and the notes that ties join to it, before and after. */
-function getTieChain(
-  score: Score,
-  located: LocatedEvent,
-  note: Note,
-): { address: EventAddress; note: Note }[] {
-  const chain = [{ address: located.address, note }];
-  for (let link = { ...located, note }; link.note.tieNext;) {
-    const target = findTieTarget(score.measures, link.address, link.event, link.note);
-    if (!target) break;
-    chain.push(target);
-    link = target;
-  }
-  for (let address = located.address; ;) {
-    const previous = findEventEndingAt(score.measures, address);
-    const previousNote = previous && findEqualNote(previous.event.notes, note);
-    if (!previous || !previousNote?.tieNext) return chain;
-    address = previous.address;
-    chain.push({ address, note: previousNote });
-  }
+function getNoteContext(score: Score, { partId, staffIndex, measureIndex }: EventAddress): NoteContext {
+  return { measure: score.measures[measureIndex], part: getPart(score, partId), staffIndex };
 }
 
 function changeTiedNote(draft: ScoreDraft, located: LocatedEvent, note: Note, changed: Note): void {
-  for (const link of getTieChain(draft.original, located, note)) {
-    const repitched = { ...link.note, pitch: changed.pitch };
-    const replacement =
-      link.note === note
-        ? changed
-        : setField(setField(repitched, 'string', changed.string), 'fret', changed.fret);
-    draft.updateEvent(link.address, (event) =>
-      mapChordNotes(event, (other) => (other === link.note ? replacement : other)),
-    );
+  replaceNote(draft, { address: located.address, note }, changed);
+  for (const tied of listTiedNotes(draft.original, located, note)) {
+    const repitched = { ...tied.note, pitch: changed.pitch };
+    replaceNote(draft, tied, setField(setField(repitched, 'string', changed.string), 'fret', changed.fret));
   }
 }
 
-/** Applies `change` to the selected notes. A single note takes the notes that are tied to it along. */
+/** Applies `change` to the pitched notes outside `range` that are tied to it, so that those ties hold. */
+export function changeNotesTiedToRange(draft: ScoreDraft, range: RangeSelection, change: NoteChange): void {
+  for (const tied of listNotesTiedToRange(draft.original, range)) {
+    if (tied.note.drumKey !== undefined) continue;
+    replaceNote(draft, tied, change(tied.note, getNoteContext(draft.original, tied.address)));
+  }
+}
+
+/** Applies `change` to the selected notes and to the notes that are tied to them. */
 export function changeSelectedNotes(score: Score, selection: Selection, change: NoteChange): Edit {
   if (selection.kind === 'range') {
-    return editScore(score, selection, (draft) =>
+    return editScore(score, selection, (draft) => {
       updateRangeEvents(draft, selection, (event, measure, { partId, staffIndex }) => {
         const context = { measure, part: getPart(score, partId), staffIndex };
         if (context.part.staffType === 'percussion') return event;
         return mapEventNotes(event, (note) => change(note, context));
-      }),
-    );
+      });
+      changeNotesTiedToRange(draft, selection, change);
+    });
   }
   const located = requireSelectedNote(score, selection);
-  const { partId, staffIndex, measureIndex } = located.address;
-  const context = { measure: score.measures[measureIndex], part: getPart(score, partId), staffIndex };
+  const context = getNoteContext(score, located.address);
   if (context.part.staffType === 'percussion') throw new EditRefusal('Tap a pad to change a drum');
   const graceIndex = getSelectedGraceIndex(selection);
   return editScore(score, selection, (draft) => {

@@ -22,7 +22,7 @@ import { visitRange } from '../selectedEvents';
 import type { Selection } from '../selection';
 import type { Span } from '../splitEvent';
 import { isInSpan } from '../voiceSpans';
-import { changeSelectedNotes } from './pitch';
+import { changeNotesTiedToRange, changeSelectedNotes, type NoteChange } from './pitch';
 
 /** More than the five alterations of a step, so that each spelling has its own cache index. */
 const SPELLINGS_PER_STEP = 8;
@@ -73,17 +73,20 @@ function isUnison({ diatonic, chromatic }: Interval): boolean {
 /** Transposes the selected notes, and the chord symbols of a range. Key signatures and drums stay. */
 export function transposeSelection(score: Score, selection: Selection, interval: Interval): Edit {
   if (isUnison(interval)) return { score, selection };
-  if (selection.kind !== 'range') {
-    return changeSelectedNotes(score, selection, (note, { part }) =>
-      setNotePitch(note, transposePitch(note.pitch, interval), part.fretboard),
-    );
-  }
+  const transposeNote: NoteChange = (note, { part }) =>
+    setNotePitch(note, transposePitch(note.pitch, interval), part.fretboard);
+  if (selection.kind !== 'range') return changeSelectedNotes(score, selection, transposeNote);
   const transposers = createPartTransposers(score, interval);
-  const edit = editScore(score, selection, (draft) =>
-    visitRange(score.measures, selection, (measureIndex, address, span) =>
-      draft.updateStaff(measureIndex, address, (staff) => transposers[address.partId](staff, span)),
-    ),
-  );
+  const edit = editScore(score, selection, (draft) => {
+    visitRange(score.measures, selection, (measureIndex, address, span) => {
+      const isOnEdge =
+        measureIndex === selection.address.measureIndex || measureIndex === selection.end.measureIndex;
+      draft.updateStaff(measureIndex, address, (staff) =>
+        transposers[address.partId](staff, isOnEdge ? span : undefined),
+      );
+    });
+    changeNotesTiedToRange(draft, selection, transposeNote);
+  });
   if (edit.score === score) throw new EditRefusal('There are no pitched notes to transpose here');
   return edit;
 }

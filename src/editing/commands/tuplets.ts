@@ -7,6 +7,7 @@ import {
   scaleFraction,
   subtractFractions,
 } from '@/src/score/fraction';
+import { isIntegerInRange } from '@/src/score/invariants/checks';
 import { comparePositions, findVoice, getMeasureLength } from '@/src/score/measure';
 import type {
   Duration,
@@ -17,62 +18,29 @@ import type {
   Tuplet,
   TupletRatio,
 } from '@/src/score/types';
+import { moveAttachedMarks } from '../attachedMarks';
 import { EditRefusal, type Edit } from '../command';
 import type { ScoreDraft } from '../draft';
 import { editScore } from '../editScore';
-import { mapItems, setField } from '../fields';
+import { areNoteValuesEqual } from '../notes';
+import { convertToRange } from '../selectedEvents';
 import { createCursor, type RangeSelection, type Selection } from '../selection';
 import type { Span } from '../splitEvent';
-import { findEventAt, findNextEvent, getEndPosition, hasNotes } from '../traversal';
+import { findEventAt, findNextEvent, hasNotes, snapAddress } from '../traversal';
+import { rescaleEvents, writeTuplet } from '../tupletLayout';
 import {
-  createFillRests,
-  createRest,
   findTupletsAt,
   getTupletSpan,
   isInSpan,
   isSpanInside,
+  multiplyRatios,
   replaceSpan,
-  scaleDuration,
 } from '../voiceSpans';
 import { createEntrySelection, prepareEntryAddress } from './entry';
 
 export const MAX_TUPLET_NUMBER = 16;
-
-interface MovedEvents {
-  readonly sources: readonly ScoreEvent[];
-  readonly events: readonly ScoreEvent[];
-  readonly end: Fraction;
-}
-
-/** Lays `sources` end to end from `span.start`, scaled by `ratios`, as far as they fit in `span`. */
-function rescaleEvents(
-  sources: readonly ScoreEvent[],
-  span: Span,
-  ratios: readonly TupletRatio[],
-): MovedEvents {
-  const events: ScoreEvent[] = [];
-  let end = span.start;
-  for (const source of sources) {
-    const duration = scaleDuration(source.duration, ratios);
-    const eventEnd = addFractions(end, getDurationLength(duration));
-    if (compareFractions(eventEnd, span.end) > 0) break;
-    events.push({ ...source, offset: end, duration });
-    end = eventEnd;
-  }
-  return { sources: sources.slice(0, events.length), events, end };
-}
-
-/** Moves the slurs of the moved events with them. */
-function moveSlurEnds(draft: ScoreDraft, address: EventAddress, { sources, events }: MovedEvents): void {
-  draft.updateStaff(address.measureIndex, address, (staff) => {
-    const markers = mapItems(staff.spannerMarkers ?? [], (marker) => {
-      const index = sources.findIndex((source) => areFractionsEqual(source.offset, marker.offset));
-      const isMoved = marker.kind === 'slur' && marker.voiceNumber === address.voiceNumber && index >= 0;
-      return isMoved ? { ...marker, offset: events[index].offset } : marker;
-    });
-    return setField(staff, 'spannerMarkers', markers);
-  });
-}
+const MAX_TUPLET_DEPTH = 3;
+const INNER_TUPLET_MESSAGE = 'Remove the inner tuplet first';
 
 /** Returns the plain events that follow each other without a gap from `address`. */
 function getAdjacentEvents(draft: ScoreDraft, address: EventAddress): ScoreEvent[] {
@@ -87,49 +55,6 @@ function getAdjacentEvents(draft: ScoreDraft, address: EventAddress): ScoreEvent
   return adjacent;
 }
 
-/** Writes a tuplet of `ratio.actual` times `unit` at `address`. `sources` move into it as far as they fit, and rests fill it. */
-function writeTuplet(
-  draft: ScoreDraft,
-  address: EventAddress,
-  ratio: TupletRatio,
-  unit: Duration,
-  sources: readonly ScoreEvent[],
-): void {
-  const { measureIndex, offset } = address;
-  const unitDuration = scaleDuration(unit, [ratio]);
-  const unitLength = getDurationLength(unitDuration);
-  const tuplet: Tuplet = {
-    actual: ratio.actual,
-    normal: ratio.normal,
-    offset,
-    length: scaleFraction(unitLength, ratio.actual),
-  };
-  const span = getTupletSpan(tuplet);
-  if (compareFractions(span.end, getMeasureLength(draft.measures[measureIndex])) > 0) {
-    throw new EditRefusal('This tuplet does not fit in the measure. Choose a shorter note');
-  }
-  const moved = rescaleEvents(sources, span, [ratio]);
-  const rests: ScoreEvent[] = [];
-  let restsStart = span.end;
-  while (compareFractions(subtractFractions(restsStart, unitLength), moved.end) >= 0) {
-    restsStart = subtractFractions(restsStart, unitLength);
-    rests.unshift(createRest(unitDuration, restsStart));
-  }
-  const events = [
-    ...moved.events,
-    ...createFillRests({ start: moved.end, end: restsStart }, [ratio]),
-    ...rests,
-  ];
-  const lastSource = moved.sources.at(-1);
-  const lastMoved = lastSource && findEventAt(draft.measures, { ...address, offset: lastSource.offset });
-  if (lastMoved) {
-    const end = getEndPosition(draft.measures, lastMoved).offset;
-    replaceSpan(draft, address, { measureIndex, start: offset, end, events: [] });
-  }
-  replaceSpan(draft, address, { measureIndex, ...span, events, tuplets: [tuplet] });
-  moveSlurEnds(draft, address, moved);
-}
-
 /** Returns the selection on the event at `address` after its length changed. */
 function reselect(draft: ScoreDraft, selection: Selection, address: EventAddress): Selection {
   const located = selection.kind === 'entry' && findEventAt(draft.measures, address);
@@ -141,7 +66,7 @@ function getTupletNotes(score: Score, address: EventAddress, tuplet: Tuplet): Sc
   const { events = [], tuplets = [] } = findVoice(score.measures[address.measureIndex], address) ?? {};
   const span = getTupletSpan(tuplet);
   if (tuplets.slice(tuplets.indexOf(tuplet) + 1).some((other) => isSpanInside(getTupletSpan(other), span))) {
-    throw new EditRefusal('Remove the inner tuplet first');
+    throw new EditRefusal(INNER_TUPLET_MESSAGE);
   }
   const members = events.filter((event) => isInSpan(event.offset, span));
   return members.slice(0, members.map(hasNotes).lastIndexOf(true) + 1);
@@ -172,28 +97,66 @@ export function removeTuplet(score: Score, selection: Selection): Edit {
   const start = { ...address, offset: span.start };
   const edit = editScore(score, selection, (draft) => {
     replaceSpan(draft, address, { measureIndex, ...span, events: moved.events, enclosingTuplets });
-    moveSlurEnds(draft, address, moved);
+    moveAttachedMarks(draft, address, moved.moves);
     return notes.length === 1 ? reselect(draft, selection, start) : createCursor(start);
   });
   return sources === notes ? edit : { ...edit, message: 'The notes were shortened to fit' };
+}
+
+/** Returns the note value of a tuplet of `ratio` that lasts `length` inside `enclosingTuplets`, if there is one. */
+function findDivision(
+  length: Fraction,
+  ratio: TupletRatio,
+  enclosingTuplets: readonly Tuplet[] = [],
+): Duration | undefined {
+  const { actual, normal } = multiplyRatios(enclosingTuplets);
+  return findPlainDuration(scaleFraction(length, actual, normal * ratio.normal));
+}
+
+/** Returns the span of a range that covers only a part of the innermost tuplet at its start. */
+function findPartialTupletSpan(score: Score, selection: Selection): Span | undefined {
+  if (selection.kind !== 'range' || selection.end.measureIndex !== selection.address.measureIndex)
+    return undefined;
+  const span = { start: selection.address.offset, end: selection.end.offset };
+  const tuplet = findTupletsAt(score.measures, selection.address).at(-1);
+  const tupletSpan = tuplet && getTupletSpan(tuplet);
+  return tupletSpan && isSpanInside(span, tupletSpan) && !isSpanInside(tupletSpan, span) ? span : undefined;
+}
+
+/** Divides the selected notes of a tuplet by `ratio`, as a tuplet inside it. */
+export function nestTuplet(score: Score, selection: Selection, ratio: TupletRatio): Edit {
+  const range = convertToRange(score, selection);
+  const span = findPartialTupletSpan(score, range);
+  if (!span) throw new EditRefusal('Select a note inside a tuplet first');
+  const address = snapAddress(score.measures, range.address);
+  const enclosingTuplets = findTupletsAt(score.measures, address);
+  if (enclosingTuplets.length >= MAX_TUPLET_DEPTH)
+    throw new EditRefusal(`Tuplets nest up to ${MAX_TUPLET_DEPTH} deep`);
+  const { events = [] } = findVoice(score.measures[address.measureIndex], address) ?? {};
+  const sources = events.filter(({ offset }) => isInSpan(offset, { start: address.offset, end: span.end }));
+  const isInInnerTuplet = ({ offset }: ScoreEvent) =>
+    findTupletsAt(score.measures, { ...address, offset }).length > enclosingTuplets.length;
+  if (sources.some(isInInnerTuplet)) throw new EditRefusal(INNER_TUPLET_MESSAGE);
+  const length = sources.map((event) => getDurationLength(event.duration)).reduce(addFractions);
+  const unit = findDivision(length, ratio, enclosingTuplets);
+  if (!unit) throw new EditRefusal('These notes cannot be divided that way');
+  return editScore(score, selection, (draft) => {
+    writeTuplet(draft, address, { ratio, unit, sources, enclosingTuplets });
+    return reselect(draft, selection, address);
+  });
 }
 
 /** Divides the time of `tuplet` by another `ratio`, with one of its notes on each division. */
 function redivideTuplet(score: Score, selection: Selection, tuplet: Tuplet, ratio: TupletRatio): Edit {
   const start = { ...selection.address, offset: tuplet.offset };
   const notes = getTupletNotes(score, start, tuplet);
-  const unit = findPlainDuration(scaleFraction(tuplet.length, 1, ratio.normal));
-  if (!unit || findTupletsAt(score.measures, start).length > 1)
-    throw new EditRefusal('Remove this tuplet first');
+  const enclosingTuplets = findTupletsAt(score.measures, start).slice(0, -1);
+  const unit = findDivision(tuplet.length, ratio, enclosingTuplets);
+  if (!unit) throw new EditRefusal('Remove this tuplet first');
   if (notes.length > ratio.actual) throw new EditRefusal(`This tuplet has more than ${ratio.actual} notes`);
   return editScore(score, selection, (draft) => {
-    writeTuplet(
-      draft,
-      start,
-      ratio,
-      unit,
-      notes.map((event) => ({ ...event, duration: unit })),
-    );
+    const sources = notes.map((event) => ({ ...event, duration: unit }));
+    writeTuplet(draft, start, { ratio, unit, sources, enclosingTuplets });
     return notes.length === 1 ? reselect(draft, selection, start) : createCursor(start);
   });
 }
@@ -208,7 +171,7 @@ function isTupletForNextNote(score: Score, selection: Selection, inputDuration: 
       selection.caret.measureIndex === selection.address.measureIndex,
   );
   if (event?.duration.tuplet) return !isTupletOpen;
-  return event?.duration.base !== inputDuration.base || event.duration.dots !== inputDuration.dots;
+  return !event || !areNoteValuesEqual(event.duration, inputDuration);
 }
 
 /** Returns the tuplet that a tap on a Palette tuplet would remove or replace. */
@@ -217,7 +180,8 @@ export function findSelectedTuplet(
   selection: Selection,
   inputDuration: Duration,
 ): Tuplet | undefined {
-  if (isTupletForNextNote(score, selection, inputDuration)) return undefined;
+  if (isTupletForNextNote(score, selection, inputDuration) || findPartialTupletSpan(score, selection))
+    return undefined;
   return findTupletsAt(score.measures, selection.address).at(-1);
 }
 
@@ -232,8 +196,22 @@ function findRangeUnit(range: RangeSelection, ratio: TupletRatio): Duration | un
 }
 
 /**
+ * Returns the note value of a tuplet that starts with a note of `duration`. That is its own value, but a duplet
+ * divides a dotted note, and so does any tuplet that would last longer than `availableLength`.
+ */
+function chooseUnit(duration: Duration, ratio: TupletRatio, availableLength: Fraction): Duration {
+  const division = findDivision(getDurationLength(duration), ratio);
+  if (duration.dots > 0 && division?.dots === 0) return division;
+  // Three dotted notes in the time of two need no tuplet, so the dot belongs to the rhythm inside it.
+  const unit = ratio.actual % 3 === 0 ? { base: duration.base, dots: 0 } : duration;
+  const isTooLong =
+    compareFractions(scaleFraction(getDurationLength(unit), ratio.normal), availableLength) > 0;
+  return isTooLong && division ? division : unit;
+}
+
+/**
  * Starts a tuplet whose first note is the selected one, or an empty one of `inputDuration` on a rest.
- * Removes a tuplet of the same ratio, and replaces one of another.
+ * Removes a tuplet of the same ratio, and replaces one of another. A range inside a tuplet gets a nested one.
  */
 export function toggleTuplet(
   score: Score,
@@ -241,10 +219,13 @@ export function toggleTuplet(
   ratio: TupletRatio,
   inputDuration: Duration,
 ): Edit {
-  const isValid = [ratio.actual, ratio.normal].every((count) => count >= 1 && count <= MAX_TUPLET_NUMBER);
+  const isValid = [ratio.actual, ratio.normal].every((count) =>
+    isIntegerInRange(count, 1, MAX_TUPLET_NUMBER),
+  );
   if (!isValid || ratio.actual === ratio.normal) {
     throw new EditRefusal(`Choose two different numbers up to ${MAX_TUPLET_NUMBER}`);
   }
+  if (findPartialTupletSpan(score, selection)) return nestTuplet(score, selection, ratio);
   const present = findSelectedTuplet(score, selection, inputDuration);
   if (present) {
     const isSameRatio = present.actual === ratio.actual && present.normal === ratio.normal;
@@ -256,8 +237,13 @@ export function toggleTuplet(
     if (findTupletsAt(draft.measures, address).length > 0) throw new EditRefusal('A tuplet already follows');
     const first = isForNextNote ? undefined : findEventAt(draft.measures, address)?.event;
     const noteDuration = first && hasNotes(first) ? first.duration : inputDuration;
-    const unit = (selection.kind === 'range' && findRangeUnit(selection, ratio)) || noteDuration;
-    writeTuplet(draft, address, ratio, unit, getAdjacentEvents(draft, address));
+    const availableLength = subtractFractions(
+      getMeasureLength(draft.measures[address.measureIndex]),
+      address.offset,
+    );
+    const rangeUnit = selection.kind === 'range' ? findRangeUnit(selection, ratio) : undefined;
+    const unit = rangeUnit ?? chooseUnit(noteDuration, ratio, availableLength);
+    writeTuplet(draft, address, { ratio, unit, sources: getAdjacentEvents(draft, address) });
     return isForNextNote ? createCursor(address) : reselect(draft, selection, address);
   });
 }

@@ -1,4 +1,5 @@
 import { applyCommand, catchRefusal, type Command, type EditState } from '@/src/editing/command';
+import { areNoteValuesEqual } from '@/src/editing/notes';
 import { findSelectedNote } from '@/src/editing/selectedEvents';
 import { createTextEntry } from '@/src/editing/textEntry';
 import { getValidSelection } from '@/src/editing/validSelection';
@@ -16,7 +17,7 @@ function getShownDuration(data: EditorData, { score, selection }: EditState): Du
   const event = selection.kind === 'cursor' ? findSelectedNote(score, selection)?.event : undefined;
   if (!event || data.textEntry) return data.duration;
   const { base, dots } = event.duration;
-  return base === data.duration.base && dots === data.duration.dots ? data.duration : { base, dots };
+  return areNoteValuesEqual(event.duration, data.duration) ? data.duration : { base, dots };
 }
 
 /** Returns the fields that show `state`, with a view and a selection that exist in its score. */

@@ -5,6 +5,7 @@ import {
   createOpeningTextEntry,
   findTextEntryError,
   moveTextSelection,
+  revertSmartPunctuation,
   writeTextEntry,
 } from '@/src/editing/textEntry';
 import { comparePositions } from '@/src/score/measure';
@@ -47,7 +48,8 @@ export const createTextEntryActions: EditorSlice<TextEntryActions> = (set, get) 
     changeTextEntry(changes) {
       const { textEntry: previous, view, runGestureCommand } = get();
       if (!previous) return;
-      const textEntry = { ...previous, ...changes };
+      const text = revertSmartPunctuation(previous, changes.text ?? previous.text);
+      const textEntry = { ...previous, ...changes, text };
       if (
         !runGestureCommand(TYPING_GESTURE_ID, writeTextEntry, textEntry, previous.text, view.isConcertPitch)
       )

@@ -23,12 +23,15 @@ import {
 } from '@/src/editing/commands/noteMarks';
 import { addInterval } from '@/src/editing/commands/pitch';
 import { isSlurActive, isTieActive, toggleSlur, toggleTie } from '@/src/editing/commands/ties';
-import { findSelectedTuplet, toggleTuplet } from '@/src/editing/commands/tuplets';
+import { findSelectedTuplet, nestTuplet, toggleTuplet } from '@/src/editing/commands/tuplets';
 import { ARTICULATION_NAMES, ORNAMENT_NAMES, SPANNER_NAMES } from '@/src/editing/markNames';
+import { findTupletsAt } from '@/src/editing/voiceSpans';
 import type { MusicGlyphName } from '@/src/engraving/fonts/musicGlyphs.generated';
 import type { Articulation, Ornament, TupletRatio } from '@/src/score/types';
 
 import { createAction, createToggle, type PaletteItem } from '../paletteItem';
+
+const TRIPLET: TupletRatio = { actual: 3, normal: 2 };
 
 function createDynamicItem(label: string, value: string, glyph: MusicGlyphName): PaletteItem {
   return {
@@ -197,11 +200,19 @@ export const LINE_ITEMS: readonly PaletteItem[] = [
 ];
 
 export const TUPLET_ITEMS: readonly PaletteItem[] = [
-  createTupletItem('Triplet', { actual: 3, normal: 2 }),
+  createTupletItem('Triplet', TRIPLET),
   createTupletItem('Duplet', { actual: 2, normal: 3 }),
   createTupletItem('Quintuplet', { actual: 5, normal: 4 }),
   createTupletItem('Sextuplet', { actual: 6, normal: 4 }),
   createTupletItem('Septuplet', { actual: 7, normal: 4 }),
+  {
+    label: 'Nested triplet',
+    caption: 'Nested',
+    icon: { text: '[3:2]' },
+    ...createAction(nestTuplet, TRIPLET),
+    hint: 'Divides the selected note of a tuplet into three',
+    isEnabled: ({ score, selection }) => findTupletsAt(score.measures, selection.address).length > 0,
+  },
 ];
 
 export const CHORD_ITEMS: readonly PaletteItem[] = [

@@ -140,11 +140,37 @@ describe('durations', () => {
     expect(getMusic()).toBe('C4/2 r/2');
   });
 
+  it('keeps the following notes through a full cycle of dots', async () => {
+    const { editor, getMusic } = await openMusic('C4/4 D4/8 E4 F4/2');
+    for (let count = 0; count < 3; count++) editor.cycleDots();
+    expect(getMusic()).toBe('C4/4 D4/8 E4/8 F4/2');
+  });
+
+  it('leaves no piece behind when a note that was lengthened past the barline is shortened', async () => {
+    const { editor, getEditState, getMusic } = await openMusic('C4/2. D4/4|E4/1');
+    editor.select(createCursor(getAddress(getEditState().score, 0, '3/4')));
+    editor.chooseDuration('half');
+    editor.chooseDuration('eighth');
+    expect(getMusic()).toBe('C4/2. D4/8 r/8 | E4/1');
+  });
+
   it('replaces a tapped note at its own duration', async () => {
     const { editor, getEditState, getMusic } = await openMusic('C4/4 D4/2.');
     editor.select(createCursor(getAddress(getEditState().score, 0, '1/4')));
     editor.enterNotes([E4]);
     expect(getMusic()).toBe('C4/4 E4/2.');
+  });
+});
+
+describe('text entry', () => {
+  it.each([
+    ['la ', 'la. ', 'la  '],
+    ['A-', 'A—', 'A--'],
+  ])('undoes the keyboard\'s replacement of a doubled key after "%s"', async (typed, replaced, expected) => {
+    const { editor, getState } = await openMusic('C4/4 D4 E4 F4');
+    editor.startTextEntry({ kind: 'lyric', verse: 1 });
+    for (const text of [typed, replaced]) editor.changeTextEntry({ text });
+    expect(getState().textEntry?.text).toBe(expected);
   });
 });
 

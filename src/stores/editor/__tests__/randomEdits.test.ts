@@ -3,10 +3,12 @@ import fc from 'fast-check';
 import { describeSelection } from '@/src/editing/announcement';
 import { createStartCursor } from '@/src/editing/selection';
 import { getValidSelection } from '@/src/editing/validSelection';
+import { decodeScoreFile, encodeScoreFile } from '@/src/formats/native/scoreFile';
 import { buildScore } from '@/src/score/buildScore';
 import { createFraction } from '@/src/score/fraction';
 import { findInvariantViolations } from '@/src/score/invariants';
 import { FULL_SCORE_VIEW } from '@/src/score/parts';
+import { completeTask } from '@/src/score/task';
 import type { Score } from '@/src/score/types';
 import { arbitraryScore } from '@/testing/arbitraryScore';
 import { arbitraryEdit, createRandomCommand, type RandomEdit } from '@/testing/editing/arbitraryEdit';
@@ -56,13 +58,13 @@ it('holds the invariants after every edit', () => {
   );
 });
 
-it('stores no undefined field', () => {
+it('makes only scores that a score file returns unchanged', () => {
   fc.assert(
     fc.property(arbitraryStart, arbitraryEdits, (start, edits) => {
       startFrom(start);
       edits.forEach(runEdit);
       const { score } = context.getEditState();
-      expect(JSON.parse(JSON.stringify(score))).toStrictEqual(score);
+      expect(completeTask(decodeScoreFile(completeTask(encodeScoreFile(score))))).toStrictEqual(score);
     }),
   );
 });
