@@ -4,6 +4,7 @@ import { createFollowingMeasure } from '@/src/score/measure';
 import type {
   EventAddress,
   Measure,
+  MeasurePart,
   MeasureStaff,
   Score,
   ScoreEvent,
@@ -11,7 +12,6 @@ import type {
   Voice,
   VoiceAddress,
 } from '@/src/score/types';
-import { updateStaff } from '@/src/score/update';
 import { EditRefusal } from './command';
 import { mapItems, setField } from './fields';
 
@@ -25,13 +25,10 @@ export function mapStaffEvents(
   staff: MeasureStaff,
   update: (event: ScoreEvent, voice: Voice) => ScoreEvent,
 ): MeasureStaff {
-  const voices = mapItems(staff.voices, (voice) =>
-    setField(
-      voice,
-      'events',
-      mapItems(voice.events, (event) => update(event, voice)),
-    ),
-  );
+  const voices = mapItems(staff.voices, (voice) => {
+    const events = mapItems(voice.events, (event) => update(event, voice));
+    return events === voice.events ? voice : { ...voice, events };
+  });
   return voices === staff.voices ? staff : { ...staff, voices };
 }
 
@@ -43,6 +40,7 @@ export class ScoreDraft {
   readonly measures: Measure[];
   readonly changedPartIds = new Map<number, Set<string>>();
   isChanged = false;
+  private readonly copiedParts = new Set<Measure['parts']>();
 
   constructor(readonly original: Score) {
     this.measures = original.measures.slice();
@@ -61,9 +59,14 @@ export class ScoreDraft {
     address: StaffAddress,
     update: (staff: MeasureStaff) => MeasureStaff,
   ): void {
-    const previous = this.measures[measureIndex];
-    this.updateMeasure(measureIndex, (measure) => updateStaff(measure, address, update));
-    if (this.measures[measureIndex] !== previous) this.recordChange(measureIndex, address.partId);
+    const { partId, staffIndex } = address;
+    const measurePart = this.measures[measureIndex].parts[partId];
+    const staff = update(measurePart.staves[staffIndex]);
+    if (staff === measurePart.staves[staffIndex]) return;
+    const staves = measurePart.staves.slice();
+    staves[staffIndex] = staff;
+    this.getWritableParts(measureIndex)[partId] = { ...measurePart, staves };
+    this.recordChange(measureIndex, partId);
   }
 
   /** `update` receives a voice without events when there is none, and can return one to remove it. */
@@ -113,6 +116,16 @@ export class ScoreDraft {
     for (let index = Math.max(startIndex - 1, 0); index <= lastIndex; index++) {
       for (const part of this.original.parts) this.recordChange(index, part.id);
     }
+  }
+
+  /** Copies the parts of a measure on its first change only. A copy for each staff is quadratic in the part count. */
+  private getWritableParts(measureIndex: number): Record<string, MeasurePart> {
+    const { parts } = this.measures[measureIndex];
+    if (this.copiedParts.has(parts)) return parts;
+    const copy = { ...parts };
+    this.copiedParts.add(copy);
+    this.updateMeasure(measureIndex, (measure) => ({ ...measure, parts: copy }));
+    return copy;
   }
 
   private shiftChanges(startIndex: number, removedCount: number, shift: number): void {

@@ -1,4 +1,5 @@
 /** A passage is music without its barlines: offsets count from its start. Copy, paste and re-barring share it. */
+import { getDurationLength } from '@/src/score/duration';
 import {
   addFractions,
   areFractionsEqual,
@@ -6,7 +7,7 @@ import {
   subtractFractions,
   ZERO,
 } from '@/src/score/fraction';
-import { getEventLength, getMeasureLength, getStaff } from '@/src/score/measure';
+import { findVoice, getEventLength, getMeasureLength, getStaff } from '@/src/score/measure';
 import type {
   Fraction,
   Measure,
@@ -138,9 +139,13 @@ function readVoice(voice: Voice, measure: Measure, span: TimelineMeasure, passag
     if (!isSpanInside(tupletSpan, span)) throw new EditRefusal('Select the whole tuplet');
     passage.tuplets.push({ ...tuplet, offset: addFractions(tuplet.offset, span.shift) });
   }
+  const isWholeMeasure = span.start.numerator === 0 && areFractionsEqual(span.end, getMeasureLength(measure));
   for (const event of voice.events) {
-    if (!isInSpan(event.offset, span)) continue;
-    const length = getEarlier(getEventLength(event, measure), subtractFractions(span.end, event.offset));
+    let length = getEventLength(event, measure);
+    if (!isWholeMeasure) {
+      if (!isInSpan(event.offset, span)) continue;
+      length = getEarlier(length, subtractFractions(span.end, event.offset));
+    }
     passage.events.push({ offset: addFractions(event.offset, span.shift), length, event });
   }
 }
@@ -177,6 +182,35 @@ export function readPassage(
   return { ...passage, voices: passage.voices.filter((voice) => voice.events.length > 0) };
 }
 
+/** Returns `events` with measure offsets and tied across barlines, in one list for each measure of `timeline`. */
+function distributeEvents(
+  draft: ScoreDraft,
+  timeline: Timeline,
+  events: readonly PassageEvent[],
+): ScoreEvent[][] {
+  const lists = timeline.map((): ScoreEvent[] => []);
+  let index = 0;
+  for (const { offset: passageOffset, length, event } of events) {
+    while (index + 1 < timeline.length && compareFractions(timeline[index + 1].shift, passageOffset) <= 0)
+      index++;
+    const { measureIndex, shift, end } = timeline[index];
+    const offset = subtractFractions(passageOffset, shift);
+    const isWhole =
+      !event.isMeasureRest &&
+      areFractionsEqual(length, getDurationLength(event.duration)) &&
+      compareFractions(addFractions(offset, length), end) <= 0;
+    if (isWhole) {
+      lists[index].push({ ...event, offset });
+      continue;
+    }
+    let listIndex = index;
+    for (const pieces of splitAtBarlines(draft, { measureIndex, offset }, event, length)) {
+      lists[listIndex++].push(...pieces.events);
+    }
+  }
+  return lists;
+}
+
 /** Overwrites one voice with `voice` along `timeline`. Refuses when a barline would cut a tuplet. */
 export function writeVoicePassage(
   draft: ScoreDraft,
@@ -185,24 +219,22 @@ export function writeVoicePassage(
   voice: VoicePassage,
 ): void {
   const tuplets = distributeItems(timeline, voice.tuplets);
-  const events = timeline.map((): ScoreEvent[] => []);
   timeline.forEach((span, index) => {
     if (tuplets[index].some((tuplet) => !isSpanInside(getTupletSpan(tuplet), span))) {
       throw new EditRefusal('A tuplet would cross a barline, so nothing was changed');
     }
   });
-  for (const { offset, length, event } of voice.events) {
-    const index = findTimelineIndex(timeline, offset);
-    const { measureIndex, shift } = timeline[index];
-    const position = { measureIndex, offset: subtractFractions(offset, shift) };
-    splitAtBarlines(draft, position, event, length).forEach((pieces, pieceIndex) =>
-      events[index + pieceIndex].push(...pieces.events),
-    );
-  }
+  const events = distributeEvents(draft, timeline, voice.events);
   const address = { partId: staff.partId, staffIndex: staff.staffIndex, voiceNumber: voice.number };
-  timeline.forEach(({ measureIndex, start, end }, index) =>
-    replaceSpan(draft, address, { measureIndex, start, end, events: events[index], tuplets: tuplets[index] }),
-  );
+  timeline.forEach(({ measureIndex, start, end }, index) => {
+    const content = { events: events[index], tuplets: tuplets[index] };
+    if (findVoice(draft.measures[measureIndex], address)) {
+      replaceSpan(draft, address, { measureIndex, start, end, ...content });
+    } else if (content.events.length > 0) {
+      const added: Voice = { number: voice.number, events: content.events };
+      draft.updateVoice(measureIndex, address, () => setField(added, 'tuplets', content.tuplets));
+    }
+  });
 }
 
 /** Overwrites the voices that `passage` has, and adds its directions and spanner markers. */

@@ -1,19 +1,25 @@
 import { areClefsEqual, getFinalClef } from '@/src/score/clef';
-import { addFractions, areFractionsEqual, convertToNumber, formatFraction, ZERO } from '@/src/score/fraction';
+import {
+  addFractions,
+  areFractionsEqual,
+  convertToNumber,
+  scaleFraction,
+  subtractFractions,
+  ZERO,
+} from '@/src/score/fraction';
 import { createId } from '@/src/score/id';
 import { createFollowingMeasure, getStaff } from '@/src/score/measure';
 import { getTimeSignatureLength } from '@/src/score/meter';
-import { comparePitches } from '@/src/score/pitch';
 import type {
   Clef,
   ClefChange,
   Fraction,
   Measure,
   Score,
-  ScoreEvent,
   StaffAddress,
   TimeSignature,
 } from '@/src/score/types';
+import { removeBarlineSplits } from './barlineSplits';
 import { applyClefChanges } from './commands/clefs';
 import { isAtMeasureStart } from './commands/measureMarks';
 import { checkMeasureCount, ScoreDraft } from './draft';
@@ -23,81 +29,18 @@ import {
   findTimelineIndex,
   getPassageEventsEnd,
   getRangeTimeline,
+  getTimelineLength,
   isLineEnd,
   readPassage,
   shiftOffsets,
   writePassage,
-  type PassageEvent,
-  type StaffPassage,
   type Timeline,
 } from './passage';
 import { findSections, slurAcrossPadding } from './rebarSections';
 import { createMeasureRange, listStaves, type MeasureRange } from './selection';
 
-/** An event with only `offset`, `duration` and `notes`. */
-const PLAIN_EVENT_FIELD_COUNT = 3;
 /** Shorter than any note, in whole notes. A mark at a time needs a measure that goes on past it. */
 const MARK_LENGTH = 1 / 4096;
-
-function hasNoMarks({ isMeasureRest, ...event }: ScoreEvent): boolean {
-  return (
-    Object.keys(event).length === PLAIN_EVENT_FIELD_COUNT && event.notes.every((note) => !note.fingering)
-  );
-}
-
-function canJoin(left: PassageEvent, right: PassageEvent): boolean {
-  const { notes, duration, hasFermata, trailingGraceNotes, tremolo, isHidden, isCue } = left.event;
-  return (
-    notes.length > 0 &&
-    notes.length === right.event.notes.length &&
-    notes.every(
-      (note, index) => note.tieNext && comparePitches(note.pitch, right.event.notes[index].pitch) === 0,
-    ) &&
-    !(
-      duration.tuplet ||
-      right.event.duration.tuplet ||
-      hasFermata ||
-      trailingGraceNotes ||
-      tremolo ||
-      isHidden ||
-      isCue
-    ) &&
-    hasNoMarks(right.event) &&
-    areFractionsEqual(addFractions(left.offset, left.length), right.offset)
-  );
-}
-
-function joinEvents(left: PassageEvent, right: PassageEvent): PassageEvent {
-  const notes = left.event.notes.map((note, index) =>
-    setField(note, 'tieNext', right.event.notes[index].tieNext),
-  );
-  return {
-    offset: left.offset,
-    length: addFractions(left.length, right.length),
-    event: { ...left.event, notes },
-  };
-}
-
-/** Drops plain measure rests and joins the notes that an old barline split, so that changing back restores them. */
-function removeBarlineTraces(passage: StaffPassage, timeline: Timeline): StaffPassage {
-  const joinableOffsets = new Set(timeline.map(({ shift }) => formatFraction(shift)));
-  for (const marker of passage.spannerMarkers) {
-    if (marker.kind === 'slur') joinableOffsets.delete(formatFraction(marker.offset));
-  }
-  const voices = passage.voices.map((voice) => {
-    const events: PassageEvent[] = [];
-    for (const current of voice.events) {
-      if (current.event.isMeasureRest && hasNoMarks(current.event)) continue;
-      const previous = events.at(-1);
-      const isJoined =
-        previous && canJoin(previous, current) && joinableOffsets.has(formatFraction(current.offset));
-      if (isJoined) events[events.length - 1] = joinEvents(previous, current);
-      else events.push(current);
-    }
-    return { ...voice, events };
-  });
-  return { ...passage, voices: voices.filter((voice) => voice.events.length > 0) };
-}
 
 function readClefChanges(
   measures: readonly Measure[],
@@ -120,6 +63,7 @@ function writeClefChanges(
   openingClef: Clef,
   changes: ClefChange[],
 ): void {
+  if (changes.length === 0) return;
   let clef = openingClef;
   distributeItems(timeline, changes).forEach((measureChanges, measureIndex) => {
     draft.updateStaff(measureIndex, address, (staff) =>
@@ -131,8 +75,7 @@ function writeClefChanges(
 
 /** Counts the measures that the content needs, plus one for each old measure that is empty after it. */
 function countNewMeasures(timeline: Timeline, contentEnds: readonly number[], newLength: Fraction): number {
-  const last = timeline[timeline.length - 1];
-  const totalLength = convertToNumber(addFractions(last.shift, last.end));
+  const totalLength = convertToNumber(getTimelineLength(timeline));
   const contentEnd = Math.min(
     contentEnds.reduce((latest, end) => Math.max(latest, end), MARK_LENGTH),
     totalLength,
@@ -169,6 +112,21 @@ function createEmptyMeasures(
   });
 }
 
+/** A short last measure stays short if the upbeat that completed it also completes it in the new meter. */
+function keepShortEnding(measures: Measure[], oldLastMeasure: Measure, oldLength: Fraction): Measure[] {
+  const { irregularLength, timeSignature } = oldLastMeasure;
+  if (!irregularLength) return measures;
+  const last = measures[measures.length - 1];
+  const measureLength = getTimeSignatureLength(last.timeSignature);
+  const upbeatLength = subtractFractions(getTimeSignatureLength(timeSignature), irregularLength);
+  const length = subtractFractions(measureLength, upbeatLength);
+  const isCompleted =
+    upbeatLength.numerator > 0 &&
+    length.numerator > 0 &&
+    areFractionsEqual(addFractions(oldLength, upbeatLength), scaleFraction(measureLength, measures.length));
+  return isCompleted ? [...measures.slice(0, -1), { ...last, irregularLength: length }] : measures;
+}
+
 function getWholeTimeline(score: Score, range: MeasureRange): Timeline {
   return getRangeTimeline(score.measures, createMeasureRange(score, range, listStaves(score)));
 }
@@ -178,7 +136,7 @@ function rebarSection(score: Score, section: MeasureRange, timeSignature: TimeSi
   const staves = listStaves(score);
   const oldTimeline = getWholeTimeline(score, section);
   const passages = staves.map((staff) =>
-    removeBarlineTraces(readPassage(measures, oldTimeline, staff), oldTimeline),
+    removeBarlineSplits(readPassage(measures, oldTimeline, staff), oldTimeline),
   );
   const clefChanges = staves.map((staff) => readClefChanges(measures, oldTimeline, staff));
   const directions = oldTimeline.flatMap(({ measureIndex, shift }) =>
@@ -205,10 +163,12 @@ function rebarSection(score: Score, section: MeasureRange, timeSignature: TimeSi
   checkMeasureCount(count);
 
   const oldMeasures = measures.slice(section.firstIndex, section.lastIndex + 1);
-  const draft = new ScoreDraft({
-    ...score,
-    measures: createEmptyMeasures(oldMeasures, count, timeSignature),
-  });
+  const emptyMeasures = keepShortEnding(
+    createEmptyMeasures(oldMeasures, count, timeSignature),
+    measures[section.lastIndex],
+    getTimelineLength(oldTimeline),
+  );
+  const draft = new ScoreDraft({ ...score, measures: emptyMeasures });
   const timeline = getWholeTimeline(draft.original, { firstIndex: 0, lastIndex: count - 1 });
   staves.forEach((staff, index) => {
     writePassage(draft, timeline, staff, passages[index]);

@@ -1,7 +1,7 @@
 import { areFractionsEqual } from '@/src/score/fraction';
 import { comparePositions } from '@/src/score/measure';
 import { findTieTarget } from '@/src/score/ties';
-import type { Note, ScoreEvent, Voice } from '@/src/score/types';
+import type { MeasureStaff, Note, ScoreEvent, Voice } from '@/src/score/types';
 import { mapStaffEvents, type ScoreDraft } from './draft';
 import { mapItems, setField } from './fields';
 import { listGraceNotes } from './notes';
@@ -18,6 +18,18 @@ function isTied(note: Note): boolean {
   return note.tieNext === true;
 }
 
+function isLinked(event: ScoreEvent): boolean {
+  return event.tremolo !== undefined || event.notes.some(isTied);
+}
+
+function hasLinkedEvents(voice: Voice): boolean {
+  return voice.events.some(isLinked);
+}
+
+function hasSpannerMarkers(staff: MeasureStaff): boolean {
+  return staff.spannerMarkers !== undefined;
+}
+
 function removeUnpairedTremolo(event: ScoreEvent, { events }: Voice): ScoreEvent {
   if (!event.tremolo || event.tremolo.kind === 'single') return event;
   const isStart = event.tremolo.kind === 'start';
@@ -27,8 +39,9 @@ function removeUnpairedTremolo(event: ScoreEvent, { events }: Voice): ScoreEvent
 }
 
 function repairEvents(draft: ScoreDraft, measureIndex: number, partId: string): void {
-  const staffCount = draft.measures[measureIndex].parts[partId].staves.length;
-  for (let staffIndex = 0; staffIndex < staffCount; staffIndex++) {
+  const { staves } = draft.measures[measureIndex].parts[partId];
+  for (let staffIndex = 0; staffIndex < staves.length; staffIndex++) {
+    if (!staves[staffIndex].voices.some(hasLinkedEvents)) continue;
     draft.updateStaff(measureIndex, { partId, staffIndex }, (staff) =>
       mapStaffEvents(staff, (original, voice) => {
         const event = removeUnpairedTremolo(original, voice);
@@ -69,7 +82,7 @@ function reattachSlurEnd(draft: ScoreDraft, end: SpannerEnd): void {
 }
 
 function repairSlurs(draft: ScoreDraft, measureIndex: number, partId: string): void {
-  for (;;) {
+  while (draft.measures[measureIndex].parts[partId].staves.some(hasSpannerMarkers)) {
     const detachedEnd = listSpannerEnds(draft.measures, measureIndex, partId).find((end) =>
       isDetachedSlurEnd(draft, end),
     );
@@ -80,18 +93,13 @@ function repairSlurs(draft: ScoreDraft, measureIndex: number, partId: string): v
 
 /** Restores the invariants that link events to each other, in and before the changed measures of `draft`. */
 export function repairLinks(draft: ScoreDraft): void {
-  const changes = [...draft.changedPartIds].map(([index, partIds]) => [index, [...partIds]] as const);
-  for (const [measureIndex, partIds] of changes) {
+  const changes = new Map([...draft.changedPartIds].map(([index, partIds]) => [index, new Set(partIds)]));
+  changes.forEach((partIds, measureIndex) => {
+    const previousPartIds = changes.get(measureIndex - 1);
     for (const partId of partIds) {
       repairSlurs(draft, measureIndex, partId);
       repairEvents(draft, measureIndex, partId);
+      if (measureIndex > 0 && !previousPartIds?.has(partId)) repairEvents(draft, measureIndex - 1, partId);
     }
-  }
-  const changesByIndex = new Map(changes);
-  for (const [measureIndex, partIds] of changes) {
-    for (const partId of partIds) {
-      const isPreviousRepaired = measureIndex === 0 || changesByIndex.get(measureIndex - 1)?.includes(partId);
-      if (!isPreviousRepaired) repairEvents(draft, measureIndex - 1, partId);
-    }
-  }
+  });
 }

@@ -4,6 +4,7 @@ import { editMusic } from '@/testing/editing/testEditor';
 
 import { toggleClef } from '../commands/clefs';
 import { toggleDynamic } from '../commands/directions';
+import { setMeasureLength } from '../commands/measureLength';
 import { REPEAT_END_MARK, toggleMeasureMark } from '../commands/measureMarks';
 import { createArticulationMark, toggleEventMark } from '../commands/noteMarks';
 import { setTimeSignature, toggleKey, toggleTimeSignature } from '../commands/signatures';
@@ -74,6 +75,15 @@ it('keeps a pickup', () => {
     THREE_FOUR,
   );
   expect(editor.getMusic()).toBe('G3/4 | C4/2. | D4/4 r/4 r/4');
+});
+
+it('keeps the short measure that completes a pickup', () => {
+  const editor = editMusic('G3/4|C4/2 D4/4', { pickupLength: createFraction(1, 4) })
+    .tap(1)
+    .run(setMeasureLength, createFraction(3, 4));
+  expect(editor.tap(0).run(setTimeSignature, { numerator: 2, denominator: 4 }).getMusic()).toBe(
+    'G3/4 | C4/2 | D4/4',
+  );
 });
 
 it('moves a dynamic with its note', () => {

@@ -41,20 +41,28 @@ function createEventTransposer(interval: Interval, fretboard: Fretboard | undefi
   return (event: ScoreEvent) => mapEventNotes(event, transposeNote);
 }
 
+function transposeChordSymbols(
+  staff: MeasureStaff,
+  interval: Interval,
+  span: Span | undefined,
+): MeasureStaff {
+  if (!staff.directions) return staff;
+  const directions = mapItems(staff.directions, (direction) =>
+    direction.kind === 'chordSymbol' && (!span || isInSpan(direction.offset, span))
+      ? { ...direction, symbol: transposeChordSymbol(direction.symbol, interval) }
+      : direction,
+  );
+  return setField(staff, 'directions', directions);
+}
+
+/** Without `span` it transposes the whole measure. */
 type StaffTransposer = (staff: MeasureStaff, span?: Span) => MeasureStaff;
 
 function createStaffTransposer(interval: Interval, part: Part): StaffTransposer {
   const transposeEvent = createEventTransposer(interval, part.fretboard);
   return (staff, span) => {
-    const directions =
-      staff.directions &&
-      mapItems(staff.directions, (direction) =>
-        direction.kind === 'chordSymbol' && (!span || isInSpan(direction.offset, span))
-          ? { ...direction, symbol: transposeChordSymbol(direction.symbol, interval) }
-          : direction,
-      );
-    const withChords = setField(staff, 'directions', directions);
-    if (part.staffType === 'percussion') return withChords;
+    const withChords = transposeChordSymbols(staff, interval, span);
+    if (part.staffType === 'percussion' || staff.voices.length === 0) return withChords;
     return mapStaffEvents(
       withChords,
       span ? (event) => (isInSpan(event.offset, span) ? transposeEvent(event) : event) : transposeEvent,

@@ -34,8 +34,6 @@ export interface HistoryState {
   saveNamedVersion(scoreId: string, label: string): Promise<void>;
 }
 
-export type HistoryStore = ReturnType<typeof createHistoryStore>;
-
 export function createHistoryStore(repository: ScoreRepository, autosave: Autosave) {
   const store = createStore<HistoryState>(() => ({
     revision: 0,
