@@ -3,6 +3,7 @@ import { comparePitches } from '@/src/score/pitch';
 import type { ScoreEvent } from '@/src/score/types';
 import { setField } from './fields';
 import type { PassageEvent, StaffPassage, Timeline } from './passage';
+import { isFullyTied } from './traversal';
 
 const PLAIN_EVENT_FIELDS = ['offset', 'duration', 'notes', 'isMeasureRest'];
 
@@ -28,11 +29,9 @@ function canExtend({
 function canJoin(left: PassageEvent, right: PassageEvent): boolean {
   const { notes } = left.event;
   return (
-    notes[0]?.tieNext === true &&
+    isFullyTied(left.event) &&
     notes.length === right.event.notes.length &&
-    notes.every(
-      (note, index) => note.tieNext && comparePitches(note.pitch, right.event.notes[index].pitch) === 0,
-    ) &&
+    notes.every((note, index) => comparePitches(note.pitch, right.event.notes[index].pitch) === 0) &&
     canExtend(left.event) &&
     !right.event.duration.tuplet &&
     hasNoMarks(right.event) &&

@@ -69,6 +69,15 @@ export function createCursor(address: EventAddress, noteIndex?: number): CursorS
   return noteIndex === undefined ? { kind: 'cursor', address } : { kind: 'cursor', address, noteIndex };
 }
 
+export function areAddressesEqual(left: EventAddress, right: EventAddress): boolean {
+  return (
+    left.partId === right.partId &&
+    left.staffIndex === right.staffIndex &&
+    left.voiceNumber === right.voiceNumber &&
+    comparePositions(left, right) === 0
+  );
+}
+
 export function moveAddress(address: EventAddress, { measureIndex, offset }: ScorePosition): EventAddress {
   const { partId, staffIndex, voiceNumber } = address;
   return { partId, staffIndex, voiceNumber, measureIndex, offset };
@@ -120,6 +129,10 @@ export function getSelectedMeasures(selection: Selection): MeasureRange {
 
 export function getSelectedNoteIndex(selection: Selection): number | undefined {
   return selection.kind === 'cursor' || selection.kind === 'entry' ? selection.noteIndex : undefined;
+}
+
+export function hasPendingLink(selection: Selection): boolean {
+  return selection.kind === 'entry' && selection.pendingLink !== undefined;
 }
 
 export function isInRange(position: ScorePosition, range: RangeSelection): boolean {

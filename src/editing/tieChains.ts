@@ -3,9 +3,17 @@ import { findTieTarget } from '@/src/score/ties';
 import type { EventAddress, Note, Score } from '@/src/score/types';
 import type { ScoreDraft } from './draft';
 import { mapChordNotes } from './notes';
-import { getSelectedEvents } from './selectedEvents';
-import { getMeasureEnd, isInRange, moveAddress, type RangeSelection } from './selection';
-import { findEqualNote, findEventEndingAt, type LocatedEvent } from './traversal';
+import { getSelectedEvents, getSelectedPieces } from './selectedEvents';
+import { getMeasureEnd, isInRange, moveAddress, type RangeSelection, type Selection } from './selection';
+import {
+  crossBarline,
+  findEqualNote,
+  findEventAt,
+  findEventEndingAt,
+  getEndPosition,
+  isFullyTied,
+  type LocatedEvent,
+} from './traversal';
 
 export interface LocatedNote {
   readonly address: EventAddress;
@@ -40,6 +48,18 @@ function listTiedPredecessors(score: Score, located: LocatedEvent, note: Note): 
 /** Returns the other notes that ties join to `note`, before and after it. */
 export function listTiedNotes(score: Score, located: LocatedEvent, note: Note): LocatedNote[] {
   return [...listTiedPredecessors(score, located, note), ...listTiedSuccessors(score, located, note)];
+}
+
+/** Returns the pieces of the selected event, and the following events that hold all of its notes through ties. */
+export function listTiedPieces(score: Score, selection: Selection): LocatedEvent[] {
+  const pieces = getSelectedPieces(score, selection);
+  for (let last = pieces.at(-1); last && isFullyTied(last.event); last = pieces.at(-1)) {
+    const nextPosition = crossBarline(score.measures, getEndPosition(score.measures, last));
+    const next = findEventAt(score.measures, moveAddress(last.address, nextPosition));
+    if (!next || next.event.notes.length !== last.event.notes.length) break;
+    pieces.push(next);
+  }
+  return pieces;
 }
 
 /** Returns the notes before and after `range` that ties join to notes in it. */

@@ -26,6 +26,10 @@ export function hasNotes(event: ScoreEvent): boolean {
   return event.notes.length > 0;
 }
 
+export function isFullyTied(event: ScoreEvent): boolean {
+  return hasNotes(event) && event.notes.every((note) => note.tieNext);
+}
+
 /** Returns the stored event that is in progress at `address`. */
 export function findEventAt(measures: Measures, address: EventAddress): LocatedEvent | undefined {
   const measure = measures[address.measureIndex];

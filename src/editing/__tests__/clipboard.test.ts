@@ -1,6 +1,7 @@
 import { buildScore } from '@/src/score/buildScore';
 import { editMusic, TestEditor } from '@/testing/editing/testEditor';
 
+import { getChordText, typeChordSymbols } from '../commands/chordSymbols';
 import { copySelection, paste } from '../commands/clipboard';
 import { toggleDynamic } from '../commands/directions';
 import { toggleSlur } from '../commands/ties';
@@ -62,6 +63,14 @@ it('replaces the dynamics of the target', () => {
   const editor = editMusic('C4/1|D4/1').tap(1).run(toggleDynamic, 'f').tap(0).run(toggleDynamic, 'p');
   const clipboard = copyFrom(editor);
   expect(editor.tap(1).run(paste, clipboard).getStaff(1).directions).toMatchObject([{ value: 'p' }]);
+});
+
+it('keeps the chord symbols over a pasted melody that has none', () => {
+  const editor = editMusic('C4/1|D4/1');
+  const clipboard = copyFrom(editor);
+  const start = editor.tap(1).selection.address;
+  editor.run(typeChordSymbols, { start, text: 'G7', previousText: '', isConcertPitch: true });
+  expect(getChordText(editor.run(paste, clipboard).score, start, true)).toBe('G7');
 });
 
 it('says when some staves do not fit', () => {

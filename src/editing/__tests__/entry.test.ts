@@ -145,6 +145,17 @@ describe('chords', () => {
     expect(editor.getMusic()).toBe('C4~+E4~/2. | C4+E4/4 r/4 r/4');
   });
 
+  it('adds the note to every tied piece of a tapped note', () => {
+    expect(editMusic('C4~/1|C4/1').run(toggleChordNote, createKeyInput('E4'), QUARTER).getMusic()).toBe(
+      'C4~+E4~/1 | C4+E4/1',
+    );
+  });
+
+  it('takes the note out of every tied piece of a tapped chord', () => {
+    const editor = editMusic('C4~+E4~/1|C4+E4/1').run(toggleChordNote, createKeyInput('E4'), QUARTER);
+    expect(editor.getMusic()).toBe('C4~/1 | C4/1');
+  });
+
   it('starts the next chord after Next, also at the end of the score', () => {
     const editor = editMusic('')
       .enter('C4/1')

@@ -59,6 +59,12 @@ describe('inserting and deleting', () => {
     expect(getOpeningTempoBpm(editor.score)).toBe(90);
   });
 
+  it('moves a tempo change from a deleted measure to the next', () => {
+    const editor = editMusic('||').tap(1);
+    editor.run(setTempo, editor.selection.address, { text: '', bpm: 90 }).run(deleteMeasures);
+    expect(editor.score.measures[1].directions).toMatchObject([{ metronome: { bpm: 90 } }]);
+  });
+
   it('leaves one empty measure when every measure is deleted', () => {
     expect(editMusic('C4/1|D4/1').extendTo(1).run(deleteMeasures).getMusic()).toBe('r/1');
   });

@@ -64,6 +64,10 @@ describe('pitch changes', () => {
     );
   });
 
+  it('adds a third to every tied piece of a note', () => {
+    expect(editMusic('C4~/1|C4/1').run(addInterval, 2).getMusic()).toBe('C4~+E4~/1 | C4+E4/1');
+  });
+
   it('keeps the chosen string when the pitch changes', () => {
     expect(enterFret(5, 5).run(movePitch, 'semitone', 1).getEvent(0)?.notes[0]).toMatchObject({
       string: 5,

@@ -77,6 +77,11 @@ it('keeps a pickup', () => {
   expect(editor.getMusic()).toBe('G3/4 | C4/2. | D4/4 r/4 r/4');
 });
 
+it('changes a pickup together with the first full measure', () => {
+  const editor = editMusic('G3/4|C4/2.', { pickupLength: createFraction(1, 4) }).tap(1);
+  expect(editor.run(setTimeSignature, THREE_FOUR).score.measures[0].timeSignature).toEqual(THREE_FOUR);
+});
+
 it('keeps the short measure that completes a pickup', () => {
   const editor = editMusic('G3/4|C4/2 D4/4', { pickupLength: createFraction(1, 4) })
     .tap(1)

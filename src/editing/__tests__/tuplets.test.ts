@@ -2,7 +2,7 @@ import { editMusic, parseDuration } from '@/testing/editing/testEditor';
 
 import { deleteSelection } from '../commands/deletion';
 import { toggleDynamic } from '../commands/directions';
-import { toggleSlur } from '../commands/ties';
+import { toggleSlur, toggleTie } from '../commands/ties';
 import { nestTuplet, toggleTuplet } from '../commands/tuplets';
 
 const TRIPLET = { actual: 3, normal: 2 };
@@ -30,6 +30,11 @@ it('starts after the note just entered when another duration was chosen', () => 
 it('starts a second triplet after a finished one', () => {
   const editor = editMusic('', TWO_FOUR).run(toggleTuplet, TRIPLET, EIGHTH).enter('C4/8 D4/8 E4/8');
   expect(editor.run(toggleTuplet, TRIPLET, EIGHTH).getMusic()).toBe('C4/8t D4/8t E4/8t r/8t r/8t r/8t');
+});
+
+it('ties the note just entered into the next triplet', () => {
+  const editor = editMusic('', TWO_FOUR).enter('C4/4').run(toggleTie).run(toggleTuplet, TRIPLET, EIGHTH);
+  expect(editor.enter('C4/8').getMusic()).toBe('C4~/4 C4/8t r/8t r/8t');
 });
 
 it('draws the following notes into the triplet', () => {

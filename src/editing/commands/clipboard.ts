@@ -150,12 +150,15 @@ export function paste(
     const end = preparePassageEnd(draft, address, clipboard.length);
     const range: RangeSelection = { kind: 'range', address, end, staves: targets };
     const timeline = getRangeTimeline(draft.measures, range);
-    // A second voice shares the staff's dynamics and text, so only the kinds that it brings are replaced.
-    const pastedKinds = new Set<string>(staves[0].directions.map((direction) => direction.kind));
+    // Chord symbols, and the marks that a second voice shares, are replaced only if the clipboard has their kind.
+    const pastedKinds = new Set<string>(
+      staves.flatMap(({ directions }) => directions.map(({ kind }) => kind)),
+    );
+    const isSecondVoice = isSingleVoice && address.voiceNumber > 1;
     clearRangeMarks(
       draft,
       range,
-      (kind) => !isSingleVoice || address.voiceNumber === 1 || pastedKinds.has(kind),
+      (kind) => pastedKinds.has(kind) || (!isSecondVoice && kind !== 'chordSymbol'),
     );
     staves.forEach((copied, index) => {
       if (!isSingleVoice) clearOtherVoices(draft, timeline, targets[index], copied);

@@ -14,10 +14,11 @@ import {
   getSelectedGraceIndex,
   getSelectedNotes,
   getSelectedPieces,
+  requireSelectedNote,
 } from '../selectedEvents';
-import { createCursor, moveAddress, type EntrySelection, type Selection } from '../selection';
+import { createCursor, hasPendingLink, moveAddress, type EntrySelection, type Selection } from '../selection';
 import { addSpanner } from '../spannerEnds';
-import { listTiedSuccessors, replaceNote } from '../tieChains';
+import { listTiedPieces, listTiedSuccessors, replaceNote } from '../tieChains';
 import {
   crossBarline,
   findEqualNote,
@@ -117,7 +118,7 @@ function correctTiedSuccessors(
   }
 }
 
-/** Enters one note or chord of `duration`. A replaced note hands on its lyrics and marks. */
+/** Enters one note or chord of `duration`. It keeps the lyrics and marks of a replaced note. */
 export function enterNotes(
   score: Score,
   selection: Selection,
@@ -153,10 +154,9 @@ export function enterRest(score: Score, selection: Selection, duration: Duration
   });
 }
 
-/** Returns the chord that a further note joins. A selected grace note and a waiting tie or slur need a new note. */
+/** Returns the chord that a further note joins. A selected grace note and a pending tie or slur need a new note. */
 function findExtendedChord(score: Score, selection: Selection): LocatedEvent | undefined {
-  const isLinkPending = selection.kind === 'entry' && selection.pendingLink !== undefined;
-  return isLinkPending || getSelectedGraceIndex(selection) !== undefined
+  return hasPendingLink(selection) || getSelectedGraceIndex(selection) !== undefined
     ? undefined
     : findSelectedNote(score, selection);
 }
@@ -173,7 +173,7 @@ export function addChordNotes(
   return editScore(score, selection, (draft) => {
     const part = getPart(score, located.address.partId);
     const notes = createNotes(draft, located.address, inputs);
-    getSelectedPieces(score, selection).forEach(({ address }, index, pieces) => {
+    listTiedPieces(score, selection).forEach(({ address }, index, pieces) => {
       const pieceNotes = notes.map((note) => setField(note, 'tieNext', index < pieces.length - 1));
       draft.updateEvent(address, (event) => ({
         ...event,
@@ -190,9 +190,11 @@ export function addChordNotes(
 
 /** Removes the notes that sound like `note` from the selected chord, and the chord itself with its last note. */
 export function removeChordNote(score: Score, selection: Selection, note: Note): Edit {
+  const isChord = requireSelectedNote(score, selection).event.notes.length > 1;
+  const pieces = isChord ? listTiedPieces(score, selection) : getSelectedPieces(score, selection);
   return editScore(score, selection, (draft) => {
     let isErased = false;
-    for (const { address, event } of getSelectedPieces(score, selection)) {
+    for (const { address, event } of pieces) {
       const removed = event.notes.includes(note) ? note : findEqualNote(event.notes, note);
       const notes = event.notes.filter((other) => other !== removed);
       isErased = notes.length === 0;

@@ -12,6 +12,7 @@ import {
   findNextEvent,
   findPreviousEvent,
   hasNotes,
+  isFullyTied,
   type LocatedEvent,
 } from '../traversal';
 
@@ -53,12 +54,7 @@ export function getLyricText(score: Score, address: EventAddress, verse: number)
 
 function isTiedContinuation(measures: readonly Measure[], { address, event }: LocatedEvent): boolean {
   const previous = findEventEndingAt(measures, address)?.event;
-  return (
-    !event.lyrics &&
-    previous !== undefined &&
-    hasNotes(previous) &&
-    previous.notes.every((note) => note.tieNext)
-  );
+  return !event.lyrics && previous !== undefined && isFullyTied(previous);
 }
 
 /** Returns the next (1) or previous (-1) note of the voice that can take a syllable. */

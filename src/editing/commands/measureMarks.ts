@@ -1,4 +1,5 @@
 import { NAVIGATION_MARKS } from '@/src/score/enums';
+import { isIntegerInRange } from '@/src/score/invariants/checks';
 import type { BarlineStyle, Measure, NavigationMark, Score } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
 import { editScore } from '../editScore';
@@ -55,7 +56,7 @@ function isJump(mark: NavigationMark): boolean {
   return mark.startsWith('daCapo') || mark.startsWith('dalSegno');
 }
 
-/** A measure jumps to one place, so a D.C. or D.S. replaces any other. */
+/** A measure has one jump target, so a D.C. or D.S. replaces any other. */
 export function createNavigationMark(mark: NavigationMark): MeasureMark {
   return {
     edge: isAtMeasureStart(mark) ? 'start' : 'end',
@@ -100,7 +101,7 @@ export function isVoltaActive(score: Score, selection: Selection, passes: readon
 
 /** Makes the selected measures the ending for `passes`, such as [1, 2]. No passes removes their ending. */
 export function setVolta(score: Score, selection: Selection, passes: readonly number[]): Edit {
-  if (passes.some((pass) => !Number.isInteger(pass) || pass < 1 || pass > MAX_REPEAT_COUNT)) {
+  if (passes.some((pass) => !isIntegerInRange(pass, 1, MAX_REPEAT_COUNT))) {
     throw new EditRefusal(`Endings are numbered from 1 to ${MAX_REPEAT_COUNT}`);
   }
   const sortedPasses = [...new Set(passes)].sort((left, right) => left - right);

@@ -5,7 +5,7 @@ import type { Measure, Score, SystemDirection } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
 import { checkMeasureCount, type ScoreDraft } from '../draft';
 import { editScore } from '../editScore';
-import { mergeByOffset, removeItems, setField } from '../fields';
+import { removeItems, setField } from '../fields';
 import {
   createMeasureCursor,
   getMeasureEnd,
@@ -90,25 +90,17 @@ function shortenCrossingSpanners(draft: ScoreDraft, { firstIndex, lastIndex }: M
   }
 }
 
-/** Gives the new first measure the tempo that was in force there. */
-function keepOpeningTempo(draft: ScoreDraft, removed: readonly Measure[]): void {
-  const tempo = removed
-    .flatMap((measure) => measure.directions ?? [])
-    .filter(
-      (direction) => direction.kind === 'tempo' && (direction.metronome || direction.offset.numerator === 0),
-    )
-    .reduce<SystemDirection | undefined>((merged, direction) => ({ ...merged, ...direction }), undefined);
-  draft.updateMeasure(0, (first) => {
-    const own = first.directions?.filter(isOpeningTempo) ?? [];
-    if (!tempo) return first;
-    const opening = own.reduce((merged, direction) => ({ ...merged, ...direction }), {
-      ...tempo,
-      offset: ZERO,
-    });
-    return {
-      ...first,
-      directions: mergeByOffset([opening], removeItems(first.directions, isOpeningTempo) ?? []),
-    };
+/** Gives the measure that followed `removed`, now at `measureIndex`, the tempo that was in force there. */
+function keepTempo(draft: ScoreDraft, measureIndex: number, removed: readonly Measure[]): void {
+  const isKept = (direction: SystemDirection) =>
+    direction.kind === 'tempo' && (direction.metronome || (measureIndex === 0 && isOpeningTempo(direction)));
+  const tempos = removed.flatMap((measure) => measure.directions ?? []).filter(isKept);
+  if (tempos.length === 0 || measureIndex === draft.measures.length) return;
+  draft.updateMeasure(measureIndex, (measure) => {
+    const ownTempos = measure.directions?.filter(isOpeningTempo) ?? [];
+    const tempo = [...tempos, ...ownTempos].reduce((merged, direction) => ({ ...merged, ...direction }));
+    const others = removeItems(measure.directions, isOpeningTempo) ?? [];
+    return { ...measure, directions: [{ ...tempo, offset: ZERO }, ...others] };
   });
 }
 
@@ -117,7 +109,7 @@ export function removeMeasures(draft: ScoreDraft, range: MeasureRange): void {
   const removed = draft.measures.slice(firstIndex, lastIndex + 1);
   shortenCrossingSpanners(draft, range);
   draft.spliceMeasures(firstIndex, removed.length, []);
-  if (firstIndex === 0) keepOpeningTempo(draft, removed);
+  keepTempo(draft, firstIndex, removed);
 }
 
 function isEmptyMeasure(measure: Measure): boolean {

@@ -1,5 +1,6 @@
 import { createEmptyMeasurePart, createPart, type PartOptions } from '@/src/score/createScore';
 import { STANDARD_FRETBOARD } from '@/src/score/fretboard';
+import { isIntegerInRange } from '@/src/score/invariants/checks';
 import { MAX_PART_COUNT } from '@/src/score/limits';
 import { getPart } from '@/src/score/parts';
 import type { Fretboard, Part, Score } from '@/src/score/types';
@@ -163,7 +164,7 @@ export function setTuning(
 }
 
 export function setCapo(score: Score, selection: Selection, partId: string, capo: number): Edit {
-  if (!Number.isInteger(capo) || capo < 0 || capo > MAX_CAPO_FRET) {
+  if (!isIntegerInRange(capo, 0, MAX_CAPO_FRET)) {
     throw new EditRefusal(`The capo goes up to fret ${MAX_CAPO_FRET}`);
   }
   return changeFretboard(score, selection, partId, { capo });

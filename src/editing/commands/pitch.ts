@@ -18,12 +18,11 @@ import { checkMidiKey, mapChordNotes, mapEventNotes, mapGraceNotes, setNotePitch
 import {
   getSelectedGraceIndex,
   getSelectedNotes,
-  getSelectedPieces,
   requireSelectedNote,
   updateRangeEvents,
 } from '../selectedEvents';
 import { createCursor, getSelectedNoteIndex, type RangeSelection, type Selection } from '../selection';
-import { listNotesTiedToRange, listTiedNotes, replaceNote } from '../tieChains';
+import { listNotesTiedToRange, listTiedNotes, listTiedPieces, replaceNote } from '../tieChains';
 import { findEventAt, type LocatedEvent } from '../traversal';
 
 export type PitchUnit = 'semitone' | 'step' | 'octave';
@@ -145,7 +144,7 @@ export function addInterval(score: Score, selection: Selection, stepCount: numbe
   };
   const edit = editScore(score, selection, (draft) => {
     if (selection.kind === 'range') return updateRangeEvents(draft, selection, addNote);
-    for (const { address } of getSelectedPieces(score, selection)) {
+    for (const { address } of listTiedPieces(score, selection)) {
       draft.updateEvent(address, (event) => addNote(event, score.measures[address.measureIndex]));
     }
     return selection.kind === 'entry'

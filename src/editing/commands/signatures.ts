@@ -1,5 +1,7 @@
 import { areFractionsEqual } from '@/src/score/fraction';
+import { isIntegerInRange } from '@/src/score/invariants/checks';
 import { MAX_TIME_NUMERATOR, TIME_DENOMINATORS } from '@/src/score/limits';
+import { hasPickup } from '@/src/score/measure';
 import { areTimeSignaturesEqual, getTimeSignatureLength } from '@/src/score/meter';
 import type { KeySignature, Measure, Score, TimeSignature } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
@@ -11,7 +13,10 @@ function areKeysEqual(left: KeySignature, right: KeySignature): boolean {
   return left.fifths === right.fifths && left.mode === right.mode;
 }
 
-/** Returns the measures from the selection up to the next one that `isSame` tells apart from the last selected. */
+/**
+ * Returns the measures from the selection up to the next one that `isSame` tells apart from the last selected.
+ * A pickup changes together with the measure that it leads into.
+ */
 function getChangedMeasures(
   score: Score,
   selection: Selection,
@@ -22,7 +27,8 @@ function getChangedMeasures(
   let lastIndex = lastSelectedIndex;
   while (lastIndex + 1 < measures.length && isSame(measures[lastSelectedIndex], measures[lastIndex + 1]))
     lastIndex++;
-  return { firstIndex, lastIndex };
+  const hasSamePickup = firstIndex === 1 && hasPickup(score) && isSame(measures[0], measures[1]);
+  return { firstIndex: hasSamePickup ? 0 : firstIndex, lastIndex };
 }
 
 /** Sets the concert key from the selected measure up to the next key change. The notes keep their pitches. */
@@ -59,12 +65,7 @@ export function toggleKey(score: Score, selection: Selection, key: KeySignature)
 /** Sets the time signature from the selected measure up to the next time change, and re-bars that music. */
 export function setTimeSignature(score: Score, selection: Selection, timeSignature: TimeSignature): Edit {
   const { numerator, denominator } = timeSignature;
-  if (
-    !Number.isInteger(numerator) ||
-    numerator < 1 ||
-    numerator > MAX_TIME_NUMERATOR ||
-    !TIME_DENOMINATORS.includes(denominator)
-  ) {
+  if (!isIntegerInRange(numerator, 1, MAX_TIME_NUMERATOR) || !TIME_DENOMINATORS.includes(denominator)) {
     throw new EditRefusal('That is not a time signature');
   }
   const range = getChangedMeasures(score, selection, (left, right) =>
@@ -77,7 +78,10 @@ export function setTimeSignature(score: Score, selection: Selection, timeSignatu
   return editScore(score, selection, (draft) => {
     if (!isLengthKept) {
       rebarMeasures(draft, range, timeSignature);
-      return createMeasureCursor(selection, range.firstIndex);
+      return createMeasureCursor(
+        selection,
+        Math.min(selection.address.measureIndex, draft.measures.length - 1),
+      );
     }
     for (let index = range.firstIndex; index <= range.lastIndex; index++) {
       draft.updateMeasure(index, (measure) =>

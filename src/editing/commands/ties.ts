@@ -1,4 +1,3 @@
-import { comparePositions } from '@/src/score/measure';
 import { findTieTarget } from '@/src/score/ties';
 import type { Note, Score } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
@@ -13,7 +12,7 @@ import {
   requireSelectedNote,
   updateSelectedNotes,
 } from '../selectedEvents';
-import { isInRange, moveAddress, type RangeSelection, type Selection } from '../selection';
+import { areAddressesEqual, isInRange, moveAddress, type RangeSelection, type Selection } from '../selection';
 import { addSpanner, listSpannerEnds, removeSpanner, type SpannerEnd } from '../spannerEnds';
 import {
   crossBarline,
@@ -90,10 +89,10 @@ function toggleRangeTies(score: Score, range: RangeSelection): Edit {
         tieEqualNotes(draft, located, findEventAt(score.measures, next)?.event.notes ?? []);
     }
   });
-  return edit.score === score ? slurInstead(score, range) : edit;
+  return edit.score === score ? toggleFallbackSlur(score, range) : edit;
 }
 
-function slurInstead(score: Score, selection: Selection): Edit {
+function toggleFallbackSlur(score: Score, selection: Selection): Edit {
   const edit = toggleSlur(score, selection);
   return isSlurActive(score, selection) ? edit : { ...edit, message: SLUR_INSTEAD_MESSAGE };
 }
@@ -119,7 +118,7 @@ export function toggleTie(score: Score, selection: Selection): Edit {
   const end = crossBarline(score.measures, getEndPosition(score.measures, located));
   const next = findEventAt(score.measures, moveAddress(located.address, end));
   return next && hasNotes(next.event)
-    ? slurInstead(score, selection)
+    ? toggleFallbackSlur(score, selection)
     : togglePendingLink(score, selection, located, 'tie');
 }
 
@@ -137,11 +136,7 @@ function getRangeSlurEnds(score: Score, range: RangeSelection): [LocatedEvent, L
 function findSlursFrom(score: Score, { address }: LocatedEvent): SpannerEnd[] {
   return listSpannerEnds(score.measures, address.measureIndex, address.partId).filter(
     (end) =>
-      end.marker.kind === 'slur' &&
-      end.marker.edge === 'start' &&
-      end.address.staffIndex === address.staffIndex &&
-      end.address.voiceNumber === address.voiceNumber &&
-      comparePositions(end.address, address) === 0,
+      end.marker.kind === 'slur' && end.marker.edge === 'start' && areAddressesEqual(end.address, address),
   );
 }
 

@@ -24,7 +24,7 @@ import type { ScoreDraft } from '../draft';
 import { editScore } from '../editScore';
 import { areNoteValuesEqual } from '../notes';
 import { convertToRange } from '../selectedEvents';
-import { createCursor, type RangeSelection, type Selection } from '../selection';
+import { createCursor, hasPendingLink, type RangeSelection, type Selection } from '../selection';
 import type { Span } from '../splitEvent';
 import { findEventAt, findNextEvent, hasNotes, snapAddress } from '../traversal';
 import { rescaleEvents, writeTuplet } from '../tupletLayout';
@@ -56,7 +56,7 @@ function getAdjacentEvents(draft: ScoreDraft, address: EventAddress): ScoreEvent
 }
 
 /** Returns the selection on the event at `address` after its length changed. */
-function reselect(draft: ScoreDraft, selection: Selection, address: EventAddress): Selection {
+function createEventSelection(draft: ScoreDraft, selection: Selection, address: EventAddress): Selection {
   const located = selection.kind === 'entry' && findEventAt(draft.measures, address);
   return located && hasNotes(located.event) ? createEntrySelection(draft, located) : createCursor(address);
 }
@@ -78,7 +78,7 @@ function halveDuration(event: ScoreEvent): ScoreEvent {
   return { ...event, duration: { ...event.duration, base } };
 }
 
-/** Gives the notes of the innermost tuplet at the selection their plain lengths, or shorter ones where those have no room. */
+/** Gives the notes of the innermost tuplet at the selection their plain lengths, or shorter ones where those do not fit. */
 export function removeTuplet(score: Score, selection: Selection): Edit {
   const { address } = selection;
   const { measureIndex } = address;
@@ -88,17 +88,17 @@ export function removeTuplet(score: Score, selection: Selection): Edit {
   const span = getTupletSpan(tuplet);
   const next = findNextEvent(score.measures, address, (event) => !isInSpan(event.offset, span), measureIndex);
   const silenceEnd = next?.address.offset ?? getMeasureLength(score.measures[measureIndex]);
-  const room = { start: span.start, end: enclosingTuplets.length > 0 ? span.end : silenceEnd };
+  const availableSpan = { start: span.start, end: enclosingTuplets.length > 0 ? span.end : silenceEnd };
   const notes = getTupletNotes(score, address, tuplet);
   let sources = notes;
-  while (rescaleEvents(sources, room, enclosingTuplets).events.length < notes.length)
+  while (rescaleEvents(sources, availableSpan, enclosingTuplets).events.length < notes.length)
     sources = sources.map(halveDuration);
-  const moved = rescaleEvents(sources, room, enclosingTuplets);
+  const moved = rescaleEvents(sources, availableSpan, enclosingTuplets);
   const start = { ...address, offset: span.start };
   const edit = editScore(score, selection, (draft) => {
     replaceSpan(draft, address, { measureIndex, ...span, events: moved.events, enclosingTuplets });
     moveAttachedMarks(draft, address, moved.moves);
-    return notes.length === 1 ? reselect(draft, selection, start) : createCursor(start);
+    return notes.length === 1 ? createEventSelection(draft, selection, start) : createCursor(start);
   });
   return sources === notes ? edit : { ...edit, message: 'The notes were shortened to fit' };
 }
@@ -142,7 +142,7 @@ export function nestTuplet(score: Score, selection: Selection, ratio: TupletRati
   if (!unit) throw new EditRefusal('These notes cannot be divided that way');
   return editScore(score, selection, (draft) => {
     writeTuplet(draft, address, { ratio, unit, sources, enclosingTuplets });
-    return reselect(draft, selection, address);
+    return createEventSelection(draft, selection, address);
   });
 }
 
@@ -157,11 +157,11 @@ function redivideTuplet(score: Score, selection: Selection, tuplet: Tuplet, rati
   return editScore(score, selection, (draft) => {
     const sources = notes.map((event) => ({ ...event, duration: unit }));
     writeTuplet(draft, start, { ratio, unit, sources, enclosingTuplets });
-    return notes.length === 1 ? reselect(draft, selection, start) : createCursor(start);
+    return notes.length === 1 ? createEventSelection(draft, selection, start) : createCursor(start);
   });
 }
 
-/** Right after entry, a new duration or a finished tuplet means that the user is preparing the next note. */
+/** Right after entry, a new duration, a pending tie or a finished tuplet means that the user is preparing the next note. */
 function isTupletForNextNote(score: Score, selection: Selection, inputDuration: Duration): boolean {
   if (selection.kind !== 'entry') return false;
   const event = findEventAt(score.measures, selection.address)?.event;
@@ -171,7 +171,7 @@ function isTupletForNextNote(score: Score, selection: Selection, inputDuration: 
       selection.caret.measureIndex === selection.address.measureIndex,
   );
   if (event?.duration.tuplet) return !isTupletOpen;
-  return !event || !areNoteValuesEqual(event.duration, inputDuration);
+  return !event || hasPendingLink(selection) || !areNoteValuesEqual(event.duration, inputDuration);
 }
 
 /** Returns the tuplet that a tap on a Palette tuplet would remove or replace. */
@@ -244,6 +244,7 @@ export function toggleTuplet(
     const rangeUnit = selection.kind === 'range' ? findRangeUnit(selection, ratio) : undefined;
     const unit = rangeUnit ?? chooseUnit(noteDuration, ratio, availableLength);
     writeTuplet(draft, address, { ratio, unit, sources: getAdjacentEvents(draft, address) });
-    return isForNextNote ? createCursor(address) : reselect(draft, selection, address);
+    if (!isForNextNote) return createEventSelection(draft, selection, address);
+    return hasPendingLink(selection) ? selection : createCursor(address);
   });
 }

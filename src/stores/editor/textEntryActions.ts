@@ -1,6 +1,12 @@
-import { catchRefusal } from '@/src/editing/command';
+import { catchRefusal, type EditState } from '@/src/editing/command';
 import { suggestRehearsalMark } from '@/src/editing/commands/directions';
-import { createCursor } from '@/src/editing/selection';
+import { findSelectedNote } from '@/src/editing/selectedEvents';
+import {
+  areAddressesEqual,
+  createCursor,
+  type EntrySelection,
+  type Selection,
+} from '@/src/editing/selection';
 import {
   createOpeningTextEntry,
   findTextEntryError,
@@ -14,6 +20,16 @@ import { showState, TYPING_GESTURE_ID } from './commandActions';
 import { getEditState, type EditorSlice, type TextEntryActions } from './editorState';
 
 export const createTextEntryActions: EditorSlice<TextEntryActions> = (set, get) => {
+  /** The note entry that the bar interrupted. */
+  let interruptedEntry: EntrySelection | null = null;
+
+  /** Typing that ends on the note just entered resumes entry after it, so the next key does not replace that note. */
+  function getResumedSelection({ score, selection }: EditState): Selection {
+    const address = findSelectedNote(score, selection)?.address;
+    if (!interruptedEntry || !address) return selection;
+    return areAddressesEqual(address, interruptedEntry.address) ? interruptedEntry : selection;
+  }
+
   /** Shows what the score could not take, and returns whether it took everything. */
   function validateTextEntry(): boolean {
     const { textEntry } = get();
@@ -31,6 +47,7 @@ export const createTextEntryActions: EditorSlice<TextEntryActions> = (set, get) 
         createOpeningTextEntry(score, selection, target, get().view.isConcertPitch),
       );
       if ('refusal' in entry) return get().showMessage(entry.refusal);
+      if (!get().textEntry) interruptedEntry = selection.kind === 'entry' ? selection : null;
       const isSelectionKept =
         selection.kind === 'entry' && comparePositions(selection.address, entry.start) === 0;
       get().endGesture();
@@ -67,13 +84,13 @@ export const createTextEntryActions: EditorSlice<TextEntryActions> = (set, get) 
     },
 
     finishTextEntry() {
-      // A second attempt leaves without the text that the error named, so the bar is never a dead end.
+      // A second attempt leaves without the text that the error named, so the bar can always be closed.
       const wasErrorShown = get().textEntryError !== null;
       if (!wasErrorShown && !validateTextEntry()) return;
       get().endGesture();
       set({ textEntry: null, textEntryError: null });
-      const { selection, select } = get();
-      if (selection) select(selection);
+      const state = getEditState(get());
+      if (state) get().select(getResumedSelection(state));
     },
   };
 };

@@ -163,6 +163,16 @@ describe('durations', () => {
 });
 
 describe('text entry', () => {
+  it('resumes note entry after lyrics for the notes just entered', async () => {
+    const { editor, getMusic } = await openMusic('');
+    for (const key of [C4, C4]) editor.enterNotes([key]);
+    editor.startTextEntry({ kind: 'lyric', verse: 1 });
+    editor.changeTextEntry({ text: 'la la' });
+    editor.finishTextEntry();
+    editor.enterNotes([E4]);
+    expect(getMusic()).toBe('C4/4 C4/4 E4/4 r/4');
+  });
+
   it.each([
     ['la ', 'la. ', 'la  '],
     ['A-', 'A—', 'A--'],
