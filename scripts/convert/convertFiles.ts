@@ -1,5 +1,5 @@
 import { mkdir, readFile } from 'node:fs/promises';
-import { basename, parse } from 'node:path';
+import { basename, parse, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { ImportReport } from '@/src/formats/importReport';
 import { importScore } from '@/src/formats/importScore';
@@ -8,6 +8,7 @@ import { completeTask } from '@/src/score/task';
 import type { Converter } from './converter';
 
 interface ConversionOptions {
+  readonly format: string;
   readonly converter: Converter;
   readonly outputDirectory: string;
   /** 1-based. Absent for the whole score. */
@@ -37,6 +38,7 @@ function parseOptions(args: string[], converters: Converters): ConversionOptions
   }
   if (paths.length === 0) throw new RangeError('FILE is missing');
   return {
+    format,
     converter: converters[format],
     outputDirectory,
     partNumber: partNumber ? Number(partNumber) : undefined,
@@ -54,6 +56,21 @@ function formatReport({ dropped, changed, substitutions }: ImportReport): string
 function formatError(error: unknown): string {
   const message = (error instanceof Error ? error.message : String(error)).replace(/\s+/g, ' ');
   return error instanceof UnreadableFileError ? `This file could not be read. ${message}` : message;
+}
+
+/** `convertedPaths` holds the inputs that already have an output. */
+function checkOutputName(
+  path: string,
+  convertedPaths: readonly string[],
+  { format, outputDirectory, paths }: ConversionOptions,
+): void {
+  const { name } = parse(path);
+  // The usual file systems of macOS and Windows ignore case.
+  const earlierPath = convertedPaths.find((other) => parse(other).name.toLowerCase() === name.toLowerCase());
+  if (earlierPath) throw new Error(`its output would overwrite that of ${earlierPath}`);
+  const outputPath = resolve(outputDirectory, `${name}.${format}`);
+  const inputPath = paths.find((other) => resolve(other) === outputPath);
+  if (inputPath) throw new Error(`its output would overwrite the input ${inputPath}`);
 }
 
 async function convertFile(
@@ -88,9 +105,12 @@ export async function convertFiles(
     return EXIT_CODES.usage;
   }
   let exitCode = EXIT_CODES.success;
+  const convertedPaths: string[] = [];
   for (const path of options.paths) {
     try {
+      checkOutputName(path, convertedPaths, options);
       output.log(`${path}: ${formatReport(await convertFile(path, options))}`);
+      convertedPaths.push(path);
     } catch (error) {
       output.log(`${path}: error: ${formatError(error)}`);
       exitCode = EXIT_CODES.failedFile;

@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDocument, createNote, importFile } from '@/testing/formats/musicXmlText';
@@ -11,7 +11,7 @@ let lines: string[];
 function runConvert(options: string, ...fileNames: string[]): Promise<number> {
   const paths = fileNames.map((name) => join(directory, name));
   const output = {
-    log: (line: string) => lines.push(line.replace(join(directory, '/'), '')),
+    log: (line: string) => lines.push(line.replaceAll(join(directory, '/'), '')),
     error: () => {},
   };
   return convertFiles(
@@ -47,6 +47,22 @@ it('prints the report or the error of each file', async () => {
     'empty.xml: error: This file could not be read. It is empty.',
     'duet.xml: converted | substituted: Piccolo plays as Flute',
   ]);
+});
+
+it('refuses a second input with the same base name', async () => {
+  copyFileSync(join(directory, 'duet.xml'), join(directory, 'duet.mxl'));
+
+  await runConvert('--format stavelet', 'duet.xml', 'duet.mxl');
+
+  expect(lines[1]).toBe('duet.mxl: error: its output would overwrite that of duet.xml');
+});
+
+it('refuses to overwrite an input', async () => {
+  await runConvert('--format musicxml', 'duet.xml');
+
+  await runConvert('--format musicxml', 'out/duet.musicxml');
+
+  expect(lines[1]).toBe('out/duet.musicxml: error: its output would overwrite the input out/duet.musicxml');
 });
 
 it('writes the part that --part-number names', async () => {
