@@ -68,12 +68,12 @@ export function* computeChecksum(chunks: readonly Uint8Array[]): Task<number> {
   return stream.crc;
 }
 
-export function* decodeChunks(chunks: readonly Uint8Array[], encoding: string): Task<string> {
+export function* decodeChunks(chunks: readonly Uint8Array[], encoding: string): Task<string[]> {
   const decoder = new TextDecoder(encoding);
   const texts: string[] = [];
   for (const chunk of chunks) {
     texts.push(decoder.decode(chunk, { stream: true }));
     yield texts.length / chunks.length;
   }
-  return texts.join('');
+  return texts;
 }

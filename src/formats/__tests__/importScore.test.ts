@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
-import { strFromU8, strToU8, Zip, ZipDeflate, zipSync } from 'fflate';
+import { strFromU8, strToU8, Zip, ZipDeflate, ZipPassThrough, zipSync } from 'fflate';
 import { completeTask } from '@/src/score/task';
 import { arbitraryScore } from '@/testing/arbitraryScore';
 import { createDocument, createNote, importFile, renumberIds } from '@/testing/formats/musicXmlText';
@@ -17,6 +17,7 @@ const DOCUMENT = createDocument([{ measures: MEASURES }], HEADER);
 const INDENTED_DOCUMENT = DOCUMENT.replaceAll('><', '>\n\t<');
 const CONTAINER = '<container><rootfiles><rootfile full-path="music/score.xml"/></rootfiles></container>';
 const ARCHIVE = createArchive(strToU8(DOCUMENT));
+const RESOURCE_FORK = Uint8Array.of(0, 5, 22, 7);
 const ZIP_DIRECTORY_SIZE_OFFSET = 24;
 
 function createArchive(document: Uint8Array): Uint8Array {
@@ -28,10 +29,10 @@ function createArchive(document: Uint8Array): Uint8Array {
 }
 
 /** A streaming writer states each size after its entry, not before it. */
-function createStreamedArchive(): Uint8Array {
+function createStreamedArchive(entry: ZipPassThrough | ZipDeflate): Uint8Array {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((_error, chunk) => chunks.push(chunk));
-  const entry = new ZipDeflate('score.musicxml');
+
   zip.add(entry);
   entry.push(strToU8(DOCUMENT), true);
   zip.end();
@@ -67,13 +68,74 @@ describe('the same music', () => {
     ['with CRLF line endings', INDENTED_DOCUMENT.replaceAll('\n', '\r\n')],
     ['with CR line endings', INDENTED_DOCUMENT.replaceAll('\n', '\r')],
     ['with comments that hold tags', DOCUMENT.replaceAll('><', '><!-- </measure></note> --><')],
+    ['with a comment that names another root', DOCUMENT.replace('?>', '?><!-- from <score-timewise> -->')],
+    ['with processing instructions that hold tags', DOCUMENT.replaceAll('><', '><?app <measure> <!-- ?><')],
+    ['with single-quoted attributes', DOCUMENT.replaceAll('"', "'")],
+    [
+      'with ">" in attribute values',
+      DOCUMENT.replace(/<(measure|note|lyric)\b/g, '<$1 id="a/>b"').replace(
+        '<pitch>',
+        '<stem id="a>b"/><pitch>',
+      ),
+    ],
+    ['with a default namespace', DOCUMENT.replace('<score-partwise', '$& xmlns="urn:example"')],
+    [
+      'with entities of its own',
+      DOCUMENT.replace('?>', '?><!DOCTYPE score-partwise [<!ENTITY word "Größe">]>').replace(
+        '>Größe<',
+        '>&word;<',
+      ),
+    ],
     ['with padding around it', `\n ${DOCUMENT}\0\0`],
     ['as a timewise score', createTimewiseDocument()],
     ['compressed', ARCHIVE],
     ['compressed in UTF-16', createArchive(encodeUtf16())],
-    ['zipped as a stream without a container', createStreamedArchive()],
+    ['zipped as a stream without a container', createStreamedArchive(new ZipDeflate('score.musicxml'))],
+    ['stored as a stream', createStreamedArchive(new ZipPassThrough('score.musicxml'))],
+    [
+      'zipped after its metadata',
+      zipSync({
+        '__MACOSX/._a.xml': RESOURCE_FORK,
+        '._a.xml': RESOURCE_FORK,
+        'META-INF\\container.xml': strToU8(CONTAINER),
+        'a.xml': strToU8(DOCUMENT),
+      }),
+    ],
+    [
+      'zipped before its container',
+      zipSync({
+        'other.xml': strToU8('<other/>'),
+        'music/score.xml': strToU8(DOCUMENT),
+        'META-INF/container.xml': strToU8(`\uFEFF${CONTAINER}`),
+      }),
+    ],
   ])('gives the same score %s', (_name, content) => {
     expect(renumberIds(importFile(content).score)).toEqual(renumberIds(importFile(DOCUMENT).score));
+  });
+});
+
+it('pads a part that has fewer measures, or empty ones', () => {
+  const document = createDocument([{ measures: [''] }, { measures: MEASURES }]).replace(
+    '"1"></measure>',
+    '"1"/>',
+  );
+
+  const { parts, measures } = importFile(document).score;
+
+  expect(measures.map((measure) => measure.parts[parts[0].id].staves[0].voices)).toEqual([[], []]);
+});
+
+describe('the report', () => {
+  it('counts letters that are not in the declared encoding', () => {
+    expect(importFile(Buffer.from(DOCUMENT, 'latin1')).report.changed).toEqual([
+      '4 letters saved in the wrong text encoding, shown as \uFFFD',
+    ]);
+  });
+
+  it('counts the other scores of an archive', () => {
+    const archive = zipSync({ 'a.xml': strToU8(DOCUMENT), 'b.xml': strToU8(DOCUMENT) });
+
+    expect(importFile(archive).report.dropped).toEqual(['1 other score in the ZIP archive']);
   });
 });
 
@@ -96,6 +158,7 @@ describe('an unreadable file', () => {
     ['is other XML', '<html><body/></html>', /not a MusicXML file/],
     ['is another archive', zipSync({ 'photo.jpg': new Uint8Array(9) }), /not a MusicXML file/],
     ['is other compressed text', gzipSync(strToU8('{}')), /not a MusicXML file/],
+    ['is an archive of compressed scores', zipSync({ 'Song.mxl': ARCHIVE }), /Unzip it/],
     ['is truncated XML', DOCUMENT.slice(0, -40), /damaged or incomplete/],
     ['is a truncated archive', ARCHIVE.subarray(0, -40), /damaged or incomplete/],
     ['has a mismatched tag', DOCUMENT.replace('</step>', '</stop>'), /damaged or incomplete/],

@@ -72,6 +72,18 @@ function readStoredChecksum(bytes: Uint8Array): number {
   return new DataView(bytes.buffer, bytes.byteOffset).getInt32(bytes.length - GZIP_TRAILER_BYTES, true);
 }
 
+/** Returns the lines of the text that `texts` are consecutive pieces of. */
+function* splitLines(texts: readonly string[]): Task<string[]> {
+  const lines = [''];
+  for (const [index, text] of texts.entries()) {
+    const [continuation, ...newLines] = text.split('\n');
+    lines[lines.length - 1] += continuation;
+    lines.push(...newLines);
+    yield index / texts.length;
+  }
+  return lines.filter((line) => line !== '');
+}
+
 function* readLines(bytes: Uint8Array): Task<string[]> {
   const inflation = inflateChunks(bytes, (addChunk) => new Gunzip(addChunk));
   const chunks = yield* runSubtask(inflation, 0, 0.4);
@@ -79,8 +91,8 @@ function* readLines(bytes: Uint8Array): Task<string[]> {
   if (chunks.length === 0 || checksum !== readStoredChecksum(bytes)) {
     throw createDamageError('the CRC-32 of the content differs from the gzip trailer');
   }
-  const text = yield* runSubtask(decodeChunks(chunks, 'utf-8'), 0.8, 1);
-  return text.trimEnd().split('\n');
+  const texts = yield* runSubtask(decodeChunks(chunks, 'utf-8'), 0.8, 0.9);
+  return yield* runSubtask(splitLines(texts), 0.9, 1);
 }
 
 function parseLine<Value>(line: string, schema: z.ZodType<Value>): Value {
@@ -113,7 +125,7 @@ function parseMeasure(line: string, parts: readonly Part[]): Measure {
  * must open whenever the score that it was taken from did.
  */
 export function* decodeTrustedScoreFile(bytes: Uint8Array): Task<Score> {
-  const [headerLine, ...measureLines] = yield* runSubtask(readLines(bytes), 0, 0.3);
+  const [headerLine = '', ...measureLines] = yield* runSubtask(readLines(bytes), 0, 0.3);
   checkVersion(headerLine);
   const header = parseLine(headerLine, scoreHeaderSchema);
   checkPartCount(header.parts.length);

@@ -5,6 +5,7 @@ import { getStaffNotation } from '@/src/score/transposition';
 import type { Score } from '@/src/score/types';
 import {
   createBackup,
+  createDirection,
   createDocument,
   createNote,
   formatVoices,
@@ -110,6 +111,26 @@ describe('TAB', () => {
     });
   });
 
+  it('keeps lyrics that only the TAB part has', () => {
+    const sungNote = createTabNote(1).replace('</note>', '<lyric><text>la</text></lyric></note>');
+
+    const { score } = importParts(
+      createPart('Guitar', OCTAVE_CLEF, createNote('D3', 4)),
+      createPart('Guitar', createTabStaff(1), sungNote),
+    );
+
+    expect(getFirstVoiceEvents(score)[0].lyrics).toMatchObject([{ text: 'la' }]);
+  });
+
+  it('keeps the directions of both the notation part and the TAB part', () => {
+    const { score } = importParts(
+      createPart('Guitar', OCTAVE_CLEF, createDirection('<dynamics><p/></dynamics>') + createNote('D3', 4)),
+      createPart('Guitar', createTabStaff(1), createDirection('<words>let ring</words>') + createTabNote(1)),
+    );
+
+    expect(getFirstPartStaff(score).directions).toMatchObject([{ value: 'p' }, { text: 'let ring' }]);
+  });
+
   it('keeps a TAB part that plays other notes', () => {
     expect(
       importParts(createPart('Flute', TREBLE_CLEF, createNote('A4', 4)), tabPart).score.parts,
@@ -164,6 +185,7 @@ describe('the sound of a part', () => {
     ['English Horn', 'oboe'],
     ['Harpsichord', 'harpsichord'],
     ['Contrabasso', 'doubleBass'],
+    ['String Bass', 'doubleBass'],
     ['Soprano', 'voice'],
   ])('follows from the name %s', (name, instrument) => {
     expect(importParts(createPart(name, '', '')).score.parts[0].instrument).toBe(instrument);
@@ -180,5 +202,23 @@ describe('the sound of a part', () => {
     expect(importParts(createPart('Alto Sax', '', '')).report.substitutions).toEqual([
       'Alto Sax plays as Clarinet in B♭',
     ]);
+  });
+});
+
+describe('a part without an abbreviation', () => {
+  it.each([
+    ['Violino II', 'Vln. II'],
+    ['1st Violin', 'Vln. 1'],
+    ['Bass Clarinet in B♭', 'B. Cl.'],
+    ['Horns in F 3, 4', 'Hn. 3, 4'],
+    ['Contrabassoon', 'C. Bsn.'],
+    ['Soprano', 'Sop.'],
+    ['Alto 2', 'Alto 2'],
+    ['Alto Sax', 'A. Sax'],
+    ['Tenor Saxophone (Solo)', 'T. Sax.'],
+    ['Tuba', 'Tuba'],
+    ['1', '1'],
+  ])('shortens %s to %s', (name, expectedShortName) => {
+    expect(importParts(createPart(name, '', '')).score.parts[0].shortName).toBe(expectedShortName);
   });
 });

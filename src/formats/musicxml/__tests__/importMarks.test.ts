@@ -37,6 +37,7 @@ describe('lyrics', () => {
     ['caf&#233;', 'café'],
     ['&amp;lt;', '&lt;'],
     ['<![CDATA[<la>]]>', '<la>'],
+    ['<![CDATA[</lyric> </note> &lt;]]>', '</lyric> </note> &lt;'],
   ])('reads %s as %s', (xmlText, expectedText) => {
     expect(importLyrics(`<lyric><text>${xmlText}</text></lyric>`)?.[0].text).toBe(expectedText);
   });
@@ -121,20 +122,32 @@ describe('directions', () => {
     expect(getOpeningTempoBpm(score)).toBe(72);
   });
 
-  it('reads a jump from its words', () => {
-    const { score } = importMeasures(WHOLE_NOTE + createDirection('<words>D.S. al Coda</words>'));
-
-    expect(score.measures[0].navigationMarks).toEqual(['dalSegnoAlCoda']);
-  });
-
-  it('spells out the degrees of a chord symbol', () => {
-    const degree =
-      '<degree><degree-value>9</degree-value><degree-alter>-1</degree-alter><degree-type>add</degree-type></degree>';
-    const harmony = `<harmony><root><root-step>G</root-step></root><kind>dominant</kind>${degree}</harmony>`;
+  it.each([
+    ['dominant', '', [[9, -1]], 'G7b9'],
+    ['major', '', [[5, -1]], 'G(b5)'],
+    ['minor-seventh', 'text="-7"', [], 'G-7'],
+    ['minor-seventh', 'text="7" use-symbols="yes"', [], 'Gm7'],
+    ['half-diminished', 'text="7" use-symbols="yes"', [], 'Gm7b5'],
+    [
+      'suspended-fourth',
+      '',
+      [
+        [7, 0],
+        [9, 0],
+      ],
+      'G9sus4',
+    ],
+    ['suspended-fourth', 'text="7sus4"', [[7, -1]], 'G7sus4'],
+  ])('reads the chord kind %s %s with degrees %j as %s', (kind, attributes, degrees, expectedText) => {
+    const degreeTexts = degrees.map(
+      ([value, alter]) =>
+        `<degree><degree-value>${value}</degree-value><degree-alter>${alter}</degree-alter><degree-type>add</degree-type></degree>`,
+    );
+    const harmony = `<harmony><root><root-step>G</root-step></root><kind ${attributes}>${kind}</kind>${degreeTexts.join('')}</harmony>`;
 
     const [direction] = getFirstPartStaff(importMeasures(harmony + WHOLE_NOTE).score).directions ?? [];
 
-    expect(direction.kind === 'chordSymbol' && formatChordSymbol(direction.symbol)).toBe('G7b9');
+    expect(direction.kind === 'chordSymbol' && formatChordSymbol(direction.symbol)).toBe(expectedText);
   });
 
   it('applies an ending to every measure up to its repeat sign', () => {

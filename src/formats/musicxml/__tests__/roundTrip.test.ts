@@ -6,6 +6,7 @@ import { getSoundingKey } from '@/src/score/pitch';
 import { completeTask } from '@/src/score/task';
 import { getIntervalUnderClef, getStaffNotation, transposePitch } from '@/src/score/transposition';
 import type { Chord, Measure, MeasureStaff, Part, Score, ScoreEvent } from '@/src/score/types';
+import { arbitraryEditedScore } from '@/testing/arbitraryEditedScore';
 import { arbitraryScore } from '@/testing/arbitraryScore';
 import { importFile } from '@/testing/formats/musicXmlText';
 import { exportMusicXml } from '../export/exportMusicXml';
@@ -19,15 +20,6 @@ interface StaffLocation {
 }
 
 const RUN_COUNT = 40;
-
-function expectRoundTripToKeep(describeScore: (score: Score) => unknown): void {
-  const property = fc.property(arbitraryScore, (score) => {
-    const imported = importFile(completeTask(exportMusicXml(score, null))).score;
-
-    expect(describeScore(imported)).toEqual(describeScore(score));
-  });
-  fc.assert(property, { numRuns: RUN_COUNT, endOnFailure: true });
-}
 
 function mapStaves<Value>(
   part: Part,
@@ -106,7 +98,19 @@ function describeSpanners(part: Part, score: Score): string[] {
     .sort();
 }
 
-describe('a random score that is exported and imported', () => {
+describe.each([
+  ['a random score', arbitraryScore],
+  ['an edited template', arbitraryEditedScore],
+])('%s that is exported and imported', (_name, arbitrary) => {
+  function expectRoundTripToKeep(describeScore: (score: Score) => unknown): void {
+    const property = fc.property(arbitrary, (score) => {
+      const imported = importFile(completeTask(exportMusicXml(score, null))).score;
+
+      expect(describeScore(imported)).toEqual(describeScore(score));
+    });
+    fc.assert(property, { numRuns: RUN_COUNT, endOnFailure: true });
+  }
+
   it('keeps its title and composer', () => {
     expectRoundTripToKeep(({ title, composer }) => ({ title, composer }));
   });

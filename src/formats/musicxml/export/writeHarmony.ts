@@ -11,6 +11,7 @@ const SYNONYMS: readonly (readonly [pattern: RegExp, replacement: string])[] = [
   [/^ø7?/, 'm7b5'],
   [/^\+/, 'aug'],
   [/^m\/?maj7/, 'm(maj7)'],
+  [/^(9|11|13)sus([24]?)/, 'sus$2add7add$1'],
   [/^(\d+)sus([24]?)/, 'sus$2add$1'],
   [/sus(?![24])/, 'sus4'],
 ];

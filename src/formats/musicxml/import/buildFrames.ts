@@ -93,13 +93,13 @@ function applyBarline(frames: readonly Frame[], index: number, barline: BarlineI
   const after: Frame | undefined = frames[barline.isLeft ? index : index + 1];
   if (before && barline.style) before.barline ??= barline.style;
   if (barline.repeatCount) (before ?? frames[index]).repeatCount ??= barline.repeatCount;
-  // Without a location, a barline counts as the right one even when it opens the measure.
-  if (barline.hasRepeatStart) frames[index].hasRepeatStart = true;
+  if (after && barline.hasRepeatStart) after.hasRepeatStart = true;
   for (const sign of barline.signs) addNavigationMark(after, sign);
 }
 
 function applyNavigation(frames: readonly Frame[], index: number, source: SourceMeasure): void {
   for (const { marking, offset } of source.markings) {
+    if (marking.kind === 'repeatStart') frames[index].hasRepeatStart = true;
     if (marking.kind !== 'navigation') continue;
     const isTarget = marking.mark === 'segno' || marking.mark === 'coda';
     const isAtEnd = compareFractions(offset, getMeasureLength(frames[index])) >= 0;
@@ -140,7 +140,7 @@ function applyEndings(frames: readonly Frame[], sources: readonly SourceMeasure[
 
 export function* buildFrames(
   parts: readonly PartDescription[],
-  keepsSystemBreaks: boolean,
+  shouldKeepSystemBreaks: boolean,
   losses: LossCounter,
 ): Task<Frame[]> {
   const measureCount = parts[0].source.measures.length;
@@ -155,7 +155,8 @@ export function* buildFrames(
     if (!areFractionsEqual(length, getTimeSignatureLength(timeSignature))) frame.irregularLength = length;
     const directions = collectDirections(sources, length);
     if (directions.length > 0) frame.directions = directions;
-    if (keepsSystemBreaks && index > 0 && sources[0].startsSystem) frames[index - 1].hasSystemBreak = true;
+    if (shouldKeepSystemBreaks && index > 0 && sources[0].startsSystem)
+      frames[index - 1].hasSystemBreak = true;
     frames.push(frame);
     yield index / measureCount;
   }

@@ -4,6 +4,7 @@ import { MAX_STAFF_COUNT } from '@/src/score/limits';
 import type { Task } from '@/src/score/task';
 import { getIntervalUnderClef, UNISON } from '@/src/score/transposition';
 import type { InstrumentId, Interval, Part, StaffType } from '@/src/score/types';
+import { abbreviateName } from './abbreviateName';
 import { createDrumKeyLookup, type GetDrumKey } from './drumKeys';
 import type { LossCounter } from './losses';
 import { matchInstrument, type InstrumentMatch } from './matchInstrument';
@@ -28,18 +29,25 @@ export interface PartDescription {
 interface Survey {
   readonly verseNames: Set<string>;
   readonly voiceUsage: Map<string, number[]>;
+  readonly instrumentIds: Set<string | undefined>;
   pitchedCount: number;
   unpitchedCount: number;
 }
 
 const MEASURES_PER_STEP = 64;
-const SHORT_NAME_LENGTH = 4;
 
 function* surveyNotes(source: SourcePart): Task<Survey> {
-  const survey: Survey = { verseNames: new Set(), voiceUsage: new Map(), pitchedCount: 0, unpitchedCount: 0 };
+  const survey: Survey = {
+    verseNames: new Set(),
+    voiceUsage: new Map(),
+    instrumentIds: new Set(),
+    pitchedCount: 0,
+    unpitchedCount: 0,
+  };
   for (const [index, measure] of source.measures.entries()) {
     for (const { items } of measure.chords) {
-      const { voice, staffIndex, isUnpitched, pitch } = items[0];
+      const { voice, staffIndex, isUnpitched, pitch, instrumentId } = items[0];
+      if (instrumentId !== undefined) survey.instrumentIds.add(instrumentId);
       const usage = survey.voiceUsage.get(voice) ?? new Array<number>(source.staffCount).fill(0);
       usage[staffIndex]++;
       survey.voiceUsage.set(voice, usage);
@@ -83,13 +91,10 @@ function getStaffType(source: SourcePart, staffCount: number, isPercussion: bool
   return staffCount > 1 ? 'grand' : 'standard';
 }
 
-function abbreviateName(name: string, { instrument, isSubstitute }: InstrumentMatch): string {
-  if (name.length <= SHORT_NAME_LENGTH) return name;
-  const number = / (\d+|I+V?)$/.exec(name)?.[0] ?? '';
-  // "Soprano" and "Tenor" are both the instrument Voice, and a substitute has another name altogether.
-  if (!isSubstitute && instrument !== 'voice') return INSTRUMENTS[instrument].shortName + number;
-  const prefix = [...name].slice(0, SHORT_NAME_LENGTH - 1).join('');
-  return `${prefix.trim()}.${number}`;
+/** A player who doubles, or turns to pizzicato, has notes that name different instruments. */
+function countSoundChanges({ instruments }: PartHeader, usedIds: ReadonlySet<string | undefined>): number {
+  const usedInstruments = instruments.filter(({ id }, index) => index === 0 || usedIds.has(id));
+  return new Set(usedInstruments.map(({ sound, midiProgram }) => midiProgram ?? sound)).size - 1;
 }
 
 function getNames(header: PartHeader, match: InstrumentMatch): Pick<Part, 'name' | 'shortName'> {
@@ -119,6 +124,7 @@ export function* describePart(
         staffCount,
         transposition: getStaffValue(source.measures[0].transpositions, sourceStaffIndexes[0]),
       });
+  if (!isPercussion) losses.add('instrumentChange', countSoundChanges(header, survey.instrumentIds));
   const { instrument } = match;
   const hasFretboard = !isPercussion && (hasTab || instrument === 'guitar');
   const part: Part = {

@@ -1,9 +1,13 @@
 import type { Task } from '@/src/score/task';
 import { createDamageError } from '../../unreadableFileError';
-import { parseXml, type XmlElement } from './xmlElement';
+import { ATTRIBUTES_SOURCE } from './markupPatterns';
+import { parseFragment, type XmlElement } from './xmlElement';
 
 /** One element, with the text before it. No child of a measure or note contains an element of its own name. */
-const ELEMENT_PATTERN = /[^<]*(<([\w:.-]+)(?=[\s/>])(?:[^<>]*\/>|[^]*?<\/\2\s*>))/y;
+const ELEMENT_PATTERN = new RegExp(
+  String.raw`[^<]*(<([\w:.-]+)(?=[\s/>])(?:${ATTRIBUTES_SOURCE}\/>|[^]*?<\/\2\s*>))`,
+  'y',
+);
 const INDENTATION_PATTERN = />\s+</g;
 const BATCH_LENGTH = 6 * 1024;
 
@@ -21,7 +25,7 @@ export class ElementPool {
     return index;
   }
 
-  /** Adds each of the sibling elements in `content`, which holds no comments. */
+  /** Adds each of the sibling elements in `content`, in which each `<` starts a tag. */
   addSiblings(content: string): number[] {
     const indexes: number[] = [];
     const lastTagIndex = content.lastIndexOf('<');
@@ -35,14 +39,14 @@ export class ElementPool {
   }
 
   /** Validates and parses every element. The result is in the order of `texts`. */
-  *parseElements(): Task<XmlElement[]> {
+  *parseElements(doctype: string): Task<XmlElement[]> {
     const { texts } = this;
     const elements: XmlElement[] = [];
     let batch = '';
     for (let index = 0; index < texts.length; index++) {
       batch += texts[index];
       if (batch.length < BATCH_LENGTH && index < texts.length - 1) continue;
-      elements.push(...parseXml(`<batch>${batch.replace(INDENTATION_PATTERN, '><')}</batch>`).children);
+      elements.push(...parseFragment(batch.replace(INDENTATION_PATTERN, '><'), doctype));
       if (elements.length !== index + 1) throw createDamageError('the tags in a measure are not balanced');
       batch = '';
       yield index / texts.length;

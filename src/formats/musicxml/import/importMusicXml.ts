@@ -15,7 +15,6 @@ import { readText } from './readText';
 import type { SourcePart } from './sourcePart';
 import { splitDocument, type SplitDocument } from './splitDocument';
 import { linkTabPart, linkTabStaves } from './tablature';
-import { findChild, findChildren } from './xmlElement';
 
 interface PlacedPart {
   readonly header: PartHeader;
@@ -23,11 +22,10 @@ interface PlacedPart {
 }
 
 function* placeParts(
-  { root, parts }: SplitDocument,
+  { scoreParts, parts }: SplitDocument,
   { items, measuresByPart }: ItemizedScore,
   losses: LossCounter,
 ): Task<PlacedPart[]> {
-  const scoreParts = findChildren(findChild(root, 'part-list'), 'score-part');
   const measureCount = Math.max(...measuresByPart.map((measures) => measures.length));
   const placedParts: PlacedPart[] = [];
   yield* mapTasks(parts, function* ({ id }, index) {
@@ -42,7 +40,7 @@ function* placeParts(
 }
 
 function* readParts(document: SplitDocument, losses: LossCounter): Task<PartDescription[]> {
-  const itemized = yield* runSubtask(readItems(document.parts), 0, 0.8);
+  const itemized = yield* runSubtask(readItems(document), 0, 0.8);
   const placedParts = yield* runSubtask(placeParts(document, itemized, losses), 0.8, 0.97);
   return yield* runSubtask(
     mapTasks(placedParts, ({ header, source }) => describePart(header, source, losses)),
@@ -57,7 +55,7 @@ export function* importMusicXml(
   fallbackTitle: string,
 ): Task<{ score: Score; report: ImportReport }> {
   const losses = new LossCounter();
-  const text = yield* runSubtask(readText(bytes), 0, 0.2);
+  const text = yield* runSubtask(readText(bytes, losses), 0, 0.2);
   const document = yield* runSubtask(splitDocument(text), 0.2, 0.25);
   const descriptions = yield* runSubtask(readParts(document, losses), 0.25, 0.75);
   const measures = yield* runSubtask(

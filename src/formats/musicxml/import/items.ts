@@ -108,6 +108,7 @@ export type Marking =
   | Omit<TempoDirection, 'offset'>
   | Omit<RehearsalDirection, 'offset'>
   | { readonly kind: 'navigation'; readonly mark: NavigationMark }
+  | { readonly kind: 'repeatStart' }
   | { readonly kind: 'line'; readonly end: SpannerEnd };
 
 export interface DirectionItem extends ItemBase {

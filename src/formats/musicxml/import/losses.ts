@@ -19,27 +19,31 @@ const DROPPED_LABELS = {
   pedal: 'sostenuto pedal mark(s)',
   harpPedals: 'harp pedal diagram(s)',
   image: 'picture(s)',
-  tempoEquation: 'tempo equation(s)',
+  tempoEquation: 'tempo mark(s) without a number, such as ♩ = ♪',
   swing: 'swing setting(s)',
   pizzicato: 'change(s) to a pizzicato sound',
+  loudness: 'loudness setting(s) without a dynamic mark',
+  hiddenPedal: 'pedal change(s) without a pedal mark',
   instrumentChange: 'change(s) of instrument sound',
-  doubling: 'octave doubling(s)',
+  doubling: 'octave doubling(s) of a part',
   barlineFermata: 'fermata(s) on a barline',
   innerBarline: 'barline(s) inside a measure',
   ending: 'ending(s) without a number',
   customKey: 'custom key signature(s)',
   freeTime: 'free-time marking(s)',
   timeSignature: 'unsupported time signature(s)',
-  localTimeSignature: 'time signature(s) of a single part',
+  localTimeSignature: 'time signature(s) of a single part or staff',
   unfinishedSlur: 'slur(s) without a note at both ends',
-  unfinishedLine: 'hairpin(s), pedal or octave line(s) without both ends',
+  unfinishedLine: 'hairpin(s), pedal line(s) or octave line(s) without both ends',
   graceNote: 'grace note(s) without a main note',
   extraVoiceNote: 'note(s) beyond four voices on a staff',
   tabNote: 'TAB note(s) missing from the staff',
   fret: 'fret number(s) that the tuning contradicts',
   lyric: 'syllable(s) beyond the last verse',
   credit: 'title page or copyright text(s)',
+
   marking: 'other marking(s)',
+  archiveEntry: 'other score(s) in the ZIP archive',
 };
 
 const CHANGED_LABELS = {
@@ -51,8 +55,13 @@ const CHANGED_LABELS = {
   unfinishedTie: 'tie(s) without a second note, drawn short',
   silentTie: 'tie(s) marked only for print, now also played',
   lateKey: 'key change(s) inside a measure, moved to the next barline',
-  compositeTime: 'added time signature(s), written as one number',
+  compositeTime: 'time signature(s) such as 3+2, written as one number',
   repeatCount: 'repeat count(s) out of range, played twice',
+  endingNumber: 'ending(s) with conflicting numbers, played as printed',
+  repeatAfterJump: 'repeat(s) marked to play again after D.C. or D.S., skipped there',
+  singlePass: 'note(s) or mark(s) for one time through a repeat, played every time',
+  jumpText: 'instruction(s) such as D.C. or Fine, shortened to the standard wording',
+  character: 'letter(s) saved in the wrong text encoding, shown as \uFFFD',
   clef: 'unsupported clef(s), shown as a standard clef',
   extraStaff: 'part(s) with more than four staves, shown on four',
   slashNotation: 'passage(s) of slashes or repeat signs, written out',
@@ -78,7 +87,9 @@ export class LossCounter {
   private describe(labels: Record<string, string>): string[] {
     return Object.entries(labels).flatMap(([loss, label]) => {
       const count = this.counts.get(loss);
-      return count ? [`${count} ${label.replaceAll('(s)', count === 1 ? '' : 's')}`] : [];
+      return count
+        ? [`${count.toLocaleString('en-US')} ${label.replaceAll('(s)', count === 1 ? '' : 's')}`]
+        : [];
     });
   }
 }

@@ -32,7 +32,7 @@ const SUBSTITUTE_RULES: readonly NameRule[] = [
   [/euphonium|baritone.horn|sousaphone|ophicl|serpent/, 'tuba'],
   [/sackbut/, 'trombone'],
   [/mellophone|(alto|tenor).horn/, 'hornF'],
-  [/bass.guitar|(electric|acoustic|fretless|string).bass\b|pluck\.bass|e-bass/, 'guitar'],
+  [/bass.guitar|(electric|acoustic|fretless).bass\b|pluck\.bass|e-bass/, 'guitar'],
   [/ukulele|banjo|mandolin|\blute|theorbo|bouzouki|sitar|shamisen/, 'guitar'],
   [/timpan|timbales$|pauke/, 'doubleBass'],
   [/glockenspiel|xylo|marimba|vibraphon|celest|bells|chimes|koto|dulcimer|zither|lyre|pitched-perc/, 'harp'],
@@ -57,7 +57,7 @@ const EXACT_RULES: readonly NameRule[] = [
   [/horn|hörner|\bcorn[oi]\b|\bcors?\b|\btrompa/, 'hornF'],
   [/tuba/, 'tuba'],
   [/cell[oi]|violoncel/, 'cello'],
-  [/contr[ae].?bass|kontrabass|double.bass|contrabajo|violone/, 'doubleBass'],
+  [/contr[ae].?bass|kontrabass|(double|string|upright).bass|contrabajo|violone/, 'doubleBass'],
   [/\bviol[ae]|bratsche/, 'viola'],
   [/viol[ií]n|violon|geige|fiddle/, 'violin'],
   [

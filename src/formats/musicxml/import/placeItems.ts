@@ -11,7 +11,7 @@ import type { Task } from '@/src/score/task';
 import { UNISON } from '@/src/score/transposition';
 import type { Fraction, Interval, KeySignature } from '@/src/score/types';
 import { QUARTERS_PER_WHOLE } from '../vocabulary';
-import type { AttributesItem, DirectionItem, MeasureItem, NoteItem, StaffValue } from './items';
+import type { AttributesItem, BarlineItem, DirectionItem, MeasureItem, NoteItem, StaffValue } from './items';
 import type { LossCounter } from './losses';
 import { MeasureClock } from './measureClock';
 import type { ItemizedMeasure } from './readItems';
@@ -118,8 +118,7 @@ class ItemPlacer {
         if (item.duration > 0) measure.contentLength = getLater(measure.contentLength, this.clock.position);
         break;
       case 'barline':
-        measure.barlines.push(item);
-        break;
+        return this.addBarline(measure, item);
       case 'layout':
         measure.startsSystem ||= item.startsSystem;
     }
@@ -140,6 +139,12 @@ class ItemPlacer {
     const transposition = getStaffValue(this.transpositions, item.staffIndex);
     measure.chords.push({ offset, length, items: [item], transposition, isMeasureRest: false });
     if (!host && length.numerator > 0) clock.advance(item.duration, length);
+  }
+
+  /** A barline without a location is the right one, but some programs open a measure with such a repeat sign. */
+  private addBarline(measure: SourceMeasure, item: BarlineItem): void {
+    const opensMeasure = item.hasRepeatStart && measure.chords.length === 0;
+    measure.barlines.push(opensMeasure ? { ...item, isLeft: true } : item);
   }
 
   private addDirection(measure: SourceMeasure, { staffIndex, offset, markings }: DirectionItem): void {

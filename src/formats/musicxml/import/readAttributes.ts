@@ -1,6 +1,7 @@
 import { CLEFS } from '@/src/score/clef';
 import { C_MAJOR } from '@/src/score/key';
 import { MAX_FRET, MAX_KEY_FIFTHS, MAX_TIME_NUMERATOR, TIME_DENOMINATORS } from '@/src/score/limits';
+import { areTimeSignaturesEqual } from '@/src/score/meter';
 import { getMidiKey, SEMITONES_PER_OCTAVE, STEPS_PER_OCTAVE } from '@/src/score/pitch';
 import { addOctaves, getIntervalFifths, invertInterval } from '@/src/score/transposition';
 import type { Clef, Interval, KeySignature, TimeSignature } from '@/src/score/types';
@@ -126,13 +127,14 @@ export function readAttributes(element: XmlElement): AttributesItem {
   const divisions = findChildNumber(element, 'divisions');
   const lastStaffIndex = parseStaffIndex(getChildText(element, 'staves'));
   const staffDetails = findChildren(element, 'staff-details');
-  const times = readStaffValues('time', readTime);
+  const times = readStaffValues('time', readTime).flatMap(({ value }) => value ?? []);
+  if (times.some((time) => !areTimeSignaturesEqual(time, times[0]))) losses.push('localTimeSignature');
   return {
     kind: 'attributes',
     losses,
     divisions: divisions !== undefined && divisions > 0 ? divisions : undefined,
     staffCount: lastStaffIndex === undefined ? undefined : lastStaffIndex + 1,
-    timeSignature: times[0]?.value,
+    timeSignature: times.at(0),
     keys: readStaffValues('key', readKey),
     clefs: readStaffValues('clef', readClef).map(({ staffIndex = 0, value }) => ({ staffIndex, value })),
     transpositions: readStaffValues('transpose', readTransposition),

@@ -5,13 +5,14 @@ import { mapTasks } from '../../mapTasks';
 import { ElementPool } from './elementPool';
 import type { MeasureItem } from './items';
 import type { Loss } from './losses';
+import { ATTRIBUTES_SOURCE, removeOpaqueSections } from './markupPatterns';
 import { readAttributes } from './readAttributes';
 import { readBarline } from './readBarline';
 import { readDirectionMarkings } from './readDirection';
 import { readHarmonyMarkings } from './readHarmony';
 import { readNote } from './readNote';
 import { parseDuration, parseStaffIndex } from './readValues';
-import type { PartText } from './splitDocument';
+import type { PartText, SplitDocument } from './splitDocument';
 import { findChildNumber, getChildText, type XmlElement } from './xmlElement';
 
 export interface ItemizedMeasure {
@@ -35,9 +36,8 @@ interface ElementPieces {
 const MEASURES_PER_STEP = 8;
 const ELEMENTS_PER_STEP = 64;
 const IMPLICIT_PATTERN = /implicit\s*=\s*["']yes/;
-const COMMENT_PATTERN = /(<!\[CDATA\[[^]*?(?:]]>|$))|<!--[^]*?(?:-->|$)|<\?[^]*?(?:\?>|$)/g;
-const POSITION_PATTERN = / (?:default-[xy]|relative-[xy]|bezier-[xy]2?|dynamics)=["'][-\d.]*["'](?=[^<>]*>)/g;
-const NOTE_START_PATTERN = /^<note(?:\s(?:[^<>]*[^<>/])?)?>/;
+const POSITION_PATTERN = / (?:default-[xy]|relative-[xy]|bezier-[xy]2?)=["'][-\d.]*["'](?=[^<>]*>)/g;
+const NOTE_START_PATTERN = new RegExp(String.raw`^<note(?=[\s>])${ATTRIBUTES_SOURCE}>`);
 
 function readItem(element: XmlElement): MeasureItem {
   const losses: Loss[] = [];
@@ -77,11 +77,7 @@ function readItem(element: XmlElement): MeasureItem {
 function* poolMeasures({ measures }: PartText, pool: ElementPool): Task<ItemizedMeasure[]> {
   const itemized: ItemizedMeasure[] = [];
   for (const { startTag, content } of measures) {
-    const hasComment = content.includes('<!') || content.includes('<?');
-    const text = (hasComment ? content.replace(COMMENT_PATTERN, '$1') : content).replace(
-      POSITION_PATTERN,
-      '',
-    );
+    const text = removeOpaqueSections(content).replace(POSITION_PATTERN, '');
     itemized.push({ isImplicit: IMPLICIT_PATTERN.test(startTag), itemIndexes: pool.addSiblings(text) });
     if (itemized.length % MEASURES_PER_STEP === 1) yield itemized.length / measures.length;
   }
@@ -91,7 +87,7 @@ function* poolMeasures({ measures }: PartText, pool: ElementPool): Task<Itemized
 /** Notes that differ still share most of their children, such as a pitch or a duration. */
 function poolPieces(text: string, pool: ElementPool): ElementPieces {
   const startTag = NOTE_START_PATTERN.exec(text)?.[0];
-  if (!startTag) return { index: pool.addElement(text) };
+  if (!startTag || startTag.endsWith('/>')) return { index: pool.addElement(text) };
   const childIndexes = pool.addSiblings(text.slice(startTag.length, text.lastIndexOf('<')));
   return { index: pool.addElement(`${startTag}</note>`), childIndexes };
 }
@@ -107,7 +103,7 @@ function* mapInSteps<Input, Result>(
   return results;
 }
 
-export function* readItems(parts: readonly PartText[]): Task<ItemizedScore> {
+export function* readItems({ parts, doctype }: SplitDocument): Task<ItemizedScore> {
   const itemPool = new ElementPool();
   const piecePool = new ElementPool();
   const measuresByPart = yield* runSubtask(
@@ -120,7 +116,7 @@ export function* readItems(parts: readonly PartText[]): Task<ItemizedScore> {
     0.5,
     0.6,
   );
-  const elements = yield* runSubtask(piecePool.parseElements(), 0.6, 0.85);
+  const elements = yield* runSubtask(piecePool.parseElements(doctype), 0.6, 0.85);
   const readPieces = ({ index, childIndexes }: ElementPieces) =>
     readItem(
       childIndexes

@@ -101,6 +101,7 @@ function addChild(note: NoteItem, child: XmlElement): void {
       break;
     case 'tie':
       note.hasTie ||= attributes.type === 'start';
+      if (attributes.type === 'start' && 'time-only' in attributes) note.losses.push('singlePass');
       break;
     case 'instrument':
       note.instrumentId ??= attributes.id;
@@ -164,6 +165,9 @@ export function readNote(element: XmlElement): NoteItem {
     lyrics: undefined,
   };
   for (const child of element.children) addChild(note, child);
+  if ('dynamics' in element.attributes) note.losses.push('loudness');
+  if ('time-only' in element.attributes) note.losses.push('singlePass');
+  if (element.attributes.pizzicato === 'yes') note.losses.push('pizzicato');
   if (note.notations?.hasTie && !note.hasTie) {
     note.hasTie = true;
     if (!note.isCue) note.losses.push('silentTie');

@@ -1,95 +1,34 @@
 import { getEncoding } from 'encoding-sniffer/sniffer';
-import { strFromU8, Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
 import { runSubtask, type Task } from '@/src/score/task';
-import {
-  computeChecksum,
-  concatenateChunks,
-  decodeChunks,
-  inflateChunks,
-  splitIntoChunks,
-} from '../../byteChunks';
-import { checkContentSize } from '../../limits';
-import { createDamageError, FOREIGN_FILE_MESSAGE, UnreadableFileError } from '../../unreadableFileError';
-import { findChild, parseXml } from './xmlElement';
+import { concatenateChunks, decodeChunks, splitIntoChunks } from '../../byteChunks';
+import { UnreadableFileError } from '../../unreadableFileError';
+import type { LossCounter } from './losses';
+import { inflateScoreEntry, isZipArchive } from './readArchive';
 
-const CONTAINER_PATH = 'META-INF/container.xml';
-const MAX_CONTAINER_BYTES = 64 * 1024;
-const SCORE_PATH_PATTERN = /^(?!.*(META-INF|__MACOSX)\/).*\.(musicxml|xml)$/i;
-const DIRECTORY_ENTRY_SIGNATURE = 0x02014b50;
-const DIRECTORY_ENTRY_CHECKSUM_OFFSET = 16;
-const DIRECTORY_ENTRY_BYTES = 46;
+/** The decoder writes this for bytes that are not valid in the declared encoding. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
 /** The encoding declaration lies within this many chunks, even when the first ones are tiny. */
 const SNIFFED_CHUNK_COUNT = 4;
 
-function isZipArchive(bytes: Uint8Array): boolean {
-  return bytes[0] === 0x50 && bytes[1] === 0x4b;
-}
-
-function listEntries(archive: Uint8Array): { entries: UnzipFileInfo[]; container?: Uint8Array } {
-  const entries: UnzipFileInfo[] = [];
-  const filter = (entry: UnzipFileInfo) => {
-    entries.push(entry);
-    return entry.name === CONTAINER_PATH && Math.max(entry.size, entry.originalSize) <= MAX_CONTAINER_BYTES;
-  };
-  try {
-    return { entries, container: unzipSync(archive, { filter })[CONTAINER_PATH] };
-  } catch (cause) {
-    throw createDamageError(cause);
+function countReplacements(text: string): number {
+  let count = 0;
+  for (let index = text.indexOf(REPLACEMENT_CHARACTER); index >= 0; count++) {
+    index = text.indexOf(REPLACEMENT_CHARACTER, index + 1);
   }
-}
-
-/** Returns the entry that the container names. A score that was zipped by hand has no container. */
-function findScoreEntry(archive: Uint8Array): UnzipFileInfo {
-  const { entries, container } = listEntries(archive);
-  const rootFiles = container && findChild(parseXml(strFromU8(container).trim()), 'rootfiles');
-  const rootPath = findChild(rootFiles, 'rootfile')?.attributes['full-path'];
-  const entry =
-    entries.find(({ name }) => name === rootPath) ??
-    entries.find(({ name }) => SCORE_PATH_PATTERN.test(name));
-  if (!entry) throw new UnreadableFileError(FOREIGN_FILE_MESSAGE);
-  return entry;
-}
-
-function hasEntryWithChecksum(archive: Uint8Array, checksum: number): boolean {
-  const view = new DataView(archive.buffer, archive.byteOffset, archive.length);
-  for (let offset = archive.length - DIRECTORY_ENTRY_BYTES; offset >= 0; offset--) {
-    const isEntry = view.getInt32(offset, true) === DIRECTORY_ENTRY_SIGNATURE;
-    if (isEntry && view.getInt32(offset + DIRECTORY_ENTRY_CHECKSUM_OFFSET, true) === checksum) return true;
-  }
-  return false;
-}
-
-function* inflateScoreEntry(archive: Uint8Array): Task<readonly Uint8Array[]> {
-  const entry = findScoreEntry(archive);
-  checkContentSize(entry.originalSize);
-  const inflation = inflateChunks(archive, (addChunk) => {
-    const unzip = new Unzip((file) => {
-      if (file.name !== entry.name) return;
-      file.ondata = (error, chunk) => {
-        if (error) throw error;
-        addChunk(chunk);
-      };
-      file.start();
-    });
-    unzip.register(UnzipInflate);
-    return unzip;
-  });
-  const chunks = yield* runSubtask(inflation, 0, 0.5);
-  const checksum = yield* runSubtask(computeChecksum(chunks), 0.5, 1);
-  if (!hasEntryWithChecksum(archive, checksum))
-    throw createDamageError(`the CRC-32 of ${entry.name} differs`);
-  return chunks;
+  return count;
 }
 
 /** Returns the XML text of a plain or compressed MusicXML file. */
-export function* readText(bytes: Uint8Array): Task<string> {
+export function* readText(bytes: Uint8Array, losses: LossCounter): Task<string> {
   const chunks = isZipArchive(bytes)
-    ? yield* runSubtask(inflateScoreEntry(bytes), 0, 0.8)
+    ? yield* runSubtask(inflateScoreEntry(bytes, losses), 0, 0.8)
     : splitIntoChunks(bytes);
   const encoding = getEncoding(concatenateChunks(chunks.slice(0, SNIFFED_CHUNK_COUNT)), {
     defaultEncoding: 'utf-8',
   });
   // The sniffer gives this name to encodings that no decoder supports.
   if (encoding === 'replacement') throw new UnreadableFileError('Its text encoding is not supported.');
-  return yield* runSubtask(decodeChunks(chunks, encoding), 0.8, 1);
+  const text = (yield* runSubtask(decodeChunks(chunks, encoding), 0.8, 1)).join('');
+  losses.add('character', countReplacements(text));
+  return text;
 }

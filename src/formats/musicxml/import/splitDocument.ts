@@ -2,10 +2,11 @@
 import { completeTask, runSubtask, type Task } from '@/src/score/task';
 import { checkMeasureCount, checkPartCount } from '../../limits';
 import { createDamageError, FOREIGN_FILE_MESSAGE, UnreadableFileError } from '../../unreadableFileError';
-import { findChild, findChildren, parseXml, type XmlElement } from './xmlElement';
+import { ATTRIBUTES_SOURCE, OPAQUE_SECTION_SOURCE, removeOpaqueSections } from './markupPatterns';
+import { findChild, findChildren, parseFragment, parseXml, type XmlElement } from './xmlElement';
 
 /** An element that is not parsed yet. */
-export interface ElementText {
+interface ElementText {
   readonly startTag: string;
   readonly content: string;
 }
@@ -16,8 +17,11 @@ export interface PartText {
 }
 
 export interface SplitDocument {
-  /** The root element without its measures. */
+  /** The root element without its measures and `scoreParts`. */
   readonly root: XmlElement;
+  /** The document type declaration if it declares entities, otherwise empty. */
+  readonly doctype: string;
+  readonly scoreParts: readonly XmlElement[];
   readonly parts: readonly PartText[];
 }
 
@@ -30,13 +34,17 @@ interface Extraction {
 
 const ROOT_SEARCH_LENGTH = 64 * 1024;
 const ROOT_PATTERN = /<(score-partwise|score-timewise|opus)[\s>]/;
-const COMMENT_PATTERN = /<!--[^]*?(?:-->|$)|<\?[^]*?(?:\?>|$)/g;
+const ENTITY_DOCTYPE_PATTERN = /<!DOCTYPE[^[>]*\[[^]*?<!ENTITY[^]*?]\s*>/;
 const ELEMENTS_PER_STEP = 32;
 
-/** Cuts every element called `name` out of `text`. */
-function* extractElements(text: string, name: string): Task<Extraction> {
+/** Cuts every element called `name` out of `text`. `checkCount` stops the search when a run is too long. */
+function* extractElements(
+  text: string,
+  name: string,
+  checkCount: (elementCount: number) => void,
+): Task<Extraction> {
   const tagPattern = new RegExp(
-    `<(?:!--[^]*?(?:-->|$)|!\\[CDATA\\[[^]*?(?:]]>|$)|(/?)${name}(?=[\\s/>])[^<>]*>)`,
+    `<(?:${OPAQUE_SECTION_SOURCE}|(/?)${name}(?=[\\s/>])${ATTRIBUTES_SOURCE}>)`,
     'g',
   );
   const runs: ElementText[][] = [];
@@ -50,7 +58,7 @@ function* extractElements(text: string, name: string): Task<Extraction> {
     const precedingText = text.slice(consumedLength, match.index);
     consumedLength = tagPattern.lastIndex;
     if (startTag === undefined) {
-      if (runs.length === 0 || precedingText.replace(COMMENT_PATTERN, '').trim() !== '') {
+      if (runs.length === 0 || removeOpaqueSections(precedingText).trim() !== '') {
         outline += `${precedingText}<run index="${runs.length}"/>`;
         runs.push([]);
       }
@@ -60,14 +68,14 @@ function* extractElements(text: string, name: string): Task<Extraction> {
     const run = runs[runs.length - 1];
     run.push({ startTag, content: slash ? precedingText : '' });
     startTag = undefined;
-    checkMeasureCount(run.length);
+    checkCount(run.length);
     if (run.length % ELEMENTS_PER_STEP === 0) yield consumedLength / text.length;
   }
   if (startTag !== undefined) throw createDamageError(`${startTag} is not closed`);
   return { outline: outline + text.slice(consumedLength), runs };
 }
 
-function getRunElements(parent: XmlElement, runs: Extraction['runs']): ElementText[] {
+function getRunElements(parent: XmlElement | undefined, runs: Extraction['runs']): ElementText[] {
   return findChildren(parent, 'run').flatMap((run) => runs[Number(run.attributes.index)] ?? []);
 }
 
@@ -76,7 +84,7 @@ function* transposeMeasures(measures: readonly ElementText[]): Task<PartText[]> 
   const idsByStartTag = new Map<string, string | undefined>();
   const measuresById = new Map<string | undefined, ElementText[]>();
   for (const [measureIndex, measure] of measures.entries()) {
-    const { runs } = completeTask(extractElements(measure.content, 'part'));
+    const { runs } = completeTask(extractElements(measure.content, 'part', checkPartCount));
     for (const { startTag, content } of runs.flat()) {
       if (!idsByStartTag.has(startTag)) {
         idsByStartTag.set(startTag, parseXml(startTag.replace(/\/?>$/, '/>')).attributes.id);
@@ -93,8 +101,8 @@ function* transposeMeasures(measures: readonly ElementText[]): Task<PartText[]> 
 }
 
 /** Returns the document up to its closing tag, since some programs pad a file after it. */
-function trimToRoot(text: string): string {
-  const rootName = ROOT_PATTERN.exec(text.slice(0, ROOT_SEARCH_LENGTH))?.[1];
+function trimToRoot(text: string, opening: string): string {
+  const rootName = ROOT_PATTERN.exec(opening)?.[1];
   if (!rootName) throw new UnreadableFileError(FOREIGN_FILE_MESSAGE);
   if (rootName === 'opus')
     throw new UnreadableFileError('It is a list of scores. Import each score by itself.');
@@ -103,11 +111,30 @@ function trimToRoot(text: string): string {
   return text.slice(0, text.indexOf('>', closingIndex) + 1).trimStart();
 }
 
+function* parseScoreParts(texts: readonly ElementText[], doctype: string): Task<XmlElement[]> {
+  checkPartCount(texts.length);
+  const scoreParts: XmlElement[] = [];
+  for (const { startTag, content } of texts) {
+    const text = startTag.endsWith('/>') ? startTag : `${startTag}${content}</score-part>`;
+    scoreParts.push(...parseFragment(text, doctype));
+    yield scoreParts.length / texts.length;
+  }
+  return scoreParts;
+}
+
 export function* splitDocument(text: string): Task<SplitDocument> {
-  const { outline, runs } = yield* runSubtask(extractElements(trimToRoot(text), 'measure'), 0, 0.8);
-  const root = parseXml(outline);
+  const opening = removeOpaqueSections(text.slice(0, ROOT_SEARCH_LENGTH));
+  const doctype = ENTITY_DOCTYPE_PATTERN.exec(opening)?.[0] ?? '';
+  const { outline, runs } = yield* runSubtask(
+    extractElements(trimToRoot(text, opening), 'measure', checkMeasureCount),
+    0,
+    0.7,
+  );
+  const header = completeTask(extractElements(outline, 'score-part', checkPartCount));
+  const root = parseXml(header.outline);
   if (!root.name.startsWith('score-')) throw new UnreadableFileError(FOREIGN_FILE_MESSAGE);
-  checkPartCount(findChildren(findChild(root, 'part-list'), 'score-part').length);
+  const scorePartTexts = getRunElements(findChild(root, 'part-list'), header.runs);
+  const scoreParts = yield* runSubtask(parseScoreParts(scorePartTexts, doctype), 0.7, 0.8);
   const parts =
     root.name === 'score-timewise'
       ? yield* runSubtask(transposeMeasures(getRunElements(root, runs)), 0.8, 1)
@@ -118,5 +145,5 @@ export function* splitDocument(text: string): Task<SplitDocument> {
   checkPartCount(parts.length);
   for (const part of parts) checkMeasureCount(part.measures.length);
   if (parts.every((part) => part.measures.length === 0)) throw new UnreadableFileError('It has no measures.');
-  return { root, parts };
+  return { root, doctype, scoreParts, parts };
 }

@@ -7,7 +7,13 @@ import type { Task } from '@/src/score/task';
 import type { Fretboard } from '@/src/score/types';
 import type { NoteItem } from './items';
 import type { LossCounter } from './losses';
-import { isGraceChord, type SourceChord, type SourceMeasure, type SourcePart } from './sourcePart';
+import {
+  isGraceChord,
+  type SourceChord,
+  type SourceMarking,
+  type SourceMeasure,
+  type SourcePart,
+} from './sourcePart';
 
 /** A TAB whose lowest string is below this C2 is for a bass. */
 const LOWEST_GUITAR_KEY = 36;
@@ -48,16 +54,29 @@ function matchNotes(chords: readonly SourceChord[], tabChords: readonly SourceCh
   });
 }
 
-function copyFrets(measure: SourceMeasure, tabChords: readonly SourceChord[], losses: LossCounter): void {
+/** Adds to `measure` what only its TAB copy has: strings, frets, lyrics and other kinds of marking. */
+function mergeTabCopy(
+  measure: SourceMeasure,
+  tabChords: readonly SourceChord[],
+  tabMarkings: readonly SourceMarking[],
+  losses: LossCounter,
+): void {
+  const hasLyrics = measure.chords.some(({ items }) => items.some((item) => item.lyrics));
   for (const { tabItem, note } of matchNotes(measure.chords, tabChords)) {
-    const { string, fret } = tabItem.notations ?? {};
     if (!note) {
       losses.add('tabNote');
-    } else if (string !== undefined) {
-      const { items } = note.chord;
-      items[items.indexOf(note.item)] = { ...note.item, notations: { ...note.item.notations, string, fret } };
+      continue;
     }
+    const { string, fret } = tabItem.notations ?? {};
+    const { items } = note.chord;
+    items[items.indexOf(note.item)] = {
+      ...note.item,
+      ...(string !== undefined && { notations: { ...note.item.notations, string, fret } }),
+      ...(!hasLyrics && { lyrics: tabItem.lyrics }),
+    };
   }
+  const notationKinds = new Set(measure.markings.map(({ marking }) => marking.kind));
+  measure.markings.push(...tabMarkings.filter(({ marking }) => !notationKinds.has(marking.kind)));
 }
 
 function isTabOnly(part: SourcePart): boolean {
@@ -80,15 +99,9 @@ function* foldTabStaves(part: SourcePart, losses: LossCounter): Task<void> {
   for (const [index, measure] of part.measures.entries()) {
     const tabChords = measure.chords.filter(isOnTab);
     measure.chords = measure.chords.filter((chord) => !isOnTab(chord));
-    copyFrets(measure, tabChords, losses);
-    const notationKinds = new Set(
-      measure.markings
-        .filter(({ staffIndex }) => !part.tabStaffIndexes.has(staffIndex))
-        .map(({ marking }) => marking.kind),
-    );
-    measure.markings = measure.markings.filter(
-      ({ staffIndex, marking }) => !part.tabStaffIndexes.has(staffIndex) || !notationKinds.has(marking.kind),
-    );
+    const tabMarkings = measure.markings.filter(({ staffIndex }) => part.tabStaffIndexes.has(staffIndex));
+    measure.markings = measure.markings.filter((marking) => !tabMarkings.includes(marking));
+    mergeTabCopy(measure, tabChords, tabMarkings, losses);
     yield index / part.measures.length;
   }
 }
@@ -116,8 +129,8 @@ export function* linkTabPart(part: SourcePart, tabPart: SourcePart, losses: Loss
   }
   if (noteCount === 0) return false;
   for (const [index, measure] of part.measures.entries()) {
-    copyFrets(measure, tabPart.measures[index].chords, losses);
-    if (measure.markings.length === 0) measure.markings = tabPart.measures[index].markings;
+    const { chords, markings } = tabPart.measures[index];
+    mergeTabCopy(measure, chords, markings, losses);
     yield 1;
   }
   part.tabStaffIndexes.add(part.staffCount++);

@@ -64,6 +64,11 @@ export function parseXml(text: string): XmlElement {
   return root;
 }
 
+/** Returns the elements in `text`, a fragment of a document whose entity declarations are in `doctype`. */
+export function parseFragment(text: string, doctype: string): readonly XmlElement[] {
+  return parseXml(`${doctype}<fragment>${text}</fragment>`).children;
+}
+
 export function findChild(element: XmlElement | undefined, name: string): XmlElement | undefined {
   if (element) for (const child of element.children) if (child.name === name) return child;
   return undefined;
