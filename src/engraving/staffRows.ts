@@ -5,6 +5,8 @@ import { STAFF, VERTICAL } from './style';
 
 const BRACKETED_FAMILIES: readonly InstrumentFamily[] = ['woodwind', 'brass', 'strings', 'voice'];
 const STAFF_LINE_COUNT = 5;
+/** Up to a nonet, woodwind and brass without strings are one ensemble. */
+const MAX_CHAMBER_WIND_COUNT = 9;
 
 /** One staff of every system. */
 export interface StaffRow {
@@ -43,20 +45,27 @@ function createPartRows(part: Part): StaffRow[] {
   ];
 }
 
-function getFamily(part: Part): InstrumentFamily {
-  return INSTRUMENTS[part.instrument].family;
+/** Returns the family with which each of `parts` is grouped. */
+function listFamilies(parts: readonly Part[]): InstrumentFamily[] {
+  const families = parts.map(({ instrument }, index) => {
+    // Imported timpani have the sound of a double bass, which in score order never precedes the violins.
+    const isTimpani = instrument === 'doubleBass' && parts[index + 1]?.instrument === 'violin';
+    return isTimpani ? 'percussion' : INSTRUMENTS[instrument].family;
+  });
+  const windCount = families.filter((family) => family === 'woodwind' || family === 'brass').length;
+  if (windCount > MAX_CHAMBER_WIND_COUNT || families.includes('strings')) return families;
+  return families.map((family) => (family === 'brass' ? 'woodwind' : family));
 }
 
-/** Joins the range of each part to that of the part above it when both are of one of `families`. */
+/** Joins the range of each part to that of the part above it when both are of one of `joinedFamilies`. */
 function joinFamilies(
-  parts: readonly Part[],
-  partRanges: readonly RowRange[],
   families: readonly InstrumentFamily[],
+  partRanges: readonly RowRange[],
+  joinedFamilies: readonly InstrumentFamily[],
 ): RowRange[] {
   const ranges: RowRange[] = [];
   partRanges.forEach((range, index) => {
-    const family = getFamily(parts[index]);
-    const isJoined = index > 0 && families.includes(family) && family === getFamily(parts[index - 1]);
+    const isJoined = joinedFamilies.includes(families[index]) && families[index] === families[index - 1];
     if (isJoined) ranges[ranges.length - 1] = { ...ranges[ranges.length - 1], lastRow: range.lastRow };
     else ranges.push(range);
   });
@@ -71,7 +80,8 @@ export function arrangeStaves(parts: readonly Part[]): StaffArrangement {
     return { firstRow, lastRow: rows.length - 1 };
   });
   const braces = partRanges.filter(({ firstRow, lastRow }) => lastRow > firstRow && !rows[lastRow].isTab);
-  const brackets = joinFamilies(parts, partRanges, BRACKETED_FAMILIES).filter(
+  const families = listFamilies(parts);
+  const brackets = joinFamilies(families, partRanges, BRACKETED_FAMILIES).filter(
     (range) => range.lastRow > range.firstRow && !braces.includes(range),
   );
   // Barlines leave the space between vocal staves to the lyrics.
@@ -81,7 +91,7 @@ export function arrangeStaves(parts: readonly Part[]): StaffArrangement {
     partRanges,
     braces,
     brackets,
-    barlineRanges: joinFamilies(parts, partRanges, instrumentalFamilies),
+    barlineRanges: joinFamilies(families, partRanges, instrumentalFamilies),
   };
 }
 

@@ -49,6 +49,8 @@ export const SPACING = {
   dotAdvance: 0.6,
   clef: 0.75,
   signature: 0.9,
+  /** Added to `barlineToNote` after the signatures that open a system. */
+  systemStart: 0.6,
   keyAccidental: 0.1,
   barlineStroke: 0.36,
   ledgerExtension: 0.33,
@@ -57,8 +59,11 @@ export const SPACING = {
   crossedVoices: 0.4,
   /** Room for a tie between two noteheads. */
   tie: 1.4,
-  /** Between neighbouring dynamics or chord symbols. */
+  /** Room for a tie that reaches no note. */
+  openTie: 2.2,
+  /** Between neighbouring dynamics, hairpins or words. */
   mark: 0.7,
+  chordSymbol: 1.2,
 } as const;
 
 /** Factors on the duration-proportional spaces. */
@@ -70,7 +75,7 @@ export const STRETCH = {
   page: 0.88,
   raggedSystem: 1.15,
   /** A last system that fills less of the width than this is not justified. */
-  lastSystemFill: 0.6,
+  lastSystemFill: { screen: 0.6, page: 0.3 },
 } as const;
 
 export const STEM = {
@@ -97,6 +102,8 @@ export const BEAM = {
     { width: Infinity, rise: 1.75 },
   ],
   partialLength: 1.1,
+  /** From a notehead to the inner edge of its beams. */
+  freeStemLength: 2,
 } as const;
 
 export const CURVE = {
@@ -112,6 +119,8 @@ export const CURVE = {
   clearance: 0.45,
   /** The least length of the half of a tie or slur at a system break. */
   brokenLength: 1.6,
+  /** How far a tie that reaches no note extends past its chord. */
+  openTieLength: 1.8,
 } as const;
 
 export const VERTICAL = {
@@ -151,6 +160,8 @@ export const LYRICS = {
   hyphenInterval: 9,
   ascent: 1.65,
   descent: 0.5,
+  /** Below the last verse, so that lyrics stand nearer to their own staff than to the next. */
+  bottomMargin: 1.1,
   lineDistance: 2.6,
   musicDistance: 1,
   minimumExtender: 0.8,

@@ -1,11 +1,15 @@
+import type { Mark } from '@/src/editing/markTypes';
 import { buildScore } from '@/src/score/buildScore';
 import { CLEFS } from '@/src/score/clef';
+import { createFraction, ZERO } from '@/src/score/fraction';
+import type { TempoDirection } from '@/src/score/types';
 import {
   addDirection,
   addLyrics,
   addSpanner,
   decorate,
   setMeasure,
+  setNotes,
   setStaff,
 } from '@/testing/engraving/decorate';
 import {
@@ -17,9 +21,18 @@ import {
 } from '@/testing/engraving/engrave';
 
 import { getShapeBounds } from '../drawing';
-import type { EngravedSystem } from '../types';
+import type { EngravedSystem, Shape } from '../types';
 
 const BREAK_AFTER_FIRST_MEASURE = setMeasure(0, { hasSystemBreak: true });
+
+function listMarks({ shapes }: EngravedSystem, kind: Mark['kind']): Shape[] {
+  return shapes.filter(({ mark }) => mark?.mark.kind === kind);
+}
+
+function createMetronome(beatIndex: number): TempoDirection {
+  const metronome = { beatUnit: { base: 'quarter', dots: 0 }, bpm: 60 } as const;
+  return { kind: 'tempo', offset: createFraction(beatIndex, 4), metronome };
+}
 
 describe('curves', () => {
   it('arches a slur over a high note between its ends', () => {
@@ -59,6 +72,17 @@ describe('curves', () => {
     expect(engraveSystems(score).map((system) => listShapes(system, 'curve').length)).toEqual([1, 1]);
   });
 
+  it('ends an open tie before the next note', () => {
+    const system = engraveOneSystem(
+      decorate(buildMelody('G4/32 A4'), setNotes([0, 0], { hasOpenTie: true })),
+    );
+
+    const [first, second] = listShapes(system, 'notehead').map(getShapeBounds);
+    const [tie] = listShapes(system, 'curve').map(getShapeBounds);
+    expect(tie.left).toBeGreaterThan(first.right);
+    expect(tie.right).toBeLessThan(second.left);
+  });
+
   it('ties only the tied notes of a chord', () => {
     expect(listShapes(engraveOneSystem('C5~+E5+G5~/2 C5+E5+G5'), 'curve')).toHaveLength(2);
   });
@@ -80,8 +104,8 @@ describe('directions', () => {
   it('moves a dynamic below a low note', () => {
     const system = engraveOneSystem(decorate(buildMelody('F3/1'), addDirection([0, 0], piano)));
 
-    const dynamic = system.shapes.find(({ mark }) => mark?.mark.kind === 'staffDirection');
-    expect(dynamic && getShapeBounds(dynamic).top).toBeGreaterThan(
+    const [dynamic] = listMarks(system, 'staffDirection');
+    expect(getShapeBounds(dynamic).top).toBeGreaterThan(
       getShapeBounds(listShapes(system, 'notehead')[0]).bottom,
     );
   });
@@ -91,9 +115,7 @@ describe('directions', () => {
       decorate(buildMelody('G4/1'), addLyrics(0, 'la'), addDirection([0, 0], piano)),
     );
 
-    expect(system.shapes.find(({ mark }) => mark?.mark.kind === 'staffDirection')?.y).toBeLessThan(
-      system.staves[0].top,
-    );
+    expect(listMarks(system, 'staffDirection')[0].y).toBeLessThan(system.staves[0].top);
   });
 
   it('starts a hairpin after the dynamic on its line', () => {
@@ -109,6 +131,52 @@ describe('directions', () => {
 
     expect(hairpin.y).toBe(dynamic.y);
     expect(hairpin.x).toBeGreaterThan(getShapeBounds(dynamic).right);
+  });
+
+  it('moves a dynamic above the staves when a beam fills the gap between them', () => {
+    const score = decorate(
+      buildScore([{ instrument: 'piano', staves: ['E3/8 G4 G4 G4', ''] }]),
+      setNotes([0, 0], { displayStaffIndex: 1 }),
+      addDirection([0, 1], piano),
+    );
+
+    const system = engraveOneSystem(score);
+
+    expect(listMarks(system, 'staffDirection')[0].y).toBeLessThan(system.staves[0].top);
+  });
+
+  it('sets the text "N.C." on the baseline of the chord symbols', () => {
+    const score = decorate(
+      buildMelody('G4/2 C6'),
+      addDirection([0, 0], { kind: 'text', text: 'N.C.', placement: 'above' }),
+      addDirection([0, 1], { kind: 'chordSymbol', symbol: { root: { step: 'C', alter: 0 }, suffix: '' } }),
+    );
+
+    const [noChord, chord] = listMarks(engraveOneSystem(score), 'staffDirection');
+
+    expect(noChord.y).toBe(chord.y);
+  });
+
+  it('sets a later metronome mark on the line of the tempo text', () => {
+    const directions = [
+      { kind: 'tempo', offset: ZERO, text: 'Adagio ma non troppo' } as const,
+      createMetronome(1),
+    ];
+
+    const system = engraveOneSystem(
+      decorate(buildMelody('G4/4 G4 G4 G4 | G4/1 | G4/1'), setMeasure(0, { directions })),
+    );
+
+    const [text, metronome] = listMarks(system, 'systemDirection');
+    expect(metronome.y).toBe(text.y);
+  });
+
+  it('draws a metronome mark that a measure repeats once', () => {
+    const directions = [createMetronome(1), createMetronome(2)];
+
+    const system = engraveOneSystem(decorate(buildMelody('G4/1'), setMeasure(0, { directions })));
+
+    expect(listMarks(system, 'systemDirection')).toHaveLength(1);
   });
 
   it('widens the gap between staves for what lies in it', () => {

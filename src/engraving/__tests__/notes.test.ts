@@ -126,6 +126,26 @@ describe('stems and beams', () => {
     expect(listShapes(system, 'beam')).toHaveLength(beamCount);
   });
 
+  it.each([
+    ['G4/8 r/16 G4', 0],
+    ['G4/16 r/8 G4/16', 0],
+    ['3:2[ G4/8 r G4 ]', 2],
+    ['r/8 G4/16 r G4/8', 2],
+  ])('gives "%s", which has a rest between notes, %i flags', (text, flagCount) => {
+    expect(listShapes(engraveOneSystem(text), 'flag')).toHaveLength(flagCount);
+  });
+
+  it('keeps a beam clear of the rest that it spans', () => {
+    const system = engraveOneSystem('C4/8 r/16 C4');
+
+    const [beam] = listShapes(system, 'beam').map(getShapeBounds);
+    expect(beam.bottom).toBeLessThan(getShapeBounds(listShapes(system, 'rest')[0]).top);
+  });
+
+  it('points up the stems of a second voice that lies wholly above the first', () => {
+    expect(listStemDirections(engraveOneSystem('C5/1 & E5/2 D5'))).toEqual(['up', 'up']);
+  });
+
   it('points the partial beam of a dotted rhythm at the dotted note', () => {
     const [primary, partial] = listShapes(engraveOneSystem('G4/8. G4/16'), 'beam').map(getShapeBounds);
 
@@ -191,6 +211,16 @@ describe('chords and voices', () => {
     expect(listShapes(system, 'notehead')[0].y - listShapes(system, 'dot')[0].y).toBeCloseTo(0.5);
   });
 
+  it('joins the simultaneous arpeggios of two staves', () => {
+    const score = decorate(
+      buildScore([{ instrument: 'piano', staves: ['C#5+E5/1', 'C3+G3/1'] }]),
+      setEvent([0, 0, 0], { arpeggio: 'plain' }),
+      setEvent([0, 0, 1], { arpeggio: 'plain' }),
+    );
+
+    expect(listShapes(engraveOneSystem(score), 'articulation')).toHaveLength(1);
+  });
+
   it('fills the gaps of the first voice with rests', () => {
     expect(listGlyphNames(listShapes(engraveOneSystem('C5/4'), 'rest'))).toEqual(['restQuarter', 'restHalf']);
   });
@@ -243,6 +273,16 @@ describe('linked TAB', () => {
 
   it('breaks the string behind a fret number', () => {
     expect(listShapes(engraveOneSystem(buildGuitar('C3/1')), 'staffLine')).toHaveLength(5 + 6 + 1);
+  });
+
+  it('shows one fret on a string that a chord names twice', () => {
+    const score = decorate(
+      buildGuitar('E2+A2/1'),
+      setNotes([0, 0], { string: 6, fret: 0 }, 0),
+      setNotes([0, 0], { string: 6, fret: 5 }, 1),
+    );
+
+    expect(listShapes(engraveOneSystem(score), 'fret')).toHaveLength(1);
   });
 
   it('draws an unplayable note and a sign in the warning colour', () => {

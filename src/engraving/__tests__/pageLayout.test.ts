@@ -5,6 +5,7 @@ import { findShapesOutside } from '@/testing/engraving/collisions';
 import { decorate, setMeasure } from '@/testing/engraving/decorate';
 import { buildMelody, engraveAllPages, listGlyphNames, listShapes } from '@/testing/engraving/engrave';
 
+import { getShapeBounds } from '../drawing';
 import { engraveFirstPage, engravePages } from '../pageLayout';
 import type { Page } from '../types';
 
@@ -52,6 +53,13 @@ describe('pages', () => {
     const fullPageSystemCount = engraveAllPages(breakEveryMeasure(30))[0].systems.length;
 
     expect(engraveAllPages(breakEveryMeasure(fullPageSystemCount + 1))).toHaveLength(1);
+  });
+
+  it('justifies the last system of a short melody', () => {
+    const [page] = engraveAllPages(buildMelody(repeatMeasure(8)));
+
+    const lineEnds = listShapes(page, 'staffLine').map((line) => getShapeBounds(line).right.toFixed(2));
+    expect(new Set(lineEnds).size).toBe(1);
   });
 
   it('ends a system at a manual break', () => {

@@ -19,6 +19,11 @@ function getShoulderRatio(width: number): number {
   return clamp(MAX_SHOULDER_SPACES / width, 0.14, 0.27);
 }
 
+/** Returns the share of its height that an arch has at the curve parameter `t`, which is near its progress. */
+export function getArchElevation(t: number): number {
+  return 4 * t * (1 - t);
+}
+
 export function sampleArch(width: number): ArchSample[] {
   const shoulder = getShoulderRatio(width);
   const count = Math.max(MIN_SAMPLE_COUNT, Math.ceil(width / SAMPLE_DISTANCE_SPACES));
@@ -27,7 +32,7 @@ export function sampleArch(width: number): ArchSample[] {
     const t = index / count;
     const u = 1 - t;
     const progress = 3 * u * t * (u * shoulder + t * (1 - shoulder)) + t * t * t;
-    samples.push({ progress, elevation: 4 * t * u });
+    samples.push({ progress, elevation: getArchElevation(t) });
   }
   return samples;
 }

@@ -4,6 +4,8 @@ import { composeFigure } from './compose';
 import { createText } from './text';
 
 const LINE_HEIGHT_EM = 1.2;
+/** The factor by which each attempt to balance wrapped lines narrows them. */
+const NARROWING_RATIO = 0.93;
 
 /** The share of a line's width that lies left of the paragraph's origin. */
 const ALIGNMENT_SHARES = { left: 0, center: 0.5, right: 1 };
@@ -16,15 +18,28 @@ function splitIntoTokens(line: string, style: TextStyle, maxWidth: number): stri
   return words.flatMap((word) => (createText(word.trim(), style).right > maxWidth ? [...word] : [word]));
 }
 
-function wrapLine(line: string, style: TextStyle, maxWidth: number): Figure[] {
-  const unwrapped = createText(line, style);
-  if (unwrapped.right <= maxWidth) return [unwrapped];
+function fillLines(tokens: readonly string[], style: TextStyle, maxWidth: number): string[] {
   const lines = [''];
-  for (const token of splitIntoTokens(line, style, maxWidth)) {
+  for (const token of tokens) {
     const current = lines[lines.length - 1];
     const isFull = current !== '' && createText((current + token).trim(), style).right > maxWidth;
     if (isFull) lines.push(token);
     else lines[lines.length - 1] = current + token;
+  }
+  return lines;
+}
+
+/** Wraps `line` into the fewest lines, of about equal width, so that the last is not a lone word. */
+function wrapLine(line: string, style: TextStyle, maxWidth: number): Figure[] {
+  const unwrapped = createText(line, style);
+  if (unwrapped.right <= maxWidth) return [unwrapped];
+  const tokens = splitIntoTokens(line, style, maxWidth);
+  let lines = fillLines(tokens, style, maxWidth);
+  const meanWidth = unwrapped.right / lines.length;
+  for (let width = maxWidth * NARROWING_RATIO; width > meanWidth; width *= NARROWING_RATIO) {
+    const narrowerLines = fillLines(tokens, style, width);
+    if (narrowerLines.length > lines.length) break;
+    lines = narrowerLines;
   }
   return lines.map((text) => createText(text.trim(), style));
 }

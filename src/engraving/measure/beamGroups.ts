@@ -1,3 +1,4 @@
+import { getFlagCount } from '@/src/score/duration';
 import { convertToNumber } from '@/src/score/fraction';
 import { isCompoundMeter } from '@/src/score/meter';
 import type { TimeSignature, Tuplet } from '@/src/score/types';
@@ -73,9 +74,26 @@ function getBeamKey(
   return isInsideBeat ? beatIndex : tuplet;
 }
 
-function canJoin(previous: ChordLayout, chord: ChordLayout): boolean {
-  const isAdjacent = Math.abs(previous.time + previous.length - chord.time) < TIME_EPSILON;
-  return previous.flagCount > 0 && chord.flagCount > 0 && isAdjacent && previous.scale === chord.scale;
+function areAdjacent(previous: ChordLayout, chord: ChordLayout): boolean {
+  return Math.abs(previous.time + previous.length - chord.time) < TIME_EPSILON;
+}
+
+/** Returns whether one beam can join the first and last of `span`, which are notes with only rests between. */
+function canJoin(span: readonly ChordLayout[]): boolean {
+  const first = span[0];
+  const last = span[span.length - 1];
+  if (first.scale !== last.scale) return false;
+  if (span.length === 2) return areAdjacent(first, last);
+  // Eighth notes around an eighth rest keep their flags; shorter values need the beam to show the beat.
+  return (
+    span.some(({ source }) => getFlagCount(source.duration.base) > 1) &&
+    span.every(
+      (chord, index) =>
+        chord.length < QUARTER &&
+        chord.staffIndex === first.staffIndex &&
+        (index === 0 || areAdjacent(span[index - 1], chord)),
+    )
+  );
 }
 
 /** Splits `voice` into the groups that share a stem direction: beams, and single chords or rests. */
@@ -85,7 +103,7 @@ export function groupByBeam(voice: VoiceLayout, input: PartInput): ChordLayout[]
   const metricTime = convertToNumber(input.metricOffset);
   const runLength = getEighthRunLength(timeSignature);
   const groups: ChordLayout[][] = [];
-  let previousKey: number | Tuplet | undefined;
+  let beam: { readonly key: number | Tuplet; readonly group: ChordLayout[]; lastIndex: number } | undefined;
   for (let index = 0; index < chords.length; index++) {
     const chord = chords[index];
     const startsRun = runLength > 0 && chord.length === EIGHTH && (chord.time + metricTime) % runLength === 0;
@@ -94,14 +112,19 @@ export function groupByBeam(voice: VoiceLayout, input: PartInput): ChordLayout[]
       if (chord.rest) groups.push([chord]);
       groups.push(run);
       index += run.length - (chord.rest ? 0 : 1);
-      previousKey = undefined;
+      beam = undefined;
       continue;
     }
     const key = chord.flagCount > 0 ? getBeamKey(chord, voice, metricTime, timeSignature) : undefined;
-    if (key !== undefined && key === previousKey && canJoin(chords[index - 1], chord))
-      groups[groups.length - 1].push(chord);
-    else groups.push([chord]);
-    previousKey = key;
+    if (beam && beam.key === key && canJoin(chords.slice(beam.lastIndex, index + 1))) {
+      if (index > beam.lastIndex + 1) chord.beamedRests = chords.slice(beam.lastIndex + 1, index);
+      beam.group.push(chord);
+      beam.lastIndex = index;
+      continue;
+    }
+    const group = [chord];
+    groups.push(group);
+    if (!chord.rest) beam = key === undefined ? undefined : { key, group, lastIndex: index };
   }
   return groups;
 }

@@ -135,6 +135,7 @@ export class ChordCollector {
       flagCount: hasStem ? getFlagCount(base) : 0,
       splitChords: NONE,
       graceChords: NONE,
+      beamedRests: NONE,
       lyrics: NONE,
       columnTime: time,
       direction: UP,

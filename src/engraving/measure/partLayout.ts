@@ -3,6 +3,7 @@ import { getMeasureLength } from '@/src/score/measure';
 import { getStaffNotation } from '@/src/score/transposition';
 
 import { chooseAccidentals, markTieEnds } from './accidentals';
+import { alignArpeggios, isArpeggiated } from './arpeggios';
 import { ChordCollector } from './chords';
 import { anchorTrailingGraceNotes, arrangeColumn, createColumns } from './columns';
 import { placeRests } from './rests';
@@ -24,18 +25,20 @@ export function layOutPart(input: PartInput): PartLayout {
   const beams = directStems(voices, input);
   markTieEnds(chords, context.tiedKeys);
   placeRests(chords);
-  const rods: Rod[] = [];
-  const hasTrailingGraceNotes = chords.some((chord) => chord.role === 'trailingGrace');
+  const hasTab = (staffIndex: number) => part.staffType === 'tabLinked' && staffIndex === 0;
   const columns = staves.map((staff, staffIndex) => {
     const staffColumns = createColumns(chords, staff, staffIndex);
-    if (staffColumns.length === 0) return staffColumns;
-    const hasTab = part.staffType === 'tabLinked' && staffIndex === 0;
     if (part.staffType !== 'percussion') chooseAccidentals(staffColumns, notations[staffIndex].keyFifths);
-    if (part.fretboard) assignFrets(staffColumns, part.fretboard, hasTab);
+    if (part.fretboard) assignFrets(staffColumns, part.fretboard, hasTab(staffIndex));
     staffColumns.forEach(arrangeColumn);
-    if (hasTrailingGraceNotes) anchorTrailingGraceNotes(staffColumns, measureLength);
-    addStaffRods(rods, staffColumns, measureLength, hasTab);
     return staffColumns;
+  });
+  if (staves.length > 1 && chords.some(isArpeggiated)) alignArpeggios(columns);
+  const rods: Rod[] = [];
+  const hasTrailingGraceNotes = chords.some((chord) => chord.role === 'trailingGrace');
+  columns.forEach((staffColumns, staffIndex) => {
+    if (hasTrailingGraceNotes) anchorTrailingGraceNotes(staffColumns, measureLength);
+    addStaffRods(rods, staffColumns, measureLength, hasTab(staffIndex));
   });
   const hasLyrics = chords.some((chord) => chord.source.lyrics !== undefined);
   if (hasLyrics) layOutLyrics(chords);

@@ -1,5 +1,5 @@
-import { getOutermostY, UP, type Side } from '../side';
-import { STAFF, STEM, VERTICAL } from '../style';
+import { getOppositeSide, getOutermostY, UP, type Side } from '../side';
+import { BEAM, STAFF, STEM, VERTICAL } from '../style';
 import { areSimultaneous } from './stemDirections';
 import type { ChordLayout } from './types';
 
@@ -18,26 +18,40 @@ function getReachY(chord: ChordLayout, side: Side): number {
   return y + side * (chord.hasStem && chord.direction === side ? STEM.length : 0.5);
 }
 
-/** Sets the height of every rest, moving it by whole spaces to clear the other voices. */
+/** Returns the y at which the rest of `chord` clears the other voices among `chords`. */
+function findPolyphonicRestY(chord: ChordLayout, chords: readonly ChordLayout[]): number {
+  const side = chord.direction;
+  const innerEdge = getReachY(chord, getOppositeSide(side)) - chord.restY;
+  let y = getOutermostY(side, chord.restY, STAFF.middleY) + side * VOICE_SHIFT_SPACES;
+  for (const other of chords) {
+    const isUnplacedRest = other.rest !== undefined && other.index >= chord.index;
+    const isOwnVoice =
+      other.voiceNumber === chord.voiceNumber && other.voiceStaffIndex === chord.voiceStaffIndex;
+    if (isUnplacedRest || isOwnVoice || other.staffIndex !== chord.staffIndex) continue;
+    // A measure rest is centred, so it can meet a chord at any time.
+    const canMeet = chord.isCentered || other.isCentered || other.time === chord.time;
+    if (!areSimultaneous(chord, chord, other) || (!canMeet && other.direction === side)) continue;
+    const clearY = getReachY(other, side) + side * VERTICAL.articulationClearance - innerEdge;
+    y = getOutermostY(side, y, side * Math.ceil(side * clearY));
+  }
+  return y;
+}
+
+/** Moves the rests under the beam of `chord` away from it, so that its stems keep their length. */
+function moveBeamedRests({ beamedRests, notes, direction }: ChordLayout): void {
+  const beamY = notes[direction === UP ? notes.length - 1 : 0].y + direction * BEAM.freeStemLength;
+  for (const rest of beamedRests) {
+    const overlap = direction * (getReachY(rest, direction) - beamY);
+    if (!rest.isPolyphonic) rest.restY -= direction * Math.max(0, Math.round(overlap));
+  }
+}
+
+/** Sets the height of every rest, moving it by whole spaces to clear other voices and beams. */
 export function placeRests(chords: readonly ChordLayout[]): void {
   for (const chord of chords) {
+    if (chord.beamedRests.length > 0) moveBeamedRests(chord);
     if (!chord.rest) continue;
     chord.restY = getUsualRestY(chord);
-    if (!chord.isPolyphonic) continue;
-    const side = chord.direction;
-    const innerEdge = side === UP ? chord.rest.bottom : chord.rest.top;
-    let y = getOutermostY(side, chord.restY, STAFF.middleY) + side * VOICE_SHIFT_SPACES;
-    for (const other of chords) {
-      const isUnplacedRest = other.rest !== undefined && other.index >= chord.index;
-      const isOwnVoice =
-        other.voiceNumber === chord.voiceNumber && other.voiceStaffIndex === chord.voiceStaffIndex;
-      if (isUnplacedRest || isOwnVoice || other.staffIndex !== chord.staffIndex) continue;
-      // A measure rest is centred, so it can meet a chord at any time.
-      const canMeet = chord.isCentered || other.isCentered || other.time === chord.time;
-      if (!areSimultaneous(chord, chord, other) || (!canMeet && other.direction === side)) continue;
-      const clearY = getReachY(other, side) + side * VERTICAL.articulationClearance - innerEdge;
-      y = getOutermostY(side, y, side * Math.ceil(side * clearY));
-    }
-    chord.restY = y;
+    if (chord.isPolyphonic) chord.restY = findPolyphonicRestY(chord, chords);
   }
 }

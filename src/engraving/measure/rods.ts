@@ -14,10 +14,15 @@ interface LaneItem {
 }
 
 function getColumnGap({ chords }: StaffColumn, usualGap: number): number {
-  for (const { notes } of chords) {
-    for (let index = 0; index < notes.length; index++) if (notes[index].note.tieNext) return SPACING.tie;
+  let gap = usualGap;
+  for (let chordIndex = 0; chordIndex < chords.length; chordIndex++) {
+    const { notes } = chords[chordIndex];
+    for (let index = 0; index < notes.length; index++) {
+      if (notes[index].note.hasOpenTie) return SPACING.openTie;
+      if (notes[index].note.tieNext) gap = SPACING.tie;
+    }
   }
-  return usualGap;
+  return gap;
 }
 
 function getTabOverhang({ chords }: StaffColumn): number {
@@ -95,12 +100,10 @@ export function addTextRods(
   }
   for (const { direction, staffIndex, time, figure, x } of symbols) {
     if (time >= measureLength) continue;
-    const item = {
-      time,
-      left: x + figure.left - SPACING.mark / 2,
-      right: x + figure.right + SPACING.mark / 2,
-    };
-    appendToLane((lanes ??= new Map()), `${staffIndex} ${direction.kind}`, item);
+    const isDynamic = direction.kind === 'dynamic';
+    const margin = (isDynamic ? SPACING.mark : SPACING.chordSymbol) / 2;
+    const item = { time, left: x + figure.left - margin, right: x + figure.right + margin };
+    appendToLane((lanes ??= new Map()), `${staffIndex} ${isDynamic ? 'dynamics' : 'chords'}`, item);
   }
   lanes?.forEach((items) => addLaneRods(rods, items, measureLength));
 }

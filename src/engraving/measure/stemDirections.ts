@@ -30,18 +30,31 @@ function getNaturalDirection(group: readonly ChordLayout[]): Side {
   return (lowest + highest || sum) < 0 ? UP : DOWN;
 }
 
-/** Returns `NaN` for a voice of rests, which then lies neither above nor below another. */
-function getMeanPosition({ chords }: VoiceLayout): number {
-  const notes = chords.flatMap((chord) => (chord.staffIndex === chord.voiceStaffIndex ? chord.notes : []));
-  return notes.reduce((sum, note) => sum + note.position, 0) / notes.length;
+function listPositions({ chords }: VoiceLayout): number[] {
+  return chords
+    .flatMap((chord) => (chord.staffIndex === chord.voiceStaffIndex ? chord.notes : []))
+    .map((note) => note.position);
+}
+
+function getMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** A voice of rests lies neither above nor below another. */
+function liesAbove(upperPositions: readonly number[], lowerPositions: readonly number[]): boolean {
+  if (upperPositions.length === 0 || lowerPositions.length === 0) return false;
+  return (
+    Math.min(...upperPositions) > Math.max(...lowerPositions) ||
+    getMean(upperPositions) - getMean(lowerPositions) >= CLEAR_VOICE_DISTANCE_STEPS
+  );
 }
 
 /** Odd voices point up, unless a voice lies clearly above or below all the `others`. */
 function getDirectionAgainst(voice: VoiceLayout, others: readonly VoiceLayout[]): Side {
-  const position = getMeanPosition(voice);
-  const otherPositions = others.map(getMeanPosition);
-  if (position - Math.max(...otherPositions) >= CLEAR_VOICE_DISTANCE_STEPS) return UP;
-  if (Math.min(...otherPositions) - position >= CLEAR_VOICE_DISTANCE_STEPS) return DOWN;
+  const positions = listPositions(voice);
+  const otherPositions = others.map(listPositions);
+  if (otherPositions.every((other) => liesAbove(positions, other))) return UP;
+  if (otherPositions.every((other) => liesAbove(other, positions))) return DOWN;
   const hasOpposite = others.some((other) => other.number % 2 !== voice.number % 2);
   if (hasOpposite) return getUsualVoiceSide(voice.number);
   return voice.number < others[0].number ? UP : DOWN;

@@ -22,8 +22,10 @@ function assignChordFrets(chords: readonly ChordLayout[], fretboard: Fretboard, 
   const style = chords[0].graceIndex === undefined ? TEXT_STYLES.fret : GRACE_FRET_STYLE;
   distinct.forEach((layout, index) => {
     const position = positions[index];
-    layout.isUnplayable = position === undefined;
-    if (!position || !hasTab) return;
+    // An imported chord can name one string twice. The string sounds, and shows, its first fret only.
+    const sounding = positions.find((other) => other?.string === position?.string);
+    layout.isUnplayable = position === undefined || position.fret !== sounding?.fret;
+    if (!position || position !== sounding || !hasTab) return;
     const text = layout.isTieEnd ? `(${position.fret})` : String(position.fret);
     layout.tab = { string: position.string, figure: createText(text, style) };
   });

@@ -1,12 +1,7 @@
+import { NO_CHORD } from '@/src/score/chordSymbol';
 import { convertToNumber } from '@/src/score/fraction';
 import type { StaffNotation } from '@/src/score/transposition';
-import type {
-  ChordSymbolDirection,
-  DynamicDirection,
-  Interval,
-  Lyric,
-  MeasureStaff,
-} from '@/src/score/types';
+import type { Interval, Lyric, MeasureStaff, StaffDirection } from '@/src/score/types';
 
 import { getCenteredX } from '../figures/compose';
 import { getGlyph } from '../figures/glyphs';
@@ -60,15 +55,20 @@ export function layOutLyrics(chords: readonly ChordLayout[]): void {
   }
 }
 
-/** Returns the figure of a dynamic or chord symbol, and its x from the column. */
+/** Returns whether `direction` is a dynamic or a chord symbol. Some programs write "N.C." as plain text. */
+export function isSymbol(direction: StaffDirection): boolean {
+  return direction.kind !== 'text' || direction.text === NO_CHORD.suffix;
+}
+
+/** Returns the figure of a direction for which `isSymbol` holds, and its x from the column. */
 export function createSymbol(
-  direction: DynamicDirection | ChordSymbolDirection,
+  direction: StaffDirection,
   writtenInterval: Interval,
 ): { figure: Figure; x: number } {
   const isDynamic = direction.kind === 'dynamic';
   const figure = isDynamic
     ? createDynamic(direction.value)
-    : createChordSymbol(direction.symbol, writtenInterval);
+    : createChordSymbol(direction.kind === 'text' ? NO_CHORD : direction.symbol, writtenInterval);
   const centeredX = getCenteredX(figure, getGlyph('noteheadBlack').right / 2);
   return { figure, x: Math.max(centeredX, isDynamic ? -MAX_DYNAMIC_OVERHANG_SPACES : -TEXT_OVERHANG_SPACES) };
 }
@@ -82,7 +82,7 @@ export function layOutSymbols(
     const { directions } = staves[staffIndex];
     if (!directions) continue;
     for (const direction of directions) {
-      if (direction.kind === 'text') continue;
+      if (!isSymbol(direction)) continue;
       const { figure, x } = createSymbol(direction, notations[staffIndex].interval);
       symbols.push({ direction, staffIndex, time: convertToNumber(direction.offset), figure, x });
     }

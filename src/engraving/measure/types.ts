@@ -105,6 +105,8 @@ export interface ChordLayout {
   /** The chord's notes on other staves, which share its stem. */
   splitChords: readonly ChordLayout[];
   graceChords: readonly ChordLayout[];
+  /** The rests under the beam between the previous chord and this one. */
+  beamedRests: readonly ChordLayout[];
   lyrics: readonly LyricLayout[];
   /** The time of the column that each x is measured from: `time`, except for trailing grace notes. */
   columnTime: number;

@@ -11,7 +11,7 @@ import { createText } from '../figures/text';
 import { SPACING, STRETCH, TEXT_STYLES } from '../style';
 import { getMinimumMeasureWidth } from './spacing';
 import { getDurationSpace } from './springs';
-import { createSymbol, getLyricGap } from './textItems';
+import { createSymbol, getLyricGap, isSymbol } from './textItems';
 
 /** Typical widths in staff spaces, a little above what layout finds. */
 const TYPICAL = {
@@ -66,7 +66,7 @@ function addEvents(
     let gap: number = SPACING.minimumGap;
     let previousIndex = -Infinity;
     for (let index = 0; index < notes.length; index++) {
-      const { pitch, tieNext, courtesyAccidental } = notes[index];
+      const { pitch, tieNext, hasOpenTie, courtesyAccidental } = notes[index];
       const diatonicIndex = getDiatonicIndex(pitch);
       const bit = 1 << (diatonicIndex % MASK_BIT_COUNT);
       const isAltered = pitch.alter !== getKeyAlter(keyFifths, pitch.step);
@@ -74,7 +74,7 @@ function addEvents(
       if (hasChanged) alteredMask ^= bit;
       if (hasChanged || courtesyAccidental) accidentalCount++;
       if (diatonicIndex - previousIndex < 2) right += TYPICAL.second;
-      if (tieNext) gap = SPACING.tie;
+      if (tieNext || hasOpenTie) gap = Math.max(gap, hasOpenTie ? SPACING.openTie : SPACING.tie);
       previousIndex = diatonicIndex;
     }
     let left = Math.min(accidentalCount, MAX_ACCIDENTAL_COLUMNS) * TYPICAL.accidental;
@@ -102,7 +102,7 @@ function addStaff(
     addEvents(reaches, events, keyFifths, staff.voices.length > 1 ? TYPICAL.voices : 0);
   }
   staff.directions?.forEach((direction) => {
-    if (direction.kind === 'text') return;
+    if (!isSymbol(direction)) return;
     const { figure, x } = createSymbol(direction, UNISON);
     widenColumn(
       reaches,

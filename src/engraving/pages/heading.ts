@@ -1,14 +1,16 @@
 import { composeFigure } from '../figures/compose';
 import { createParagraph, type Alignment } from '../figures/paragraph';
+import { createText } from '../figures/text';
 import type { Figure, PlacedFigure } from '../types';
 
 /** Headings keep their size on paper whatever the staff size. */
 const SIZE_POINTS = { title: 21, longTitle: 16, credit: 11, runningHead: 9 };
-const MAX_SHORT_TITLE_LENGTH = 42;
+
 const GAP_POINTS = 10;
 /** Sizes are rounded so that pages share their scaled letters. */
 const SIZE_STEPS_PER_SPACE = 10;
-const WIDTH_SHARES = { left: 0.48, center: 0.88, right: 0.48 };
+/** `title` is a little less than `center`, so that a title of rounded size does not wrap. */
+const WIDTH_SHARES = { left: 0.48, center: 0.88, right: 0.48, title: 0.85 };
 /** Longer credits are cut, so that the heading leaves room for music. */
 const MAX_TEXT_LENGTH = 240;
 
@@ -17,6 +19,12 @@ export interface HeadingText {
   readonly composer: string;
   /** Empty for a full score. */
   readonly partName: string;
+}
+
+function chooseTitlePoints(title: string, pageWidthPoints: number): number {
+  const widthEm = createText(title, { face: 'roman', size: 1 }).right;
+  const fitsOneLine = widthEm * SIZE_POINTS.title <= pageWidthPoints * WIDTH_SHARES.title;
+  return fitsOneLine ? SIZE_POINTS.title : SIZE_POINTS.longTitle;
 }
 
 /** Returns the heading of a page, with its origin at the top left. Its `bottom` is where music may start. */
@@ -30,7 +38,7 @@ export function createHeading(
   const getBottom = () => composeFigure(pieces).bottom + GAP_POINTS / spacePoints;
   const addText = (text: string, sizePoints: number, top: number, alignment: Alignment) => {
     const size = Math.round((sizePoints / spacePoints) * SIZE_STEPS_PER_SPACE) / SIZE_STEPS_PER_SPACE;
-    const line = text.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ');
+    const line = [...text].slice(0, MAX_TEXT_LENGTH).join('').replace(/\s+/g, ' ');
     const figure = createParagraph(line, { face: 'roman', size }, width * WIDTH_SHARES[alignment], alignment);
     pieces.push({ x: { left: 0, center: width / 2, right: width }[alignment], y: top + size, figure });
   };
@@ -38,12 +46,7 @@ export function createHeading(
     addText(partName ? `${title} – ${partName}` : title, SIZE_POINTS.runningHead, 0, 'center');
     addText(String(pageNumber), SIZE_POINTS.runningHead, 0, pageNumber % 2 === 0 ? 'left' : 'right');
   } else {
-    addText(
-      title,
-      title.length > MAX_SHORT_TITLE_LENGTH ? SIZE_POINTS.longTitle : SIZE_POINTS.title,
-      0,
-      'center',
-    );
+    addText(title, chooseTitlePoints(title, width * spacePoints), 0, 'center');
     const creditTop = getBottom();
     if (partName) addText(partName, SIZE_POINTS.credit, creditTop, 'left');
     if (composer) addText(composer, SIZE_POINTS.credit, creditTop, 'right');

@@ -1,6 +1,5 @@
 import type { Articulation, Ornament } from '@/src/score/types';
 
-import { createArpeggio } from '../figures/arpeggio';
 import { getCenteredX } from '../figures/compose';
 import { getGlyph } from '../figures/glyphs';
 import { createText } from '../figures/text';
@@ -51,7 +50,7 @@ const PAUSE_MARKS: Partial<Record<Articulation, MusicGlyphName>> = {
 };
 
 const INNER_CLEARANCE_SPACES = 0.35;
-const ARPEGGIO_OVERHANG_SPACES = 0.7;
+
 const PAUSE_GAP_SPACES = 0.6;
 
 function getSidedGlyph(glyphs: GlyphPair, side: Side, chord: PlacedChord): Figure {
@@ -72,11 +71,14 @@ function chooseInnerSide({ isPolyphonic, splitChords, direction, lyrics }: Chord
 
 /** Draws staccato, tenuto and accent marks. */
 export function drawInnerArticulations(chord: PlacedChord): void {
-  const { layout, canvas } = chord;
+  const { layout } = chord;
   const { articulations } = layout.source;
   if (!articulations || layout.role === 'split') return;
   const side = chooseInnerSide(layout);
   const isAtStem = hasStemTowards(chord, side);
+  // The stem of a chord on two staves can end at the other staff.
+  const canvas = isAtStem ? chord.tipCanvas : chord.canvas;
+  const offset = isAtStem ? chord.tipOffset : 0;
   for (const { articulation, glyphs, fitsInSpace } of INNER_MARKS) {
     if (!articulations.includes(articulation)) continue;
     const figure = getSidedGlyph(glyphs, side, chord);
@@ -85,25 +87,27 @@ export function drawInnerArticulations(chord: PlacedChord): void {
       figure,
       isAtStem && articulation === 'staccato' ? chord.stemX + THICKNESS.stem / 2 : chord.centerX,
     );
-    const nearY = getChordEdge(chord, side) + side * INNER_CLEARANCE_SPACES;
+    const nearY = getChordEdge(chord, side) + offset + side * INNER_CLEARANCE_SPACES;
     const centerY = fitsInSpace
       ? snapToSpace(nearY + side * halfHeight, side)
       : getOutermostY(side, nearY, canvas.getFreeY(side, x, x + figure.right, 0, INNER_CLEARANCE_SPACES)) +
         side * halfHeight;
     canvas.add('articulation', figure, x, centerY - (figure.top + figure.bottom) / 2, chord.address);
-    extendChordEdge(chord, centerY + side * halfHeight);
+    extendChordEdge(chord, centerY - offset + side * halfHeight);
   }
 }
 
 function stackMark({ canvas, address }: PlacedChord, figure: Figure, centerX: number, side: Side): void {
   const x = canvas.fitX(figure, getCenteredX(figure, centerX));
-  canvas.add(
-    'articulation',
-    figure,
-    x,
-    canvas.getStackedY(side, figure, x, VERTICAL.articulationClearance, VERTICAL.clearance),
-    address,
-  );
+  const y = canvas.getStackedY(side, figure, x, VERTICAL.articulationClearance, VERTICAL.clearance);
+  canvas.add('articulation', figure, x, y, address);
+}
+
+/** Makes marks that are narrower than a notehead stand beyond the stem on `side`, not beside it. */
+function reserveStemEnd(chord: PlacedChord, side: Side): void {
+  const { layout, canvas, centerX, tipCanvas } = chord;
+  if (!hasStemTowards(chord, side) || layout.isBeamed || tipCanvas !== canvas) return;
+  canvas.reserveEdge(side, centerX, centerX, chord.stemEndY);
 }
 
 function drawFingerings(chord: PlacedChord): void {
@@ -111,7 +115,9 @@ function drawFingerings(chord: PlacedChord): void {
   const side = isPolyphonic ? direction : staffIndex > 0 ? DOWN : UP;
   for (let step = 0; step < notes.length; step++) {
     const { fingering } = notes[side === UP ? step : notes.length - 1 - step].note;
-    if (fingering) stackMark(chord, createText(fingering, TEXT_STYLES.fingering), chord.centerX, side);
+    if (!fingering) continue;
+    reserveStemEnd(chord, side);
+    stackMark(chord, createText(fingering, TEXT_STYLES.fingering), chord.centerX, side);
   }
 }
 
@@ -122,6 +128,7 @@ export function drawOuterArticulations(chord: PlacedChord): void {
   drawFingerings(chord);
   if ((!articulations && !ornaments && !hasFermata) || layout.role === 'split') return;
   const side = layout.isPolyphonic ? layout.direction : UP;
+  reserveStemEnd(chord, side);
   for (const mark of [...(articulations ?? []), ...(ornaments ?? [])]) {
     const glyphs = OUTER_MARKS[mark];
     if (glyphs) stackMark(chord, getSidedGlyph(glyphs, side, chord), centerX, side);
@@ -139,24 +146,4 @@ export function drawOuterArticulations(chord: PlacedChord): void {
       UP,
     );
   }
-}
-
-/** Draws one line for all the arpeggiated `chords` that start with `chord` on its staff. */
-export function drawArpeggio(chord: PlacedChord, chords: readonly PlacedChord[]): void {
-  const { layout, canvas, columnX, address } = chord;
-  const { arpeggio } = layout.source;
-  if (!arpeggio || layout.rest) return;
-  const joined = chords.filter(
-    (other) =>
-      other.layout.source.arpeggio &&
-      !other.layout.rest &&
-      other.canvas === canvas &&
-      other.columnX === columnX &&
-      other.layout.arpeggioX === layout.arpeggioX,
-  );
-  if (joined[0] !== chord) return;
-  const noteYs = joined.flatMap((other) => other.layout.notes.map((note) => note.y));
-  const top = Math.min(...noteYs) - ARPEGGIO_OVERHANG_SPACES;
-  const height = Math.max(...noteYs) + ARPEGGIO_OVERHANG_SPACES - top;
-  canvas.add('articulation', createArpeggio(height, arpeggio), columnX + layout.arpeggioX, top, address);
 }

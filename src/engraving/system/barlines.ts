@@ -2,15 +2,17 @@ import { getShapeBounds } from '../drawing';
 import { getGlyph } from '../figures/glyphs';
 import { createDashedLine, createRectangle } from '../figures/strokes';
 import type { RowRange } from '../staffRows';
-import { STAFF, THICKNESS } from '../style';
+import { THICKNESS } from '../style';
 import type { Bounds, Shape, StaffBox } from '../types';
 import { createShape, type MovableShape } from './staffCanvas';
 import type { SystemFrame } from './types';
 
 const TEXT_CLEARANCE_SPACES = 0.25;
 
-function drawRepeatDots(x: number, { top, bottom, isTab }: StaffBox): MovableShape[] {
-  const distance = isTab ? STAFF.tabLineSpacing : 0.5;
+function drawRepeatDots(x: number, { top, bottom, lineCount }: StaffBox): MovableShape[] {
+  // The dots stand in the spaces next to the middle line, or to the middle space.
+  const lineSpacing = (bottom - top) / Math.max(1, lineCount - 1);
+  const distance = lineCount % 2 === 0 ? lineSpacing : lineSpacing / 2;
   return [-distance, distance].map((offset) =>
     createShape('barline', getGlyph('repeatDot'), x, (top + bottom) / 2 + offset),
   );

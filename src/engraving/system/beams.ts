@@ -1,11 +1,13 @@
 import { createSlopedBar } from '../figures/strokes';
+import type { ChordLayout } from '../measure/types';
 import { clamp, TIME_EPSILON } from '../numbers';
 import { DOWN, getOutermostY, UP, type Side } from '../side';
-import { BEAM, STAFF, STEM, THICKNESS } from '../style';
+import { BEAM, STAFF, STEM, THICKNESS, VERTICAL } from '../style';
+import { getChordEdge } from './chordPlacement';
 import type { PartCanvas } from './partCanvas';
 import { createShape, type StaffCanvas } from './staffCanvas';
 import { drawStem, getStemLength } from './stems';
-import type { PlacedChord } from './types';
+import type { PlacedChord, PlacedPart } from './types';
 
 /** Beam ends snap to quarter spaces, where they sit on, straddle or hang from a staff line. */
 const GRID_SPACES = 0.25;
@@ -58,7 +60,7 @@ function snapToStaff(y: number, rise: number, direction: Side): number {
 }
 
 /** Fits a beam whose stems all point one way, on the outermost staff that they reach. */
-function fitLine(part: PartCanvas, chords: readonly PlacedChord[]): BeamLine {
+function fitLine(part: PartCanvas, chords: readonly PlacedChord[], rests: readonly PlacedChord[]): BeamLine {
   const { direction, scale } = chords[0].layout;
   const { tipStaffIndex: staffIndex } = chords.reduce((outer, chord) =>
     direction * (chord.tipStaffIndex - outer.tipStaffIndex) > 0 ? chord : outer,
@@ -79,7 +81,16 @@ function fitLine(part: PartCanvas, chords: readonly PlacedChord[]): BeamLine {
       tipYs[index] + direction * getBeamedStemLength(chord) - slope * (chord.stemX - x),
     );
   });
+  for (const rest of rests) {
+    const restY = getChordEdge(rest, direction) + part.getStaffOffset(rest.layout.staffIndex, staffIndex);
+    const distance = VERTICAL.articulationClearance + getBeamStackDepth(countBeams(chords), scale);
+    y = getOutermostY(direction, y, restY + direction * distance - slope * (rest.centerX - x));
+  }
   return { staffIndex, x, y: scale === 1 ? snapToStaff(y, rise, direction) : y, slope };
+}
+
+function countBeams(chords: readonly PlacedChord[]): number {
+  return chords.reduce((count, { layout }) => Math.max(count, layout.flagCount), 0);
 }
 
 function getBeamStackDepth(beamCount: number, scale: number): number {
@@ -89,7 +100,7 @@ function getBeamStackDepth(beamCount: number, scale: number): number {
 /** Centres a level beam between the two staves, and reserves room for it on both. */
 function fitKneedLine(part: PartCanvas, chords: readonly PlacedChord[]): BeamLine {
   const { staffIndex, direction, scale } = chords[0].layout;
-  const depth = getBeamStackDepth(Math.max(...chords.map((chord) => chord.layout.flagCount)), scale);
+  const depth = getBeamStackDepth(countBeams(chords), scale);
   const left = chords[0].stemX;
   const right = chords[chords.length - 1].stemX;
   let upperY = -Infinity;
@@ -132,10 +143,10 @@ function drawSegment(
   canvas.shapes.push(createShape('beam', figure, left, direction === UP ? outerY : outerY - thickness));
 }
 
-/** Runs of 32nd notes or shorter are joined by only the primary beam from one eighth to the next. */
+/** Only the primary beam crosses a rest, or joins one eighth of a run of 32nd notes to the next. */
 function continuesBeam(chords: readonly PlacedChord[], index: number, level: number): boolean {
-  const { flagCount, time, graceIndex } = chords[index].layout;
-  if (flagCount <= level) return false;
+  const { flagCount, time, graceIndex, beamedRests } = chords[index].layout;
+  if (flagCount <= level || (level > 0 && beamedRests.length > 0)) return false;
   const isInShortRun = flagCount > 2 && chords[index - 1].layout.flagCount > 2 && graceIndex === undefined;
   return level === 0 || !isInShortRun || !isOnDivision(time - chords[0].layout.time, 1);
 }
@@ -159,12 +170,17 @@ function drawLevel(canvas: StaffCanvas, chords: readonly PlacedChord[], line: Be
 }
 
 /** Draws the beams and stems of one beamed group. */
-export function drawBeam(part: PartCanvas, chords: readonly PlacedChord[]): void {
+export function drawBeam(part: PartCanvas, placed: PlacedPart, group: readonly ChordLayout[]): void {
+  const chords = group.map((chord) => placed.chords[chord.index]);
+  const rests: PlacedChord[] = [];
+  for (let index = 1; index < group.length; index++) {
+    for (const rest of group[index].beamedRests) rests.push(placed.chords[rest.index]);
+  }
   const { direction, scale } = chords[0].layout;
   const isKneed = chords.some((chord) => chord.layout.direction !== direction);
-  const line = isKneed ? fitKneedLine(part, chords) : fitLine(part, chords);
+  const line = isKneed ? fitKneedLine(part, chords) : fitLine(part, chords, rests);
   const canvas = part.staves[line.staffIndex];
-  let beamCount = 0;
+
   for (const chord of chords) {
     const { layout } = chord;
     // A stem from the other side runs through its beams. Every stem ends just inside a beam.
@@ -175,8 +191,8 @@ export function drawBeam(part: PartCanvas, chords: readonly PlacedChord[]): void
       part.getStaffOffset(line.staffIndex, layout.staffIndex);
     const crossesStaves = isKneed || chord.tipStaffIndex !== line.staffIndex;
     drawStem(chord, endY - (layout.direction * THICKNESS.stem) / 2, crossesStaves ? chord.tipNoteY : endY);
-    beamCount = Math.max(beamCount, layout.flagCount);
   }
+  const beamCount = countBeams(chords);
   for (let level = 0; level < beamCount; level++) drawLevel(canvas, chords, line, level);
   const right = chords[chords.length - 1].stemX;
   if (!isKneed) canvas.reserveSlope(direction, line, { x: right, y: getLineY(line, right) });

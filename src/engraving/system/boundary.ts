@@ -172,6 +172,7 @@ export function layOutSystemStart(source: ScoreSource, measureIndex: number): Bo
     boundary.appendTimeSignature(measure);
   }
   if (measure.hasRepeatStart) boundary.appendBarline(BARLINES.repeatStart, SPACING.signature);
+  else boundary.width += SPACING.systemStart;
   return boundary;
 }
 

@@ -21,7 +21,7 @@ export function getArchWidth(start: Point, end: Point): number {
 
 /** Returns where a curve that comes from the previous system and ends at `endX` starts. */
 export function getIncomingX(frame: SystemFrame, endX: number): number {
-  return Math.min(frame.measures[0].contentLeft, endX - CURVE.brokenLength);
+  return Math.min(frame.measures[0].contentLeft - BREAK_INSET_SPACES, endX - CURVE.brokenLength);
 }
 
 /** Returns where a curve that goes on in the next system ends. */

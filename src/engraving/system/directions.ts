@@ -4,7 +4,8 @@ import type { StaffDirection } from '@/src/score/types';
 import { composeFigure } from '../figures/compose';
 import { createParagraph } from '../figures/paragraph';
 import { createSlopedBar } from '../figures/strokes';
-import { DOWN, getPlacementSide, UP, type Side } from '../side';
+import { isSymbol } from '../measure/textItems';
+import { DOWN, getOppositeSide, getPlacementSide, UP, type Side } from '../side';
 import { LINE, SPACING, TEXT_STYLES, THICKNESS } from '../style';
 import type { Figure } from '../types';
 import { drawAlignedMarks, type PendingMark } from './alignedMarks';
@@ -23,6 +24,8 @@ const HAIRPIN_AXIS_Y = -0.5;
 const BROKEN_OPENING = { narrow: 0.35, wide: 0.7 };
 /** How far text may move to share the line of a dynamic. */
 const MAX_TEXT_SHIFT_SPACES = 5;
+/** How far a mark may move right to pass a stem or arpeggio that joins two staves. */
+const MAX_CROSSING_SHIFT_SPACES = 1;
 
 /** Returns the first x from `left` on that none of `marks` covers. */
 function skipMarks(marks: readonly PendingMark[], left: number): number {
@@ -34,13 +37,14 @@ function skipMarks(marks: readonly PendingMark[], left: number): number {
   return freeX;
 }
 
-/** Returns an x near `x` at which text follows the marks that it starts on, or precedes the next one. */
+/** Returns an x near `x` at which text precedes the next mark, or follows the marks that it overlaps. */
 function fitBetweenMarks(marks: readonly PendingMark[], text: Figure, x: number): number {
-  const freeX = skipMarks(marks, x);
-  if (freeX > x) return freeX - x < MAX_TEXT_SHIFT_SPACES ? freeX : x;
   const nextLeft = Math.min(...marks.map((mark) => mark.x + mark.figure.left).filter((left) => left > x));
   const precedingX = Math.min(x, nextLeft - SPACING.mark - text.right);
-  return x - precedingX < MAX_TEXT_SHIFT_SPACES ? precedingX : x;
+  const startsOnMark = skipMarks(marks, x) > x;
+  if (!startsOnMark && x - precedingX < MAX_TEXT_SHIFT_SPACES) return precedingX;
+  const followingX = skipMarks(marks, startsOnMark ? x : nextLeft);
+  return followingX - x < MAX_TEXT_SHIFT_SPACES ? followingX : x;
 }
 
 function createHairpin({ startMarker, start, end }: SpannerSegment, width: number): Figure {
@@ -99,6 +103,10 @@ export class StaffDirections {
   }
 
   drawExpressions(): void {
+    if (this.part.crossings.length > 0) {
+      this.avoidCrossings(UP);
+      this.avoidCrossings(DOWN);
+    }
     drawAlignedMarks(this.canvas, UP, this.expressionsAbove, CHAIN_GAP_SPACES);
     drawAlignedMarks(this.canvas, DOWN, this.expressionsBelow, CHAIN_GAP_SPACES);
   }
@@ -110,6 +118,19 @@ export class StaffDirections {
 
   private getExpressions(side: Side): PendingMark[] {
     return side === UP ? this.expressionsAbove : this.expressionsBelow;
+  }
+
+  /** Moves the marks on `side` that a stem or arpeggio would strike through: past it, or over the staff. */
+  private avoidCrossings(side: Side): void {
+    const marks = this.getExpressions(side);
+    const findCrossing = (figure: Figure, x: number) =>
+      this.part.findCrossing(this.staffIndex, side, x + figure.left, x + figure.right);
+    for (const mark of marks.splice(0)) {
+      const crossing = findCrossing(mark.figure, mark.x);
+      const x = crossing ? crossing.right - mark.figure.left : mark.x;
+      if (x - mark.x < MAX_CROSSING_SHIFT_SPACES && !findCrossing(mark.figure, x)) marks.push({ ...mark, x });
+      else this.getExpressions(getOppositeSide(side)).push(mark);
+    }
   }
 
   private createMark(
@@ -145,7 +166,7 @@ export class StaffDirections {
     if (!directions) return;
     const { staffLeft, staffRight } = this.part.frame;
     for (const direction of directions) {
-      if (direction.kind !== 'text') continue;
+      if (direction.kind !== 'text' || isSymbol(direction)) continue;
       const side = getPlacementSide(direction.placement);
       const style = direction.isItalic ? TEXT_STYLES.expression : TEXT_STYLES.direction;
       const figure = createParagraph(direction.text, style, staffRight - staffLeft);

@@ -1,7 +1,8 @@
 import type { ScoreSource } from '../scoreSource';
 import type { StaffRow } from '../staffRows';
-import { VERTICAL } from '../style';
-import { drawArpeggio, drawInnerArticulations, drawOuterArticulations } from './articulations';
+import { THICKNESS, VERTICAL } from '../style';
+import { drawArpeggio } from './arpeggios';
+import { drawInnerArticulations, drawOuterArticulations } from './articulations';
 import { drawBeam } from './beams';
 import { placeChords } from './chordPlacement';
 import { StaffDirections } from './directions';
@@ -17,6 +18,10 @@ import { drawAlternatingTremolo, drawFreeStem } from './stems';
 import { drawTies } from './ties';
 import { drawCrossStaffTuplets, drawTuplets } from './tuplets';
 import type { PlacedPart, SystemFrame } from './types';
+
+/** What reaches across staves is drawn again when the staves move apart, which can move them further. */
+const MAX_PASS_COUNT = 3;
+const GAP_TOLERANCE_SPACES = 0.25;
 
 export interface EngravedPart {
   readonly staves: readonly StaffCanvas[];
@@ -51,6 +56,14 @@ function drawAlternatingTremolos(part: PartCanvas, { layout, chords }: PlacedPar
   }
 }
 
+function addStemCrossings(part: PartCanvas, { layout, chords }: PlacedPart): void {
+  const splitChords = layout.chords.filter((chord) => chord.hasStem && chord.splitChords.length > 0);
+  for (const group of [...layout.beams, ...splitChords.map((chord) => [chord])]) {
+    const right = chords[group[group.length - 1].index].stemX + THICKNESS.stem;
+    part.addCrossing(group, chords[group[0].index].stemX, right);
+  }
+}
+
 /** Draws what belongs to the notes of one measure and stays inside slurs. */
 function drawMeasure(part: PartCanvas, placed: PlacedPart): void {
   const { chords, layout, measure } = placed;
@@ -61,16 +74,13 @@ function drawMeasure(part: PartCanvas, placed: PlacedPart): void {
     const { rest, isBeamed, role } = chord.layout;
     if (!rest && !isBeamed && role !== 'split') drawFreeStem(chord);
   }
-  for (const beam of layout.beams)
-    drawBeam(
-      part,
-      beam.map((chord) => chords[chord.index]),
-    );
+  for (const beam of layout.beams) drawBeam(part, placed, beam);
   for (const chord of chords) {
-    drawArpeggio(chord, chords);
+    drawArpeggio(part, chord, chords);
     drawInnerArticulations(chord);
     drawTies(part, chord);
   }
+  if (part.part.staffCount > 1) addStemCrossings(part, placed);
   drawAlternatingTremolos(part, placed);
   drawClefChanges(part, placed);
 }
@@ -124,16 +134,25 @@ function stackStaves(rows: readonly StaffRow[], staves?: readonly StaffCanvas[])
   return tops;
 }
 
+function haveEnoughRoom(tops: readonly number[], neededTops: readonly number[]): boolean {
+  return tops.every(
+    (top, index) =>
+      index === 0 || top - tops[index - 1] > neededTops[index] - neededTops[index - 1] - GAP_TOLERANCE_SPACES,
+  );
+}
+
 export function engravePart(source: ScoreSource, frame: SystemFrame, partIndex: number): EngravedPart {
   const { firstRow, lastRow } = source.arrangement.partRanges[partIndex];
   const rows = source.arrangement.rows.slice(firstRow, lastRow + 1);
-  const usualTops = stackStaves(rows);
-  const draft = drawPart(new PartCanvas(source, frame, partIndex, usualTops), rows);
-  const staffTops = stackStaves(rows, draft.staves);
-  // Stems, beams and slurs across staves were drawn for the usual gaps.
-  const isDraftWrong = draft.dependsOnStaffTops && staffTops.some((top, index) => top !== usualTops[index]);
-  const { staves } = isDraftWrong
-    ? drawPart(new PartCanvas(source, frame, partIndex, staffTops), rows)
-    : draft;
-  return { staves, staffTops };
+  let staffTops = stackStaves(rows);
+  for (let passCount = 1; ; passCount++) {
+    const { staves, dependsOnStaffTops } = drawPart(
+      new PartCanvas(source, frame, partIndex, staffTops),
+      rows,
+    );
+    const neededTops = stackStaves(rows, staves);
+    if (!dependsOnStaffTops) return { staves, staffTops: neededTops };
+    if (passCount === MAX_PASS_COUNT || haveEnoughRoom(staffTops, neededTops)) return { staves, staffTops };
+    staffTops = neededTops;
+  }
 }

@@ -19,9 +19,10 @@ export function getTimeX({ columnTimes, columnXs }: MeasureBox, time: number): n
   return columnXs[index] + progress * (columnXs[index + 1] - columnXs[index]);
 }
 
-function chooseStretch(springs: Springs, availableWidth: number, isLastSystem: boolean): number {
+/** Springs that fill less than `minimumFill` of `availableWidth` are not justified. */
+function chooseStretch(springs: Springs, availableWidth: number, minimumFill: number): number {
   const stretch = Math.max(STRETCH.minimum, solveStretch(springs, availableWidth));
-  const isRagged = isLastSystem && getStretchedWidth(springs, 1) < availableWidth * STRETCH.lastSystemFill;
+  const isRagged = getStretchedWidth(springs, 1) < availableWidth * minimumFill;
   return isRagged ? Math.min(stretch, STRETCH.raggedSystem) : stretch;
 }
 
@@ -45,7 +46,12 @@ export function createFrame(
     (rest, boundary) => rest - boundary.width,
     width - staffLeft - closing.width,
   );
-  const stretch = chooseStretch(springs, availableWidth, lastMeasureIndex === source.measures.length - 1);
+  const isLastSystem = lastMeasureIndex === source.measures.length - 1;
+  const stretch = chooseStretch(
+    springs,
+    availableWidth,
+    isLastSystem ? STRETCH.lastSystemFill[source.medium] : 0,
+  );
   let x = staffLeft;
   const measures = layouts.map((layout, index): PlacedMeasure => {
     const { measureIndex, columnTimes, idealWidths, minimumWidths } = layout;

@@ -116,12 +116,17 @@ function drawHyphens(canvas: StaffCanvas, left: number, right: number, baselineY
   }
 }
 
-function drawLine(canvas: StaffCanvas, syllables: readonly Syllable[], baselineY: number): void {
+function drawLine(
+  canvas: StaffCanvas,
+  syllables: readonly Syllable[],
+  baselineY: number,
+  descent: number,
+): void {
   syllables.forEach(({ layout, address, left, right, melismaRight }, index) => {
     const nextLeft = syllables[index + 1]?.left ?? canvas.width;
     if (layout) {
       canvas.add('lyric', layout.figure, left, baselineY, address);
-      canvas.reserve(left, right, baselineY - LYRICS.ascent, baselineY + LYRICS.descent);
+      canvas.reserve(left, right, baselineY - LYRICS.ascent, baselineY + descent);
     }
     if (layout && hasHyphen(layout.lyric)) return drawHyphens(canvas, right, nextLeft, baselineY);
     const length = Math.min(melismaRight, nextLeft - LYRICS.wordGap) - right - EXTENDER_GAP_SPACES;
@@ -140,7 +145,8 @@ function drawLine(canvas: StaffCanvas, syllables: readonly Syllable[], baselineY
 export function drawLyrics(part: PartCanvas, staffIndex: number): void {
   const canvas = part.staves[staffIndex];
   let baselineY = -Infinity;
-  collectLines(part, staffIndex).forEach(({ syllables }, lineIndex) => {
+  const lines = collectLines(part, staffIndex);
+  lines.forEach(({ syllables }, lineIndex) => {
     baselineY += LYRICS.lineDistance;
     for (const { layout, left, right, melismaRight } of syllables) {
       const freeY = canvas.getFreeY(
@@ -152,6 +158,11 @@ export function drawLyrics(part: PartCanvas, staffIndex: number): void {
       );
       baselineY = Math.max(baselineY, freeY + Math.max(LYRICS.ascent, -(layout?.figure.top ?? 0)));
     }
-    drawLine(canvas, syllables, baselineY);
+    drawLine(
+      canvas,
+      syllables,
+      baselineY,
+      lineIndex === lines.length - 1 ? LYRICS.bottomMargin : LYRICS.descent,
+    );
   });
 }

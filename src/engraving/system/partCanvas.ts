@@ -1,9 +1,22 @@
 import type { EventAddress, Fraction, Part } from '@/src/score/types';
 
-import type { PartContext } from '../measure/types';
+import type { ChordLayout, PartContext } from '../measure/types';
 import type { ScoreSource } from '../scoreSource';
+import { UP, type Side } from '../side';
+import { SPACING } from '../style';
 import { StaffCanvas } from './staffCanvas';
 import type { PlacedPart, SystemFrame } from './types';
+
+/** Crossings that only touch a mark by rounding errors do not count. */
+const OVERLAP_TOLERANCE_SPACES = 0.01;
+
+/** A horizontal range in which stems, a beam or an arpeggio fill the gaps between staves. */
+interface Crossing {
+  readonly upperStaffIndex: number;
+  readonly lowerStaffIndex: number;
+  readonly left: number;
+  readonly right: number;
+}
 
 /** The staves of one part in one system, which the drawing passes fill. */
 export class PartCanvas {
@@ -13,6 +26,7 @@ export class PartCanvas {
   /** The notation staves, then the TAB staff if there is one. */
   readonly staves: readonly StaffCanvas[];
   readonly measures: PlacedPart[] = [];
+  readonly crossings: Crossing[] = [];
   /** Unplayable notes are marked for the writer, not in print. */
   readonly showsWarnings: boolean;
   /** Whether anything drawn reaches across staves, so that it is right only for these `staffTops`. */
@@ -39,6 +53,29 @@ export class PartCanvas {
     if (fromIndex === toIndex) return 0;
     this.dependsOnStaffTops = true;
     return this.staffTops[fromIndex] - this.staffTops[toIndex];
+  }
+
+  /** Records that something from `left` to `right` joins the staves of `chords`, if they are on several. */
+  addCrossing(chords: readonly ChordLayout[], left: number, right: number): void {
+    const staffIndexes = chords
+      .flatMap((chord) => [chord, ...chord.splitChords])
+      .map((chord) => chord.staffIndex);
+    const upperStaffIndex = Math.min(...staffIndexes);
+    const lowerStaffIndex = Math.max(...staffIndexes);
+    if (upperStaffIndex === lowerStaffIndex) return;
+    const margin = SPACING.minimumGap / 2;
+    this.crossings.push({ upperStaffIndex, lowerStaffIndex, left: left - margin, right: right + margin });
+  }
+
+  /** Returns a crossing from `left` to `right` in the gap on `side` of the staff at `staffIndex`. */
+  findCrossing(staffIndex: number, side: Side, left: number, right: number): Crossing | undefined {
+    const indexAboveGap = side === UP ? staffIndex - 1 : staffIndex;
+    return this.crossings.find(
+      (crossing) =>
+        crossing.upperStaffIndex <= indexAboveGap &&
+        crossing.lowerStaffIndex > indexAboveGap &&
+        Math.min(right, crossing.right) - Math.max(left, crossing.left) > OVERLAP_TOLERANCE_SPACES,
+    );
   }
 
   /** Returns `undefined` for a measure outside the system. */

@@ -1,6 +1,7 @@
 import { areFractionsEqual } from '@/src/score/fraction';
 
-import { sampleArch, type ArchSample } from '../figures/curve';
+import { getArchElevation, sampleArch, type ArchSample } from '../figures/curve';
+import type { NoteLayout } from '../measure/types';
 import { clamp } from '../numbers';
 import { DOWN, getOutermostY, getPlacementSide, getUsualVoiceSide, UP, type Side } from '../side';
 import { CURVE, STAFF, THICKNESS } from '../style';
@@ -21,10 +22,15 @@ const MIN_STEM_ATTACHMENT_SPACES = 1.1;
 const TIE_ALLOWANCE_SPACES = 0.4;
 /** The ends differ in height by at most this much, plus `MAX_SLOPE` of the width. */
 const FREE_RISE_SPACES = 1;
-const MAX_SLOPE = 0.55;
+const MAX_SLOPE = { oneStaff: 0.55, twoStaves: 1.6 };
 /** Obstacles where the arch is lower than this share of its height move the ends, not the middle. */
 const MIN_ARCHING_ELEVATION = 0.55;
 const MAX_HEIGHT_RATIO = 0.33;
+
+/** `level` is a y that grows towards the side of the slur. */
+interface Obstacle extends ArchSample {
+  readonly level: number;
+}
 
 /** `first` or `last` is absent when that end is in another system or hidden. */
 interface Slur {
@@ -100,28 +106,56 @@ function getAttachment(
   return { x: stemCenterX + inwardStep * STEM_SIDE_GAP_SPACES, y };
 }
 
-/** Raises the arch, and then its ends, until it clears the skyline between its ends. */
-function fitArch(
+/** Returns the outer corner of the accidental that stands between `chord` and a slur that arrives on `side`. */
+function findAccidentalEdge({ layout, columnX }: PlacedChord, side: Side): Point | undefined {
+  const note: NoteLayout | undefined = layout.notes[side === UP ? layout.notes.length - 1 : 0];
+  const figure = note?.accidental;
+  if (!figure) return undefined;
+  return {
+    x: columnX + note.accidentalX + figure.right / 2,
+    y: note.y + (side === UP ? figure.top : figure.bottom),
+  };
+}
+
+/** Returns what an arch from `startX` must clear: the skyline between its end zones, and `accidentalEdge`. */
+function listObstacles(
   canvas: StaffCanvas,
-  start: Point,
-  end: Point,
+  startX: number,
+  width: number,
   side: Side,
   samples: readonly ArchSample[],
-): Arch {
-  const width = getArchWidth(start, end);
-  const maximumRise = width * MAX_SLOPE + FREE_RISE_SPACES;
-  // A level is a y that grows towards `side`.
-  let startLevel = Math.max(side * start.y, side * end.y - maximumRise);
-  let endLevel = Math.max(side * end.y, side * start.y - maximumRise);
-  const obstacles: (ArchSample & { level: number })[] = [];
+  accidentalEdge: Point | undefined,
+): Obstacle[] {
+  const obstacles: Obstacle[] = [];
   const reach = width / samples.length / 2;
   for (const { progress, elevation } of samples) {
     const x = progress * width;
     if (x < END_ZONE_SPACES + reach || x > width - END_ZONE_SPACES - reach) continue;
     const level =
-      side * canvas.getContentEdge(side, start.x + x - reach, start.x + x + reach) + CURVE.clearance;
+      side * canvas.getContentEdge(side, startX + x - reach, startX + x + reach) + CURVE.clearance;
     obstacles.push({ progress, elevation, level });
   }
+  if (accidentalEdge && accidentalEdge.x > startX) {
+    const progress = (accidentalEdge.x - startX) / width;
+    const level = side * accidentalEdge.y + CURVE.middleThickness;
+    obstacles.push({ progress, elevation: getArchElevation(progress), level });
+  }
+  return obstacles;
+}
+
+/** Raises the arch, and then its ends, until it clears `obstacles`. */
+function fitArch(
+  start: Point,
+  end: Point,
+  side: Side,
+  obstacles: readonly Obstacle[],
+  maximumSlope: number,
+): Arch {
+  const width = getArchWidth(start, end);
+  const maximumRise = width * maximumSlope + FREE_RISE_SPACES;
+
+  let startLevel = Math.max(side * start.y, side * end.y - maximumRise);
+  let endLevel = Math.max(side * end.y, side * start.y - maximumRise);
   let height = clamp(width * CURVE.heightRatio, CURVE.minimumSlurHeight, CURVE.maximumSlurHeight);
   const maximumHeight = clamp(width * MAX_HEIGHT_RATIO, height, CURVE.maximumArchHeight);
   for (const { progress, elevation, level } of obstacles) {
@@ -174,8 +208,13 @@ function drawSlur(part: PartCanvas, { segment, first, last }: Slur): void {
     : { x: getOutgoingX(part.frame), y: getOpenEndY(side, firstPoint?.y) };
   const start = firstPoint ?? { x: getIncomingX(part.frame, end.x), y: getOpenEndY(side, last && end.y) };
   const canvas = part.staves[staffIndex];
-  const samples = sampleArch(getArchWidth(start, end));
-  drawArch(canvas, fitArch(canvas, start, end, side, samples), segment.mark, samples);
+  const width = getArchWidth(start, end);
+  const samples = sampleArch(width);
+  const crossesStaves = first && last && first.canvas !== last.canvas;
+  const accidentalEdge = last?.canvas === canvas ? findAccidentalEdge(last, side) : undefined;
+  const obstacles = listObstacles(canvas, start.x, width, side, samples, accidentalEdge);
+  const arch = fitArch(start, end, side, obstacles, crossesStaves ? MAX_SLOPE.twoStaves : MAX_SLOPE.oneStaff);
+  drawArch(canvas, arch, segment.mark, samples);
 }
 
 /** Draws the shortest slurs first, so that longer ones pass over them. Slurs that coincide show as one. */

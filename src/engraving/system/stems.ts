@@ -38,7 +38,7 @@ export function getStemLength(
 }
 
 function drawTremoloStrokes(chord: PlacedChord, strokeCount: number): void {
-  const { layout, canvas, address } = chord;
+  const { layout, tipCanvas, tipOffset, address } = chord;
   const { direction } = layout;
   const x = layout.hasStem ? chord.stemX + THICKNESS.stem / 2 : chord.centerX;
   const innerY = chord.tipNoteY + direction * 0.5;
@@ -46,16 +46,17 @@ function drawTremoloStrokes(chord: PlacedChord, strokeCount: number): void {
   const firstY = (innerY + outerY - (strokeCount - 1) * STEM.tremoloStrokeDistance) / 2;
   for (let index = 0; index < strokeCount; index++) {
     const y = firstY + index * STEM.tremoloStrokeDistance;
-    canvas.add('beam', getGlyph('tremolo1'), x, y, address);
+    tipCanvas.add('beam', getGlyph('tremolo1'), x, y + tipOffset, address);
     extendChordEdge(chord, y + direction * 0.5);
   }
 }
 
-function drawSlash({ layout, canvas, address, stemX, stemEndY }: PlacedChord): void {
+function drawSlash({ layout, tipCanvas, tipOffset, address, stemX, stemEndY }: PlacedChord): void {
   const isFirstOfBeam = layout.graceIndex === 0 || layout.graceIndex === layout.event.graceNotes?.length;
   if (!('isSlashed' in layout.source) || (layout.isBeamed && !isFirstOfBeam)) return;
   const figure = createSlopedBar(SLASH.width, layout.direction * SLASH.rise, SLASH.thickness);
-  canvas.add('flag', figure, stemX + SLASH.left, stemEndY - layout.direction * SLASH.depth, address);
+  const y = stemEndY + tipOffset - layout.direction * SLASH.depth;
+  tipCanvas.add('flag', figure, stemX + SLASH.left, y, address);
 }
 
 /** Draws the stem of `chord` to `endY`. The skyline takes it only as far as `reservedEndY`. */

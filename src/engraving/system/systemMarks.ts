@@ -39,6 +39,20 @@ function compareDirections(left: SystemDirection, right: SystemDirection): numbe
   );
 }
 
+function isBareMetronomeMark(direction: SystemDirection): boolean {
+  return direction.kind === 'tempo' && direction.text === undefined;
+}
+
+/** An import can hold one metronome mark for each part, at slightly different offsets. */
+function repeatsMetronomeMark(previous: SystemDirection | undefined, direction: SystemDirection): boolean {
+  return (
+    previous?.kind === 'tempo' &&
+    direction.kind === 'tempo' &&
+    isBareMetronomeMark(direction) &&
+    JSON.stringify(previous.metronome) === JSON.stringify(direction.metronome)
+  );
+}
+
 /** The marks above the top staff, which apply to every part. */
 export class SystemMarks {
   constructor(
@@ -151,10 +165,12 @@ export class SystemMarks {
   }
 
   private collectDirections(placed: PlacedMeasure): PendingMark[] {
-    const { directions = [] } = placed.measure;
+    if (!placed.measure.directions) return [];
+    const directions = [...placed.measure.directions].sort(compareDirections);
     const maxWidth = this.frame.staffRight - this.frame.staffLeft;
     const marks: PendingMark[] = [];
-    for (const direction of [...directions].sort(compareDirections)) {
+    for (const [index, direction] of directions.entries()) {
+      if (repeatsMetronomeMark(directions[index - 1], direction)) continue;
       const figure =
         direction.kind === 'tempo'
           ? createTempoMark(direction, maxWidth)
@@ -162,7 +178,9 @@ export class SystemMarks {
       if (!figure) continue;
       const previous = marks.at(-1);
       const followsPrevious =
-        previous && compareFractions(previous.mark.address.offset, direction.offset) === 0;
+        previous &&
+        (isBareMetronomeMark(direction) ||
+          compareFractions(previous.mark.address.offset, direction.offset) === 0);
       const minimumLeft = followsPrevious
         ? previous.x + previous.figure.right + SPACING.mark
         : this.frame.staffLeft;

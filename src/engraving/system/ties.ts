@@ -79,15 +79,28 @@ function drawTie(part: PartCanvas, anchor: TieEnd, from: TieEnd | undefined, to:
   const isOuter = (!from || isOuterEnd(from, side)) && (!to || isOuterEnd(to, side));
   const lift = side * (isOuter ? OUTER_END.lift : INNER_END.lift);
   const endX = to ? getEndX(to, side, isOuter) : getOutgoingX(part.frame);
-  const endY = to
-    ? to.note.y + part.getStaffOffset(to.chord.layout.staffIndex, anchor.chord.layout.staffIndex)
-    : anchor.note.y;
+  // A tie between two staves belongs to the outer one, so that its skyline stays out of the other.
+  const last = to ?? anchor;
+  const { layout, canvas } = (
+    side * (last.chord.layout.staffIndex - anchor.chord.layout.staffIndex) > 0 ? last : anchor
+  ).chord;
+  const getY = ({ chord, note }: TieEnd) =>
+    note.y + lift + part.getStaffOffset(chord.layout.staffIndex, layout.staffIndex);
   const start = {
     x: from ? getStartX(from, side, isOuter) : getIncomingX(part.frame, endX),
-    y: anchor.note.y + lift,
+    y: getY(anchor),
   };
-  const end = { x: endX, y: endY + lift };
-  drawArch(anchor.chord.canvas, { start, end, side, height: chooseHeight(start, end, side) });
+  const end = { x: endX, y: getY(last) };
+  drawArch(canvas, { start, end, side, height: chooseHeight(start, end, side) });
+}
+
+/** Draws a short tie that reaches no note. It starts beside the head, where it cannot be read as a slur. */
+function drawOpenTie(from: TieEnd): void {
+  const side = chooseSide(from, undefined);
+  const y = from.note.y + side * INNER_END.lift;
+  const start = { x: getStartX(from, side, false), y };
+  const end = { x: start.x + CURVE.openTieLength, y };
+  drawArch(from.chord.canvas, { start, end, side, height: chooseHeight(start, end, side) });
 }
 
 function findTieEnd(part: PartCanvas, { chord, note }: TieEnd): TieEnd | undefined {
@@ -123,6 +136,7 @@ export function drawTies(part: PartCanvas, chord: PlacedChord): void {
   const { notes, time, graceIndex } = chord.layout;
   for (let index = 0; index < notes.length; index++) {
     const note = notes[index];
+    if (note.note.hasOpenTie) drawOpenTie({ chord, note });
     if (!note.isTieEnd && !note.note.tieNext) continue;
     const here = { chord, note };
     if (note.isTieEnd && time === 0 && chord.measure === part.frame.measures[0])
