@@ -5,8 +5,8 @@ import { removeItems, setField } from './fields';
 import { isDirectionInSpan, isLineEnd } from './passage';
 import { visitRange } from './selectedEvents';
 import { isInRange, type RangeSelection } from './selection';
-import type { Span } from './splitEvent';
-import { createRest, getTupletSpan, isInSpan, isSpanInside } from './voiceSpans';
+import { getTupletSpan, isInSpan, isSpanInside, type Span } from './spans';
+import { createRest } from './voiceSpans';
 
 /** Returns the ids of the slurs and lines that have both ends in `range`. */
 export function findContainedSpannerIds(measures: readonly Measure[], range: RangeSelection): Set<string> {
@@ -44,7 +44,7 @@ export function clearRangeMarks(
   });
 }
 
-/** Removes the events that start in `span`. In a tuplet that reaches outside it, rests take their place. */
+/** Removes the events that start in `span`. In a tuplet that reaches outside it, rests replace them. */
 export function clearVoiceSpan(voice: Voice, span: Span): Voice {
   if (!voice.events.some((event) => isInSpan(event.offset, span))) return voice;
   const tuplets = removeItems(voice.tuplets, (tuplet) => isSpanInside(getTupletSpan(tuplet), span));

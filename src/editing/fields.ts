@@ -55,3 +55,14 @@ export function mergeByOffset<Item extends { readonly offset: Fraction }>(
   }
   return merged.concat(items.slice(index));
 }
+
+/** Returns `items` with or without `item`, in the order of `allItems`. */
+export function setMember<Item>(
+  items: readonly Item[] | undefined,
+  item: Item,
+  isMember: boolean,
+  allItems: readonly Item[],
+): readonly Item[] | undefined {
+  if (isMember === (items?.includes(item) ?? false)) return items;
+  return allItems.filter((other) => (other === item ? isMember : items?.includes(other)));
+}

@@ -7,9 +7,9 @@ import { listGraceNotes } from './notes';
 import { isDirectionInSpan, isLineEnd } from './passage';
 import { createRange } from './selectedEvents';
 import { listSpannerEnds, type SpannerEnd } from './spannerEnds';
-import type { Span } from './splitEvent';
+import { isInSpan, type Span } from './spans';
 import { findEventAt, getPaddedEventAt } from './traversal';
-import { findTupletsAt, isInSpan } from './voiceSpans';
+import { findTupletsAt } from './voiceSpans';
 
 /** Returns the time that the note or rest at `address` takes in its measure. */
 function getEventSpan(score: Score, address: EventAddress): Span {

@@ -24,8 +24,17 @@ import type { ScoreDraft } from './draft';
 import { mergeByOffset, setField } from './fields';
 import { getRangeSpan } from './selectedEvents';
 import type { RangeSelection } from './selection';
-import { getEarlier, getLater, splitAtBarlines, type Span } from './splitEvent';
-import { doSpansOverlap, getTupletSpan, isInSpan, isSpanInside, replaceSpan } from './voiceSpans';
+import {
+  doSpansOverlap,
+  getEarlier,
+  getLater,
+  getTupletSpan,
+  isInSpan,
+  isSpanInside,
+  type Span,
+} from './spans';
+import { splitAtBarlines } from './splitEvent';
+import { replaceSpan } from './voiceSpans';
 
 export interface PassageEvent {
   readonly offset: Fraction;

@@ -61,7 +61,7 @@ export function findSections(
   return sections;
 }
 
-/** A tie cannot reach across the rests that pad the last measure of a section, so a slur takes its place. */
+/** A tie cannot reach across the rests that pad the last measure of a section, so a slur replaces it. */
 export function slurAcrossPadding(draft: ScoreDraft, measureIndex: number): void {
   for (const staff of listStaves(draft.original)) {
     for (const { number, events } of getStaff(draft.measures[measureIndex], staff).voices) {

@@ -21,7 +21,7 @@ import {
   type RangeSelection,
   type Selection,
 } from './selection';
-import type { Span } from './splitEvent';
+import { isInSpan, type Span } from './spans';
 import {
   findEventAt,
   findNextEvent,
@@ -30,7 +30,6 @@ import {
   hasNotes,
   type LocatedEvent,
 } from './traversal';
-import { isInSpan } from './voiceSpans';
 
 export const SELECT_NOTE_MESSAGE = 'Select a note first';
 

@@ -22,12 +22,7 @@ import type {
 import { EditRefusal } from './command';
 import type { ScoreDraft } from './draft';
 import { setField } from './fields';
-
-/** From `start` up to, but not including, `end`. */
-export interface Span {
-  readonly start: Fraction;
-  readonly end: Fraction;
-}
+import { getEarlier, type Span } from './spans';
 
 /** The part of an event that lies in one measure. */
 export interface MeasurePieces extends Span {
@@ -36,14 +31,6 @@ export interface MeasurePieces extends Span {
 }
 
 const SPLIT_DURATIONS = PLAIN_DURATIONS.filter((duration) => duration.dots < 2);
-
-export function getEarlier(left: Fraction, right: Fraction): Fraction {
-  return compareFractions(left, right) <= 0 ? left : right;
-}
-
-export function getLater(left: Fraction, right: Fraction): Fraction {
-  return compareFractions(left, right) >= 0 ? left : right;
-}
 
 function isMultipleOf(length: Fraction, unit: Fraction): boolean {
   return (length.numerator * unit.denominator) % (length.denominator * unit.numerator) === 0;

@@ -5,7 +5,7 @@ import type { Edit } from './command';
 import { findAdjacentBeat, findInvalidChord, getChordText, typeChordSymbols } from './commands/chordSymbols';
 import { findRehearsalMark, findText, setRehearsalMark, setText } from './commands/directions';
 import {
-  findSingableNote,
+  findAdjacentLyricNote,
   getLyricText,
   requireLyricNote,
   requireVerseStart,
@@ -174,7 +174,7 @@ export function moveTextSelection(
   }
   const direction = move === 'next' ? 1 : -1;
   if (target.kind === 'lyric')
-    return createCursor(findSingableNote(score.measures, address, direction)?.address ?? address);
+    return createCursor(findAdjacentLyricNote(score.measures, address, direction)?.address ?? address);
   if (target.kind === 'chordSymbol')
     return createCursor(findAdjacentBeat(score, address, direction) ?? address);
   return (move === 'next' ? selectNext : selectPrevious)(score, createCursor(address)).selection;

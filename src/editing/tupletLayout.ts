@@ -11,16 +11,9 @@ import type { Duration, EventAddress, Fraction, ScoreEvent, Tuplet, TupletRatio 
 import { moveAttachedMarks, type EventMove } from './attachedMarks';
 import { EditRefusal } from './command';
 import type { ScoreDraft } from './draft';
-import { getLater, type Span } from './splitEvent';
+import { getLater, getTupletSpan, type Span } from './spans';
 import { findEventAt, getEndPosition, hasNotes } from './traversal';
-import {
-  createFillRests,
-  createRest,
-  createTupletPieces,
-  getTupletSpan,
-  replaceSpan,
-  scaleDuration,
-} from './voiceSpans';
+import { createFillRests, createRest, createTupletPieces, replaceSpan, scaleDuration } from './voiceSpans';
 
 interface MovedEvents {
   readonly events: readonly ScoreEvent[];

@@ -14,15 +14,8 @@ import type {
 } from '@/src/score/types';
 import type { ScoreDraft } from './draft';
 import { mergeByOffset, setField } from './fields';
-import {
-  createPieces,
-  getEarlier,
-  getLater,
-  splitAtBarlines,
-  splitMeasureSpan,
-  splitTupletLength,
-  type Span,
-} from './splitEvent';
+import { doSpansOverlap, getEarlier, getLater, getTupletSpan, isInSpan, type Span } from './spans';
+import { createPieces, splitAtBarlines, splitMeasureSpan, splitTupletLength } from './splitEvent';
 import { crossBarline } from './traversal';
 
 export interface SpanContent extends Span {
@@ -31,22 +24,6 @@ export interface SpanContent extends Span {
   readonly tuplets?: readonly Tuplet[];
   /** The tuplets that contain the span and stay, outermost first. */
   readonly enclosingTuplets?: readonly Tuplet[];
-}
-
-export function getTupletSpan(tuplet: Tuplet): Span {
-  return { start: tuplet.offset, end: addFractions(tuplet.offset, tuplet.length) };
-}
-
-export function isInSpan(offset: Fraction, span: Span): boolean {
-  return compareFractions(span.start, offset) <= 0 && compareFractions(offset, span.end) < 0;
-}
-
-export function doSpansOverlap(left: Span, right: Span): boolean {
-  return compareFractions(left.start, right.end) < 0 && compareFractions(right.start, left.end) < 0;
-}
-
-export function isSpanInside(inner: Span, outer: Span): boolean {
-  return compareFractions(outer.start, inner.start) <= 0 && compareFractions(inner.end, outer.end) <= 0;
 }
 
 /** Returns the tuplets in progress at `address`, outermost first. */
@@ -155,7 +132,7 @@ export function writeEvent(draft: ScoreDraft, address: EventAddress, event: Scor
   return crossBarline(draft.measures, { measureIndex, offset: end });
 }
 
-/** Removes the stored event at `address`. Inside a tuplet a rest takes its place. */
+/** Removes the stored event at `address`. Inside a tuplet a rest replaces it. */
 export function eraseEvent(draft: ScoreDraft, address: EventAddress, event: ScoreEvent): void {
   if (findTupletsAt(draft.measures, address).length > 0) {
     draft.updateEvent(address, () => createRest(event.duration, event.offset));

@@ -8,6 +8,7 @@ import { setScoreDetails } from '@/src/editing/commands/details';
 import { toggleDynamic } from '@/src/editing/commands/directions';
 import { changeDuration } from '@/src/editing/commands/duration';
 import { addChordNotes, enterNotes, enterRest, toggleChordNote } from '@/src/editing/commands/entry';
+import { toggleGraceNote } from '@/src/editing/commands/graceNotes';
 import { resizeSpanner, toggleLine } from '@/src/editing/commands/lines';
 import { setMeasureLength, togglePickup } from '@/src/editing/commands/measureLength';
 import * as measureMarks from '@/src/editing/commands/measureMarks';
@@ -206,7 +207,7 @@ const OTHER_EDITS: Record<string, EditFactory> = {
     bindCommand(noteMarks.toggleEventMark, noteMarks.createArticulationMark(choices.pickItem(ARTICULATIONS))),
   toggleFermata: () => noteMarks.toggleFermata,
   toggleFingering: () => bindCommand(noteMarks.toggleFingering, '3'),
-  toggleGraceNote: (choices) => bindCommand(noteMarks.toggleGraceNote, choices.pickBoolean()),
+  toggleGraceNote: (choices) => bindCommand(toggleGraceNote, choices.pickBoolean()),
   toggleDynamic: (choices) => bindCommand(toggleDynamic, choices.pickItem(['p', 'ff'])),
   toggleLine: (choices) =>
     bindCommand(toggleLine, choices.pickItem(['crescendo', 'diminuendo', 'pedal', '8va'] as const)),

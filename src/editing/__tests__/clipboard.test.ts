@@ -73,7 +73,7 @@ it('keeps the chord symbols over a pasted melody that has none', () => {
   expect(getChordText(editor.run(paste, clipboard).score, start, true)).toBe('G7');
 });
 
-it('says when some staves do not fit', () => {
+it('reports staves that do not fit', () => {
   const editor = editMusic('C4/1', {}, 'piano').extendTo(0, '0/1', { staffIndex: 1 });
   const clipboard = copyFrom(editor);
   expect(editor.tap(0, '0/1', { staffIndex: 1 }).run(paste, clipboard).message).toBe(

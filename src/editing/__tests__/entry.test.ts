@@ -26,9 +26,7 @@ describe('note entry', () => {
   });
 
   it('appends a measure only when a note needs it', () => {
-    const editor = editMusic('').enter('C4/1');
-    expect(editor.score.measures).toHaveLength(1);
-    expect(editor.enter('D4/1').getMusic()).toBe('C4/1 | D4/1');
+    expect(editMusic('').enter('C4/1 D4/1').getMusic()).toBe('C4/1 | D4/1');
   });
 
   it('refuses a note past the measure limit', () => {
@@ -164,7 +162,7 @@ describe('chords', () => {
     expect(editor.getMusic()).toBe('C4/1 | E4/1');
   });
 
-  it('finishes a waiting tie before it adds to a chord', () => {
+  it('finishes a pending tie before it adds to a chord', () => {
     const editor = editMusic('').enter('C4+E4/2').run(toggleTie);
     for (const pitch of ['C4', 'E4']) editor.run(toggleChordNote, createKeyInput(pitch), parseDuration('2'));
     expect(editor.getMusic()).toBe('C4~+E4~/2 C4+E4/2');

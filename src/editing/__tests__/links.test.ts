@@ -14,7 +14,7 @@ describe('ties', () => {
     expect(editMusic('C4~/2 C4').run(toggleTie).getMusic()).toBe('C4/2 C4/2');
   });
 
-  it('slurs unequal notes and says so', () => {
+  it('slurs unequal notes and reports it', () => {
     const editor = editMusic('C4/2 D4').run(toggleTie);
     expect(editor.listSpannerEnds()).toEqual(['slur start 0:0/1', 'slur end 0:1/2']);
     expect(editor.message).toBe(SLUR_INSTEAD_MESSAGE);
@@ -24,12 +24,12 @@ describe('ties', () => {
     expect(editMusic('').enter('C4/1').run(toggleTie).enter('C4/1').getMusic()).toBe('C4~/1 | C4/1');
   });
 
-  it('turns a waiting tie into a slur when the next note differs', () => {
+  it('turns a pending tie into a slur when the next note differs', () => {
     const editor = editMusic('').enter('C4/2').run(toggleTie).enter('D4/2');
     expect(editor.listSpannerEnds()).toEqual(['slur start 0:0/1', 'slur end 0:1/2']);
   });
 
-  it('cancels a waiting tie on a second tap', () => {
+  it('cancels a pending tie on a second tap', () => {
     expect(editMusic('').enter('C4/2').run(toggleTie).run(toggleTie).enter('C4/2').getMusic()).toBe(
       'C4/2 C4/2',
     );

@@ -4,7 +4,8 @@ import { editMusic } from '@/testing/editing/testEditor';
 
 import { deleteSelection } from '../commands/deletion';
 import { toggleDynamic } from '../commands/directions';
-import { addGraceNote, createArticulationMark, toggleEventMark, toggleFermata } from '../commands/noteMarks';
+import { addGraceNote } from '../commands/graceNotes';
+import { createArticulationMark, toggleEventMark, toggleFermata } from '../commands/noteMarks';
 import { removeMark } from '../commands/removeMark';
 import { listMarks } from '../marks';
 

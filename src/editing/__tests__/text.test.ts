@@ -106,7 +106,7 @@ describe('lyrics', () => {
     expect(formatLyrics(changeText(editor, VERSE_1, ['to']))).toBe('to:single day:single');
   });
 
-  it('says when the notes run out', () => {
+  it('reports syllables past the last note', () => {
     expect(typeText(editMusic('C4/1'), VERSE_1, 'a b').message).toMatch('no more notes');
   });
 

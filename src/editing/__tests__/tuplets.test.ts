@@ -37,7 +37,7 @@ it('ties the note just entered into the next triplet', () => {
   expect(editor.enter('C4/8').getMusic()).toBe('C4~/4 C4/8t r/8t r/8t');
 });
 
-it('draws the following notes into the triplet', () => {
+it('moves the following notes into the triplet', () => {
   expect(editMusic('C4/8 D4 E4 F4', TWO_FOUR).run(toggleTuplet, TRIPLET, EIGHTH).getMusic()).toBe(
     'C4/8t D4/8t E4/8t r/8 F4/8',
   );
@@ -58,7 +58,7 @@ it('restores the plain notes on a second tap', () => {
   expect(editor.getMusic()).toBe('C4/8 D4/8 E4/8 F4/8');
 });
 
-it('shortens the notes of a removed tuplet when they have no room', () => {
+it('shortens the notes of a removed tuplet when they do not fit', () => {
   const editor = editMusic('3:2[ C4/8 D4 E4 ] F4/4', TWO_FOUR).run(toggleTuplet, TRIPLET, EIGHTH);
   expect(editor.getMusic()).toBe('C4/16 D4/16 E4/16 r/16 F4/4');
 });

@@ -6,8 +6,9 @@ import type { ScoreDraft } from '../draft';
 import { editScore } from '../editScore';
 import { getSelectedNotes, getSelectedPieces } from '../selectedEvents';
 import { createCursor, getSelectedNoteIndex, type Selection } from '../selection';
+import { getTupletSpan, isInSpan } from '../spans';
 import { findEventEndingAt, hasNotes, snapAddress, type LocatedEvent } from '../traversal';
-import { eraseEvent, findTupletsAt, getTupletSpan, isInSpan } from '../voiceSpans';
+import { eraseEvent, findTupletsAt } from '../voiceSpans';
 import { createEntrySelection, removeChordNote } from './entry';
 import { removeMark } from './removeMark';
 

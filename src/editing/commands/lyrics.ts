@@ -58,7 +58,7 @@ function isTiedContinuation(measures: readonly Measure[], { address, event }: Lo
 }
 
 /** Returns the next (1) or previous (-1) note of the voice that can take a syllable. */
-export function findSingableNote(
+export function findAdjacentLyricNote(
   measures: readonly Measure[],
   address: EventAddress,
   direction: 1 | -1,
@@ -74,8 +74,8 @@ export function findSingableNote(
 export function requireLyricNote(score: Score, selection: Selection): LocatedEvent {
   const located =
     findSelectedNote(score, selection) ??
-    findSingableNote(score.measures, selection.address, 1) ??
-    findSingableNote(score.measures, selection.address, -1);
+    findAdjacentLyricNote(score.measures, selection.address, 1) ??
+    findAdjacentLyricNote(score.measures, selection.address, -1);
   if (!located) throw new EditRefusal('Enter some notes first, then add their lyrics');
   return located;
 }
@@ -83,9 +83,9 @@ export function requireLyricNote(score: Score, selection: Selection): LocatedEve
 /** Like `requireLyricNote`, but from the last note of a melody it goes back to the first that `verse` has not reached. */
 export function requireVerseStart(score: Score, selection: Selection, verse: number): EventAddress {
   const { address, event } = requireLyricNote(score, selection);
-  if (findLyric(event, verse) || findSingableNote(score.measures, address, 1)) return address;
+  if (findLyric(event, verse) || findAdjacentLyricNote(score.measures, address, 1)) return address;
   for (let start = address; ;) {
-    const previous = findSingableNote(score.measures, start, -1);
+    const previous = findAdjacentLyricNote(score.measures, start, -1);
     if (!previous || findLyric(previous.event, verse)) return start;
     start = previous.address;
   }
@@ -108,8 +108,8 @@ function setEventLyric(event: ScoreEvent, verse: number, lyric: Lyric | undefine
 
 function writeSyllable(draft: ScoreDraft, address: EventAddress, verse: number, syllable: Syllable): void {
   const firstMeasureIndex = address.measureIndex - MAX_WORD_MEASURE_COUNT;
-  const isSung = (event: ScoreEvent) => findLyric(event, verse) !== undefined;
-  const previous = findPreviousEvent(draft.measures, address, isSung, firstMeasureIndex);
+  const hasVerse = (event: ScoreEvent) => findLyric(event, verse) !== undefined;
+  const previous = findPreviousEvent(draft.measures, address, hasVerse, firstMeasureIndex);
   const isWordOpen = hasHyphen(findLyric(previous?.event, verse));
   const syllabic = syllable.hasHyphen ? (isWordOpen ? 'middle' : 'begin') : isWordOpen ? 'end' : 'single';
   const plain: Lyric = { verse, text: syllable.text, syllabic };
@@ -119,8 +119,13 @@ function writeSyllable(draft: ScoreDraft, address: EventAddress, verse: number, 
 
 /** Makes the first syllable after `address` continue or start a word, as the one before it now requires. */
 function relinkNextSyllable(draft: ScoreDraft, address: EventAddress, verse: number): void {
-  const isSung = (event: ScoreEvent) => findLyric(event, verse) !== undefined;
-  const next = findNextEvent(draft.measures, address, isSung, address.measureIndex + MAX_WORD_MEASURE_COUNT);
+  const hasVerse = (event: ScoreEvent) => findLyric(event, verse) !== undefined;
+  const next = findNextEvent(
+    draft.measures,
+    address,
+    hasVerse,
+    address.measureIndex + MAX_WORD_MEASURE_COUNT,
+  );
   const syllable = findSyllable(next?.event, verse);
   if (next && syllable) writeSyllable(draft, next.address, verse, syllable);
 }
@@ -140,7 +145,7 @@ export function typeLyrics(score: Score, selection: Selection, typed: TypedLyric
   const previousSlots = parseLyricLine(typed.previousText).slots;
   const addresses = [start];
   while (addresses.length <= Math.max(slots.length, previousSlots.length)) {
-    const next = findSingableNote(score.measures, addresses[addresses.length - 1], 1);
+    const next = findAdjacentLyricNote(score.measures, addresses[addresses.length - 1], 1);
     if (!next) break;
     addresses.push(next.address);
   }

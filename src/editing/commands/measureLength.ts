@@ -8,9 +8,8 @@ import { editScore } from '../editScore';
 import { setField } from '../fields';
 import { shiftOffsets } from '../passage';
 import { createMeasureCursor, listStaves, type Selection } from '../selection';
-import { getEarlier, getLater, type Span } from '../splitEvent';
+import { getEarlier, getLater, getTupletSpan, isSpanInside, type Span } from '../spans';
 import { hasNotes } from '../traversal';
-import { getTupletSpan, isSpanInside } from '../voiceSpans';
 import { applyClefChanges } from './clefs';
 import { insertEmptyMeasures, removeMeasures } from './measures';
 

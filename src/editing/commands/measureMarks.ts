@@ -3,9 +3,8 @@ import { isIntegerInRange } from '@/src/score/invariants/checks';
 import type { BarlineStyle, Measure, NavigationMark, Score } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
 import { editScore } from '../editScore';
-import { setField } from '../fields';
+import { setField, setMember } from '../fields';
 import { getSelectedMeasures, type Selection } from '../selection';
-import { setMember } from './noteMarks';
 
 export const MIN_REPEAT_COUNT = 2;
 export const MAX_REPEAT_COUNT = 16;

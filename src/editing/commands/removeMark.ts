@@ -1,10 +1,9 @@
-import { areFractionsEqual } from '@/src/score/fraction';
 import { getStaff } from '@/src/score/measure';
 import type { EventAddress, Measure, Note, Score, ScoreEvent } from '@/src/score/types';
 import type { Edit } from '../command';
 import type { ScoreDraft } from '../draft';
 import { editScore } from '../editScore';
-import { mapItems, removeItems, setField } from '../fields';
+import { removeItems, setField } from '../fields';
 import { findClefChangeOffset, findSpannerEndsAt } from '../marks';
 import type { Mark } from '../markTypes';
 import { mapChordNotes } from '../notes';
@@ -12,6 +11,7 @@ import { createCursor, type Selection } from '../selection';
 import { removeSpanner } from '../spannerEnds';
 import { findEventAt } from '../traversal';
 import { removeClefChange } from './clefs';
+import { removeGraceNote } from './graceNotes';
 import { removeLyric } from './lyrics';
 import { removeTuplet } from './tuplets';
 
@@ -40,39 +40,6 @@ const MEASURE_FIELDS = {
 
 function isKeyOf<Table extends object>(table: Table, key: PropertyKey): key is keyof Table {
   return key in table;
-}
-
-/** Adds `shift` to the `graceIndex` of the slurs on the grace notes at `address`, from `firstIndex` on. */
-export function shiftGraceSlurs(
-  draft: ScoreDraft,
-  address: EventAddress,
-  firstIndex: number,
-  shift: number,
-): void {
-  draft.updateStaff(address.measureIndex, address, (staff) => {
-    const markers = mapItems(staff.spannerMarkers ?? [], (marker) => {
-      const { graceIndex = -1, voiceNumber, offset } = marker;
-      const isOnEvent = voiceNumber === address.voiceNumber && areFractionsEqual(offset, address.offset);
-      return isOnEvent && graceIndex >= firstIndex ? { ...marker, graceIndex: graceIndex + shift } : marker;
-    });
-    return setField(staff, 'spannerMarkers', markers);
-  });
-}
-
-/** Removes one grace note and its slurs. */
-export function removeGraceNote(draft: ScoreDraft, address: EventAddress, graceIndex: number): void {
-  const ends = findSpannerEndsAt({ ...draft.original, measures: draft.measures }, address);
-  const slurs = new Map(
-    ends.filter((end) => end.marker.graceIndex === graceIndex).map((end) => [end.marker.id, end]),
-  );
-  slurs.forEach((end) => removeSpanner(draft, end));
-  shiftGraceSlurs(draft, address, graceIndex + 1, -1);
-  draft.updateEvent(address, (event) => {
-    const { graceNotes = [], trailingGraceNotes = [] } = event;
-    const leading = graceNotes.filter((_, index) => index !== graceIndex);
-    const trailing = trailingGraceNotes.filter((_, index) => graceNotes.length + index !== graceIndex);
-    return setField(setField(event, 'graceNotes', leading), 'trailingGraceNotes', trailing);
-  });
 }
 
 /** Updates the measure at `measureIndex` and its neighbours on both sides that have the same `getValue`. */

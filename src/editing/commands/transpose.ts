@@ -20,8 +20,7 @@ import { mapItems, setField } from '../fields';
 import { mapEventNotes, setNotePitch } from '../notes';
 import { visitRange } from '../selectedEvents';
 import type { Selection } from '../selection';
-import type { Span } from '../splitEvent';
-import { isInSpan } from '../voiceSpans';
+import { isInSpan, type Span } from '../spans';
 import { changeNotesTiedToRange, changeSelectedNotes, type NoteChange } from './pitch';
 
 /** More than the five alterations of a step, so that each spelling has its own cache index. */

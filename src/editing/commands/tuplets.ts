@@ -25,17 +25,10 @@ import { editScore } from '../editScore';
 import { areNoteValuesEqual } from '../notes';
 import { convertToRange } from '../selectedEvents';
 import { createCursor, hasPendingLink, type RangeSelection, type Selection } from '../selection';
-import type { Span } from '../splitEvent';
+import { getTupletSpan, isInSpan, isSpanInside, type Span } from '../spans';
 import { findEventAt, findNextEvent, hasNotes, snapAddress } from '../traversal';
 import { rescaleEvents, writeTuplet } from '../tupletLayout';
-import {
-  findTupletsAt,
-  getTupletSpan,
-  isInSpan,
-  isSpanInside,
-  multiplyRatios,
-  replaceSpan,
-} from '../voiceSpans';
+import { findTupletsAt, multiplyRatios, replaceSpan } from '../voiceSpans';
 import { createEntrySelection, prepareEntryAddress } from './entry';
 
 export const MAX_TUPLET_NUMBER = 16;

@@ -21,21 +21,23 @@ function getShownDuration(data: EditorData, { score, selection }: EditState): Du
 }
 
 /** Returns the fields that show `state`, with a view and a selection that exist in its score. */
-export function showState(data: EditorData, { score, selection }: EditState) {
+export function resolveEditState(data: EditorData, { score, selection }: EditState) {
   const isViewValid = data.view.partId === null || score.parts.some((part) => part.id === data.view.partId);
   const view = isViewValid ? data.view : { ...data.view, partId: null };
   const state = { score, selection: getValidSelection(score, view, selection) };
   return { ...state, view, duration: getShownDuration(data, state) };
 }
 
-/** Like `showState`, and starts an active text entry afresh at the new selection. */
-function moveToState(data: EditorData, state: EditState): Partial<EditorData> {
-  const shown = showState(data, state);
+/** Like `resolveEditState`, and starts an active text entry afresh at the new selection. */
+function resolveWithTextEntry(data: EditorData, state: EditState): Partial<EditorData> {
+  const resolved = resolveEditState(data, state);
   const target = data.textEntry?.target;
   const entry =
     target &&
-    catchRefusal(() => createTextEntry(shown.score, shown.selection, target, shown.view.isConcertPitch));
-  return { ...shown, textEntry: entry && 'target' in entry ? entry : null, textEntryError: null };
+    catchRefusal(() =>
+      createTextEntry(resolved.score, resolved.selection, target, resolved.view.isConcertPitch),
+    );
+  return { ...resolved, textEntry: entry && 'target' in entry ? entry : null, textEntryError: null };
 }
 
 export const createCommandActions: EditorSlice<CommandActions> = (set, get) => {
@@ -56,11 +58,12 @@ export const createCommandActions: EditorSlice<CommandActions> = (set, get) => {
       return false;
     }
     const after = { score: result.score, selection: result.selection };
-    const shown = gestureId === TYPING_GESTURE_ID ? showState(data, after) : moveToState(data, after);
+    const resolved =
+      gestureId === TYPING_GESTURE_ID ? resolveEditState(data, after) : resolveWithTextEntry(data, after);
     const message = result.message === undefined ? data.message : { text: result.message };
     if (gestureId !== openGestureId) openGestureId = null;
     if (after.score === before.score) {
-      set({ ...shown, message });
+      set({ ...resolved, message });
       return true;
     }
     const extendedStep = openGestureId === null ? undefined : data.undoSteps.at(-1);
@@ -69,7 +72,7 @@ export const createCommandActions: EditorSlice<CommandActions> = (set, get) => {
       : data.undoSteps.slice(1 - MAX_UNDO_STEP_COUNT);
     const undoSteps = [...keptSteps, { before: extendedStep?.before ?? before, after }];
     openGestureId = gestureId;
-    set({ ...shown, message, undoSteps, redoSteps: [] });
+    set({ ...resolved, message, undoSteps, redoSteps: [] });
     return true;
   }
 
@@ -89,7 +92,7 @@ export const createCommandActions: EditorSlice<CommandActions> = (set, get) => {
       if (!step) return;
       openGestureId = null;
       const steps = { undoSteps: data.undoSteps.slice(0, -1), redoSteps: [...data.redoSteps, step] };
-      set({ ...moveToState(data, step.before), ...steps, message: null });
+      set({ ...resolveWithTextEntry(data, step.before), ...steps, message: null });
     },
 
     redo() {
@@ -98,7 +101,7 @@ export const createCommandActions: EditorSlice<CommandActions> = (set, get) => {
       if (!step) return;
       openGestureId = null;
       const steps = { undoSteps: [...data.undoSteps, step], redoSteps: data.redoSteps.slice(0, -1) };
-      set({ ...moveToState(data, step.after), ...steps, message: null });
+      set({ ...resolveWithTextEntry(data, step.after), ...steps, message: null });
     },
 
     select(selection) {
@@ -108,7 +111,7 @@ export const createCommandActions: EditorSlice<CommandActions> = (set, get) => {
     setView(changes) {
       const data = get();
       const state = getEditState(data);
-      if (state) set(moveToState({ ...data, view: { ...data.view, ...changes } }, state));
+      if (state) set(resolveWithTextEntry({ ...data, view: { ...data.view, ...changes } }, state));
     },
 
     showMessage: (text) => set({ message: { text } }),

@@ -7,7 +7,7 @@ import type { EditingSession } from '@/src/storage/workingCopy';
 import type { PlaybackStore } from '../playbackStore';
 import type { SavingStore } from '../storage/savingStore';
 import { createClipboardActions } from './clipboardActions';
-import { createCommandActions, showState } from './commandActions';
+import { createCommandActions, resolveEditState } from './commandActions';
 import { CLOSED_EDITOR, type EditorState } from './editorState';
 import { createInputActions } from './inputActions';
 import { createTextEntryActions } from './textEntryActions';
@@ -50,7 +50,7 @@ export function createEditorStore({ saving, playback }: EditorDependencies) {
         const { score } = result;
         session = result.session;
         const selection = createStartCursor(score, FULL_SCORE_VIEW);
-        set({ status: 'ready', ...showState(get(), { score, selection }) });
+        set({ status: 'ready', ...resolveEditState(get(), { score, selection }) });
       } else {
         set({ status: result.status });
       }
@@ -70,8 +70,8 @@ export function createEditorStore({ saving, playback }: EditorDependencies) {
       const { selection, endGesture } = get();
       if (!selection) return;
       endGesture();
-      const shown = showState(get(), { score, selection: createCursor(selection.address) });
-      set({ ...shown, undoSteps: [], redoSteps: [], textEntry: null, textEntryError: null });
+      const resolved = resolveEditState(get(), { score, selection: createCursor(selection.address) });
+      set({ ...resolved, undoSteps: [], redoSteps: [], textEntry: null, textEntryError: null });
     },
   }));
 

@@ -16,7 +16,7 @@ import {
 } from '@/src/editing/textEntry';
 import { comparePositions } from '@/src/score/measure';
 
-import { showState, TYPING_GESTURE_ID } from './commandActions';
+import { resolveEditState, TYPING_GESTURE_ID } from './commandActions';
 import { getEditState, type EditorSlice, type TextEntryActions } from './editorState';
 
 export const createTextEntryActions: EditorSlice<TextEntryActions> = (set, get) => {
@@ -52,11 +52,11 @@ export const createTextEntryActions: EditorSlice<TextEntryActions> = (set, get) 
         selection.kind === 'entry' && comparePositions(selection.address, entry.start) === 0;
       get().endGesture();
       const data = { ...get(), textEntry: entry };
-      const shown = showState(data, {
+      const resolved = resolveEditState(data, {
         score,
         selection: isSelectionKept ? selection : createCursor(entry.start),
       });
-      set({ ...shown, textEntry: entry, textEntryError: null });
+      set({ ...resolved, textEntry: entry, textEntryError: null });
       if (target.kind === 'rehearsal' && entry.text === '') {
         get().changeTextEntry({ text: suggestRehearsalMark(score, entry.start) });
       }

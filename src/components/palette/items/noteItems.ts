@@ -1,4 +1,5 @@
 import { isDynamicActive, toggleDynamic } from '@/src/editing/commands/directions';
+import { addGraceNote, isGraceNoteActive, toggleGraceNote } from '@/src/editing/commands/graceNotes';
 import {
   findResizableSpanner,
   isLineActive,
@@ -7,7 +8,6 @@ import {
   type LineKind,
 } from '@/src/editing/commands/lines';
 import {
-  addGraceNote,
   ARPEGGIO_MARK,
   createArticulationMark,
   createOrnamentMark,
@@ -15,11 +15,9 @@ import {
   isEventMarkActive,
   isFermataActive,
   isFingeringActive,
-  isGraceNoteActive,
   toggleEventMark,
   toggleFermata,
   toggleFingering,
-  toggleGraceNote,
 } from '@/src/editing/commands/noteMarks';
 import { addInterval } from '@/src/editing/commands/pitch';
 import { isSlurActive, isTieActive, toggleSlur, toggleTie } from '@/src/editing/commands/ties';
