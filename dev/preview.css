@@ -63,12 +63,6 @@ textarea:focus {
   padding-bottom: var(--snap-point-height, 0);
 }
 
-/* The drawer is as tall as the window and is moved down to its detent, which would hide its footer. */
-[data-vaul-drawer] {
-  box-sizing: border-box;
-  padding-bottom: var(--snap-point-height, 0);
-}
-
 [data-vaul-drawer] [data-presentation='formSheet']::before {
   content: '';
   position: absolute;
@@ -79,6 +73,25 @@ textarea:focus {
   height: 5px;
   border-radius: 3px;
   background: #555566;
+}
+
+/* The browser presents every modal as a drawer; on a device the version preview fills the screen. */
+[data-vaul-drawer]:has([data-testid='full-screen-modal']) {
+  inset: 0;
+  height: 100dvh;
+}
+
+[data-vaul-drawer] [data-presentation]:has([data-testid='full-screen-modal']) {
+  width: 100vw !important;
+  max-width: none !important;
+  height: 100dvh !important;
+  max-height: none !important;
+  border: none !important;
+  border-radius: 0 !important;
+}
+
+[data-vaul-drawer] [data-presentation]:has([data-testid='full-screen-modal'])::before {
+  content: none;
 }
 
 @media (pointer: coarse) {

@@ -19,8 +19,9 @@ async function captureJob(page: Page, job: ExportJob, name: string): Promise<voi
 }
 
 test('export', async ({ page }) => {
+  const score = createDuet('Air for Flute and Cello', 60);
   await openApp(page);
-  await openExportSheet(page, createDuet('Air for Flute and Cello', 60));
+  await openExportSheet(page, score);
   await captureChoice(page, 'Score', 'export-options');
   await tapButton(page, 'Preview pages');
   await captureScreen(page, 'export-preview');
@@ -31,7 +32,8 @@ test('export', async ({ page }) => {
   await tapButton(page, 'Save');
   await page.getByText('Your file is ready').waitFor({ timeout: 120_000 });
   await captureScreen(page, 'export-done');
-  await captureJob(page, { format: 'pdf', status: 'adShowing' }, 'export-ad');
-  await captureJob(page, { format: 'mp3', status: 'rendering', progress: 0.6 }, 'export-progress');
-  await captureJob(page, { format: 'pdf', status: 'failed' }, 'export-failed');
+  const ids = { id: 'job', scoreId: score.id };
+  await captureJob(page, { ...ids, format: 'pdf', status: 'adShowing' }, 'export-ad');
+  await captureJob(page, { ...ids, format: 'mp3', status: 'rendering', progress: 0.6 }, 'export-progress');
+  await captureJob(page, { ...ids, format: 'pdf', status: 'failed', error: 'ENOSPC' }, 'export-failed');
 });

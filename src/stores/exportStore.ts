@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import { EXPORT_FORMATS, type ExportFormat } from '@/src/jobs/export/exportFormats';
 import { renderExport, type ExportRequest, type RenderServices } from '@/src/jobs/export/renderExport';
+import { createId } from '@/src/score/id';
 import { throwIfCancelled } from '@/src/score/runTask';
 import type { ExportedFile } from '@/src/types/filesServices';
 import type { Services } from '@/src/types/services';
@@ -17,12 +18,17 @@ export interface Delivery {
   readonly status: 'open' | 'closed' | 'saved' | 'failed';
 }
 
-export type ExportProgress =
-  | { readonly status: 'queued' | 'adShowing' | 'failed' }
+type ExportProgress =
+  | { readonly status: 'queued' | 'adShowing' }
+  | { readonly status: 'failed'; readonly error: string }
   | { readonly status: 'rendering'; readonly progress: number }
   | { readonly status: 'done'; readonly file: ExportedFile; readonly delivery?: Delivery };
 
-export type ExportJob = { readonly format: ExportFormat } & ExportProgress;
+export type ExportJob = ExportProgress & {
+  readonly id: string;
+  readonly scoreId: string;
+  readonly format: ExportFormat;
+};
 
 export interface ExportState {
   readonly job: ExportJob | null;
@@ -93,8 +99,9 @@ export function createExportStore({ services, entitlement, playback }: ExportDep
     controller = new AbortController();
     repeatExport = undefined;
     const { signal } = controller;
+    const job = { id: createId(), scoreId: request.score.id, format: request.format };
     const showProgress = (progress: ExportProgress) => {
-      if (!signal.aborted) store.setState({ job: { format: request.format, ...progress } });
+      if (!signal.aborted) store.setState({ job: { ...job, ...progress } });
     };
     const onProgress = (progress: number) => showProgress({ status: 'rendering', progress });
     showProgress({ status: 'queued' });
@@ -113,7 +120,7 @@ export function createExportStore({ services, entitlement, playback }: ExportDep
       if (signal.aborted) return;
       crashReporter.reportError(error as Error);
       repeatExport = () => runJob(request, destination);
-      showProgress({ status: 'failed' });
+      showProgress({ status: 'failed', error: String(error) });
     }
   }
 

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ExportScreen } from '@/src/components/export/ExportScreen';
+import { ExportSheet } from '@/src/components/export/ExportSheet';
 
 export default function ExportRoute() {
   const { scoreId } = useLocalSearchParams<{ scoreId: string }>();
-  return <ExportScreen scoreId={scoreId} />;
+  return <ExportSheet key={scoreId} scoreId={scoreId} />;
 }

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,23 +20,34 @@ export interface SheetProps {
   onBack?: () => void;
   /** Stays under the scrolling content. */
   footer?: ReactNode;
-  /** False when `children` is a list that scrolls itself. */
-  isScrollable?: boolean;
+  /** Identifies the page of a sheet that has several. A new page starts scrolled to the top. */
+  pageKey?: string;
   children: ReactNode;
 }
 
-/** The content of a form sheet route. It draws its own header, since Android sheets have none. */
+/**
+ * The content of a form sheet route. It draws its own header, since Android sheets have none.
+ *
+ * A route mounts one `Sheet` and changes pages through its props. Android exempts only the first scroll
+ * view of a sheet from the drag that dismisses it, so a remounted one would close the sheet as it scrolls.
+ */
 export function Sheet({
   title,
   closeLabel = 'Done',
   onClose,
   onBack,
   footer,
-  isScrollable = true,
+  pageKey,
   children,
 }: SheetProps) {
   const closeScreen = useCloseScreen();
   const { bottom } = useSafeAreaInsets();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [pageKey]);
+
   return (
     <View collapsable={false} style={styles.sheet}>
       <Portal.Host>
@@ -52,18 +63,15 @@ export function Sheet({
           </AppText>
           <Button label={closeLabel} variant="text" onPress={onClose ?? closeScreen} />
         </View>
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            nestedScrollEnabled
-            keyboardShouldPersistTaps="handled"
-            bottomOffset={sizes.button}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <View style={styles.list}>{children}</View>
-        )}
+        <KeyboardAwareScrollView
+          ref={scrollViewRef}
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          bottomOffset={sizes.button}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </KeyboardAwareScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
         <View style={{ height: bottom }} />
       </Portal.Host>
@@ -83,6 +91,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   leadingTitle: { marginLeft: spacing.screen },
   content: { flexGrow: 1, gap: spacing.gap, padding: spacing.screen, paddingTop: spacing.tiny },
-  list: { flex: 1 },
   footer: { gap: spacing.small, paddingHorizontal: spacing.screen, paddingVertical: spacing.gap },
 });

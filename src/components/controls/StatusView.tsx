@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/src/theme';
 import type { IconName } from '@/src/theme/icons';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+/** In a shorter window, such as a phone in landscape, a picture would push the buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT_POINTS = 560;
 
 export interface StatusViewProps {
   title: string;
@@ -19,10 +22,11 @@ export interface StatusViewProps {
 
 /** An empty, finished or failed state, centred in the space it is given. */
 export function StatusView({ title, message, icon, illustration, children }: StatusViewProps) {
+  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT_POINTS;
   return (
     <View style={styles.container}>
-      {illustration}
-      {icon && (
+      {isIllustrated && illustration}
+      {isIllustrated && icon && (
         <View style={styles.badge}>
           <Icon name={icon} size={32} color="accent" />
         </View>

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/controls/AppText';
 import { SegmentedControl } from '@/src/components/controls/SegmentedControl';
-import { formatCount } from '@/src/components/import/quantityText';
 import { PAGE_SIZE_OPTIONS } from '@/src/data/pageSizes';
+import { formatCount } from '@/src/data/quantityText';
 import { EXPORT_FORMATS } from '@/src/jobs/export/exportFormats';
 import { getAudibleVolume } from '@/src/playback/mix';
 import type { Score } from '@/src/score/types';
@@ -30,9 +30,10 @@ function describeContent({ score, choices, preview }: ContentOptionsProps): stri
     return `${partCount} · ${formatCount(score.measures.length, 'measure')}`;
   }
   if (!preview.pages) return preview.status === 'failed' ? 'No preview' : 'Counting pages…';
+  const options = getPageOptions(score, choices);
   const pageCount = formatCount(preview.pages.length, 'page');
   if (choices.contentKind === 'allParts') return `${partCount} · ${pageCount}`;
-  return getPageOptions(choices).isConcertPitch ? `${pageCount} · Concert pitch` : pageCount;
+  return options.isConcertPitch ? `${pageCount} · Concert pitch` : pageCount;
 }
 
 function describeMix({ parts }: Score): string {
@@ -45,6 +46,7 @@ function describeMix({ parts }: Score): string {
 export function ContentOptions(props: ContentOptionsProps) {
   const { score, choices, preview, onChange, onViewPages } = props;
   const { kind, contentKinds } = EXPORT_FORMATS[choices.format];
+  const { content } = getPageOptions(score, choices);
   return (
     <View style={styles.row}>
       <PageThumbnail preview={preview} onPress={onViewPages} />
@@ -70,8 +72,8 @@ export function ContentOptions(props: ContentOptionsProps) {
             onChange={(contentKind) => onChange({ contentKind })}
           />
         )}
-        {choices.contentKind === 'part' && (
-          <PartPicker score={score} partId={choices.partId} onChange={(partId) => onChange({ partId })} />
+        {content.kind === 'part' && (
+          <PartPicker score={score} partId={content.partId} onChange={(partId) => onChange({ partId })} />
         )}
         {kind === 'pages' && (
           <SegmentedControl

@@ -1,6 +1,6 @@
 import { Button } from '@/src/components/controls/Button';
-import { OutcomeView } from '@/src/components/import/OutcomeView';
-import { formatByteCount } from '@/src/components/import/quantityText';
+import { OutcomeView } from '@/src/components/controls/OutcomeView';
+import { formatByteCount } from '@/src/data/quantityText';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 import { EXPORT_FORMATS, type ExportFormat } from '@/src/jobs/export/exportFormats';
 import type { ExportedFile } from '@/src/types/filesServices';

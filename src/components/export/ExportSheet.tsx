@@ -1,84 +1,97 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
 
-import { Sheet } from '@/src/components/controls/Sheet';
-import { DriveTransferSheet } from '@/src/components/import/DriveTransferSheet';
-import { getFormFactor } from '@/src/components/score-view/formFactor';
+import { ProgressView } from '@/src/components/controls/ProgressView';
+import { Sheet, type SheetProps } from '@/src/components/controls/Sheet';
+import { StatusView } from '@/src/components/controls/StatusView';
+import { createDriveTransferPage } from '@/src/components/import/driveTransferPage';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
+import { useAsyncResult } from '@/src/hooks/useAsyncResult';
 import type { Score } from '@/src/score/types';
 import type { ExportDestination } from '@/src/stores/exportStore';
-import { spacing } from '@/src/theme';
 
-import { ContentOptions } from './ContentOptions';
 import { DestinationButtons } from './DestinationButtons';
-import { ExportJobSheet } from './ExportJobSheet';
-import { FormatPicker } from './FormatPicker';
-import { PageViewerSheet } from './PageViewerSheet';
+import { createExportJobPage } from './exportJobPage';
+import { ExportOptions } from './ExportOptions';
+import { createPreviewPage } from './previewPage';
 import { getPageOptions, useExportChoices } from './useExportChoices';
 import { usePageCapture } from './usePageCapture';
 import { usePagePreview } from './usePagePreview';
 
+const LOADING_PAGE: SheetProps = { title: 'Export', children: <ProgressView label="Opening the score" /> };
+
+const UNAVAILABLE_PAGE: SheetProps = {
+  title: 'Export',
+  children: (
+    <StatusView
+      icon="warning"
+      title="This score could not be opened"
+      message="It was deleted or is damaged. Look for it in your Library."
+    />
+  ),
+};
+
 export interface ExportSheetProps {
-  score: Score;
+  scoreId: string;
 }
 
-export function ExportSheet({ score }: ExportSheetProps) {
-  const { exporting, drive } = useStores();
-  const hasJob = useStoreValue('exporting', (state) => state.job !== null);
+/** Reads the score from the Library, with its unsaved edits, so a link can open this without the Editor. */
+export function ExportSheet({ scoreId }: ExportSheetProps) {
+  const { library, exporting, drive } = useStores();
+  const result = useAsyncResult(useCallback(() => library.getState().readScore(scoreId), [library, scoreId]));
+  const job = useStoreValue('exporting', (state) => state.job);
   const transfer = useStoreValue('drive', (state) => state.transfer);
-  const [choices, updateChoices] = useExportChoices(score);
-  const preview = usePagePreview(score, choices, hasJob);
+  const [choices, updateChoices] = useExportChoices(scoreId);
+  const preview = usePagePreview(result.status === 'ready' ? result.value : null, choices, job !== null);
+  const [previewPageIndex, setPreviewPageIndex] = useState<number | null>(null);
   const { capturePage, captureView } = usePageCapture();
-  const [isViewingPages, setIsViewingPages] = useState(false);
-  const isSideBySide = getFormFactor(useWindowDimensions()) === 'landscapePhone';
-  const { format } = choices;
 
-  const startExport = (destination: ExportDestination) => {
-    const request = { score, format, options: getPageOptions(choices), pages: preview.pages, capturePage };
-    void exporting.getState().startExport(request, destination);
-  };
+  useEffect(
+    () => () => {
+      exporting.getState().closeJob();
+      drive.getState().closeTransfer();
+    },
+    [exporting, drive],
+  );
 
-  if (hasJob) return <ExportJobSheet>{captureView}</ExportJobSheet>;
-  if (transfer) return <DriveTransferSheet transfer={transfer} />;
-  if (isViewingPages && preview.pages) {
-    return <PageViewerSheet pages={preview.pages} onBack={() => setIsViewingPages(false)} />;
-  }
-  return (
-    <Sheet
-      title="Export"
-      footer={
+  function createOptionsPage(score: Score): SheetProps {
+    const { format } = choices;
+    const startExport = (destination: ExportDestination) => {
+      const options = getPageOptions(score, choices);
+      void exporting
+        .getState()
+        .startExport({ score, format, options, pages: preview.pages, capturePage }, destination);
+    };
+    return {
+      title: 'Export',
+      children: (
+        <ExportOptions
+          score={score}
+          choices={choices}
+          preview={preview}
+          onChange={updateChoices}
+          onViewPages={() => setPreviewPageIndex(0)}
+        />
+      ),
+      footer: (
         <DestinationButtons
           format={format}
           onChoose={startExport}
           onListen={() => startExport('play')}
-          onSaveToDrive={() => void drive.getState().uploadScore(score.id)}
+          onSaveToDrive={() => void drive.getState().uploadScore(scoreId)}
         />
-      }
-    >
-      <View style={[styles.groups, isSideBySide && styles.row]}>
-        <View style={isSideBySide && styles.column}>
-          <ContentOptions
-            score={score}
-            choices={choices}
-            preview={preview}
-            onChange={updateChoices}
-            onViewPages={() => setIsViewingPages(true)}
-          />
-        </View>
-        <View style={isSideBySide && styles.column}>
-          <FormatPicker
-            format={format}
-            isCompact={isSideBySide}
-            onChange={(newFormat) => updateChoices({ format: newFormat })}
-          />
-        </View>
-      </View>
-    </Sheet>
-  );
-}
+      ),
+    };
+  }
 
-const styles = StyleSheet.create({
-  groups: { rowGap: spacing.gap, columnGap: spacing.screen },
-  row: { flexDirection: 'row' },
-  column: { flex: 1 },
-});
+  function createPage(): SheetProps {
+    if (result.status !== 'ready') return result.status === 'loading' ? LOADING_PAGE : UNAVAILABLE_PAGE;
+    if (job) return createExportJobPage(job, exporting.getState(), captureView);
+    if (transfer) return createDriveTransferPage(transfer, drive.getState().closeTransfer);
+    if (previewPageIndex !== null && preview.pages) {
+      return createPreviewPage(preview.pages, previewPageIndex, setPreviewPageIndex);
+    }
+    return createOptionsPage(result.value);
+  }
+
+  return <Sheet {...createPage()} />;
+}

@@ -9,18 +9,16 @@ import type { Score } from '@/src/score/types';
 export interface ExportChoices {
   readonly format: ExportFormat;
   readonly contentKind: PageContent['kind'];
-  readonly partId: string;
+  /** `null` until a part is chosen, which stands for the first part. */
+  readonly partId: string | null;
   readonly pageSize: PageOptions['pageSize'];
   /** Applies to the full score. A part is for its player, so it is always at written pitch. */
   readonly isConcertPitch: boolean;
 }
 
-export function getPageOptions({
-  contentKind,
-  partId,
-  pageSize,
-  isConcertPitch,
-}: Omit<ExportChoices, 'format'>): PageOptions {
+export function getPageOptions(score: Score, choices: Omit<ExportChoices, 'format'>): PageOptions {
+  const { contentKind, pageSize, isConcertPitch } = choices;
+  const partId = choices.partId ?? score.parts[0].id;
   return {
     content: contentKind === 'part' ? { kind: contentKind, partId } : { kind: contentKind },
     pageSize,
@@ -29,14 +27,16 @@ export function getPageOptions({
 }
 
 /** The choices start from what the Editor shows. The content falls back to the score where a format needs that. */
-export function useExportChoices(score: Score): [ExportChoices, (changes: Partial<ExportChoices>) => void] {
+export function useExportChoices(
+  scoreId: string,
+): [ExportChoices, (changes: Partial<ExportChoices>) => void] {
   const { editor, settings } = useStores();
   const [choices, setChoices] = useState((): ExportChoices => {
-    const view = editor.getState().scoreId === score.id ? editor.getState().view : FULL_SCORE_VIEW;
+    const view = editor.getState().scoreId === scoreId ? editor.getState().view : FULL_SCORE_VIEW;
     return {
       format: 'pdf',
       contentKind: view.partId === null ? 'score' : 'part',
-      partId: view.partId ?? score.parts[0].id,
+      partId: view.partId,
       pageSize: settings.getState().pageSize,
       isConcertPitch: view.isConcertPitch,
     };

@@ -12,17 +12,17 @@ export type PagePreview =
   | { readonly status: 'ready'; readonly pages: readonly Page[] };
 
 /** Engraves the pages for `choices` between frames. `isPaused` leaves the thread to a running export. */
-export function usePagePreview(score: Score, choices: ExportChoices, isPaused: boolean): PagePreview {
+export function usePagePreview(score: Score | null, choices: ExportChoices, isPaused: boolean): PagePreview {
   const { contentKind, partId, pageSize, isConcertPitch } = choices;
   const options = useMemo(
-    () => getPageOptions({ contentKind, partId, pageSize, isConcertPitch }),
-    [contentKind, partId, pageSize, isConcertPitch],
+    () => score && getPageOptions(score, { contentKind, partId, pageSize, isConcertPitch }),
+    [score, contentKind, partId, pageSize, isConcertPitch],
   );
   const [result, setResult] = useState<{ options: PageOptions; preview: PagePreview }>();
-  const isCurrent = result?.options === options;
+  const isCurrent = result !== undefined && result.options === options;
 
   useEffect(() => {
-    if (isCurrent || isPaused) return;
+    if (!score || !options || isCurrent || isPaused) return;
     const controller = new AbortController();
     const showPreview = (preview: PagePreview) => {
       if (!controller.signal.aborted) setResult({ options, preview });

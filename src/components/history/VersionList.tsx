@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { RowGroup } from '@/src/components/controls/RowGroup';
 import { Section } from '@/src/components/controls/Section';
-import { formatDay } from '@/src/components/library/timeText';
+import { formatDay } from '@/src/data/timeText';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import type { Version } from '@/src/storage/versionRows';
 

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/controls/AppText';
+import { Badge } from '@/src/components/controls/Badge';
 import { Icon } from '@/src/components/controls/Icon';
 import { IconButton } from '@/src/components/controls/IconButton';
 import { Touchable } from '@/src/components/controls/Touchable';
-import { formatByteCount } from '@/src/components/import/quantityText';
-import { formatClockTime, formatFullTime } from '@/src/components/library/timeText';
+import { formatByteCount } from '@/src/data/quantityText';
+import { formatClockTime, formatFullTime } from '@/src/data/timeText';
 import type { Version } from '@/src/storage/versionRows';
-import { colors, radii, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 
 import { getVersionTitle } from './versionText';
 
@@ -45,13 +46,7 @@ export function VersionRow({ version, isCurrent, onPreview, onName }: VersionRow
             </AppText>
           </View>
         </View>
-        {isCurrent && (
-          <View style={styles.badge}>
-            <AppText variant="toolLabel" color="accent">
-              Current
-            </AppText>
-          </View>
-        )}
+        {isCurrent && <Badge text="Current" />}
       </Touchable>
       <IconButton icon="edit" color="textSecondary" label={`Name version: ${description}`} onPress={onName} />
     </View>
@@ -71,10 +66,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
-  badge: {
-    paddingHorizontal: spacing.small,
-    paddingVertical: spacing.tiny,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentSurface,
-  },
 });

@@ -8,7 +8,7 @@ import { Button } from '@/src/components/controls/Button';
 import { IconButton } from '@/src/components/controls/IconButton';
 import { ProgressView } from '@/src/components/controls/ProgressView';
 import { StatusView } from '@/src/components/controls/StatusView';
-import { formatFullTime } from '@/src/components/library/timeText';
+import { formatFullTime } from '@/src/data/timeText';
 import { useStores } from '@/src/hooks/useAppContext';
 import { useAsyncResult } from '@/src/hooks/useAsyncResult';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
@@ -34,7 +34,7 @@ export function VersionScreen({ scoreId, versionId }: VersionScreenProps) {
   );
   const version = result.status === 'ready' ? result.value.version : null;
   return (
-    <View style={styles.screen}>
+    <View testID="full-screen-modal" style={styles.screen}>
       {/* The root portal host is behind this modal. */}
       <Portal.Host>
         <View

@@ -1,4 +1,4 @@
-import { formatCount } from '@/src/components/import/quantityText';
+import { formatCount } from '@/src/data/quantityText';
 import type { ScoreDifference } from '@/src/storage/scoreDifference';
 import type { Version, VersionKind } from '@/src/storage/versionRows';
 

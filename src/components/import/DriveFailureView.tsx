@@ -1,8 +1,8 @@
 import { Button } from '@/src/components/controls/Button';
+import { OutcomeView } from '@/src/components/controls/OutcomeView';
 import type { DriveFailure } from '@/src/jobs/drive/driveRequest';
 
 import { DRIVE_FAILURE_DESCRIPTIONS } from './driveFailures';
-import { OutcomeView } from './OutcomeView';
 
 export interface DriveFailureViewProps {
   failure: DriveFailure;

@@ -1,18 +1,13 @@
-import { useState } from 'react';
-
-import { Button } from '@/src/components/controls/Button';
 import { Icon } from '@/src/components/controls/Icon';
+import { PagedRowGroup } from '@/src/components/controls/PagedRowGroup';
 import { Row } from '@/src/components/controls/Row';
 import { RowGroup } from '@/src/components/controls/RowGroup';
 import { Section } from '@/src/components/controls/Section';
-import { formatEditTime } from '@/src/components/library/timeText';
+import { formatByteCount } from '@/src/data/quantityText';
+import { formatEditTime } from '@/src/data/timeText';
 import { useStores } from '@/src/hooks/useAppContext';
+import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import type { DriveFile } from '@/src/jobs/drive/driveClient';
-
-import { formatByteCount } from './quantityText';
-
-/** The list is not virtualized, because it scrolls together with the rest of the sheet. */
-const ROW_COUNT_STEP = 50;
 
 export interface DriveFileListProps {
   files: readonly DriveFile[];
@@ -20,28 +15,26 @@ export interface DriveFileListProps {
 
 export function DriveFileList({ files }: DriveFileListProps) {
   const { importFile } = useStores().drive.getState();
-  const [rowCount, setRowCount] = useState(ROW_COUNT_STEP);
-  const [now] = useState(Date.now);
+  const now = useCurrentTime();
+  const renderRow = (file: DriveFile) => (
+    <Row
+      key={file.id}
+      icon="note"
+      title={file.name}
+      detail={`${formatEditTime(Date.parse(file.modifiedTime), now)} · ${formatByteCount(file.size)}`}
+      onPress={() => void importFile(file)}
+    >
+      <Icon name="cloudDownload" size={20} color="textSecondary" />
+    </Row>
+  );
   return (
     <Section title="Scores on Drive">
-      <RowGroup>
-        {files.length === 0 && (
+      {files.length === 0 ? (
+        <RowGroup>
           <Row title="No scores on Drive yet" detail="Save one here, then import it on your other device." />
-        )}
-        {files.slice(0, rowCount).map((file) => (
-          <Row
-            key={file.id}
-            icon="note"
-            title={file.name}
-            detail={`${formatEditTime(Date.parse(file.modifiedTime), now)} · ${formatByteCount(file.size)}`}
-            onPress={() => void importFile(file)}
-          >
-            <Icon name="cloudDownload" size={20} color="textSecondary" />
-          </Row>
-        ))}
-      </RowGroup>
-      {files.length > rowCount && (
-        <Button label="Show more" variant="text" onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)} />
+        </RowGroup>
+      ) : (
+        <PagedRowGroup items={files} renderRow={renderRow} />
       )}
     </Section>
   );

@@ -1,15 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { Icon } from '@/src/components/controls/Icon';
-import { Row } from '@/src/components/controls/Row';
-import { RowGroup } from '@/src/components/controls/RowGroup';
-import { Section } from '@/src/components/controls/Section';
-import { Sheet } from '@/src/components/controls/Sheet';
+import { Sheet, type SheetProps } from '@/src/components/controls/Sheet';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 
-import { DriveSection } from './DriveSection';
-import { DriveTransferSheet } from './DriveTransferSheet';
-import { ImportResultSheet } from './ImportResultSheet';
+import { createDriveTransferPage } from './driveTransferPage';
+import { createImportResultPage } from './importResultPage';
+import { ImportSources } from './ImportSources';
 import { ImportStepView } from './ImportStepView';
 import { parseFileParameter, type OpenWithParameters } from './openWith';
 import { UploadPicker } from './UploadPicker';
@@ -37,41 +33,36 @@ export function ImportSheet({ openWith: { file, requestId } }: ImportSheetProps)
     if (uri !== null && requestId) void importing.getState().openFile(uri);
   }, [importing, file, requestId]);
 
-  if (step.status === 'done') return <ImportResultSheet score={step.score} />;
-  if (step.status !== 'idle' && step.status !== 'picking') {
-    return (
-      <Sheet title="Import" closeLabel="Close">
-        <ImportStepView step={step} />
-      </Sheet>
-    );
+  function uploadScore(scoreId: string): void {
+    setIsChoosingUpload(false);
+    void drive.getState().uploadScore(scoreId);
   }
-  if (transfer) return <DriveTransferSheet transfer={transfer} />;
-  if (isChoosingUpload) {
-    const uploadScore = (scoreId: string) => {
-      setIsChoosingUpload(false);
-      void drive.getState().uploadScore(scoreId);
+
+  function createPage(): SheetProps {
+    if (step.status === 'done') return createImportResultPage(step.score, importing.getState().reset);
+    if (step.status !== 'idle' && step.status !== 'picking') {
+      return {
+        pageKey: 'step',
+        title: 'Import',
+        closeLabel: 'Close',
+        children: <ImportStepView step={step} />,
+      };
+    }
+    if (transfer) return createDriveTransferPage(transfer, drive.getState().closeTransfer);
+    if (isChoosingUpload) {
+      return {
+        pageKey: 'upload',
+        title: 'Save to Drive',
+        onBack: () => setIsChoosingUpload(false),
+        children: <UploadPicker onChoose={uploadScore} />,
+      };
+    }
+    return {
+      pageKey: 'sources',
+      title: 'Import',
+      children: <ImportSources onChooseUpload={() => setIsChoosingUpload(true)} />,
     };
-    return (
-      <Sheet title="Save to Drive" isScrollable={false} onBack={() => setIsChoosingUpload(false)}>
-        <UploadPicker onChoose={uploadScore} />
-      </Sheet>
-    );
   }
-  return (
-    <Sheet title="Import">
-      <Section title="From a file">
-        <RowGroup>
-          <Row
-            icon="directory"
-            title="Choose a file"
-            detail="MusicXML or a Stavelet score file"
-            onPress={() => void importing.getState().pickFile()}
-          >
-            <Icon name="chevronRight" size={18} color="textSecondary" />
-          </Row>
-        </RowGroup>
-      </Section>
-      <DriveSection onChooseUpload={() => setIsChoosingUpload(true)} />
-    </Sheet>
-  );
+
+  return <Sheet {...createPage()} />;
 }

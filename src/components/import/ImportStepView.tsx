@@ -1,9 +1,8 @@
 import { Button } from '@/src/components/controls/Button';
+import { OutcomeView } from '@/src/components/controls/OutcomeView';
 import { ProgressView } from '@/src/components/controls/ProgressView';
 import { useStores } from '@/src/hooks/useAppContext';
 import type { ImportStep } from '@/src/stores/importStore';
-
-import { OutcomeView } from './OutcomeView';
 
 export interface ImportStepViewProps {
   step: ImportStep;

@@ -9,6 +9,7 @@ import { PlayStopButton } from '@/src/components/playback/PlayStopButton';
 import { describePart } from '@/src/data/partDescription';
 import { addPart, movePart } from '@/src/editing/commands/parts';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
+import { getAudibleVolume } from '@/src/playback/mix';
 import { MAX_PART_COUNT } from '@/src/score/limits';
 import { spacing } from '@/src/theme';
 
@@ -42,7 +43,6 @@ export function InstrumentsSheet({ scoreId }: InstrumentsSheetProps) {
   }
 
   const { parts, measures } = score;
-  const soloPart = parts.find((part) => part.isSolo);
   const dialogPart = parts.find((part) => part.id === dialog?.partId);
   const footer = (
     <View style={styles.footer}>
@@ -73,7 +73,7 @@ export function InstrumentsSheet({ scoreId }: InstrumentsSheetProps) {
           <PartCard
             part={part}
             description={describePart(part, measures[0].parts[part.id])}
-            isAudible={soloPart ? part === soloPart : !part.isMuted}
+            isAudible={getAudibleVolume(part, parts) > 0}
             dragHandle={dragHandle}
             onOpenMenu={() => setDialog({ kind: 'menu', partId: part.id })}
           />

@@ -17,7 +17,7 @@ import { MixToggle } from './MixToggle';
 export interface PartCardProps {
   part: Part;
   description: string;
-  /** False when the part is muted or another part is solo. */
+  /** False when the part is muted, at zero volume or left out by a solo. */
   isAudible: boolean;
   dragHandle: ReactNode;
   onOpenMenu: () => void;

@@ -8,8 +8,6 @@ import { MUSIC_GLYPHS } from '@/src/engraving/fonts/musicGlyphs.generated';
 import { FONT_UNITS_PER_EM, STAFF_SPACES_PER_EM } from '@/src/engraving/fonts/types';
 import { colors } from '@/src/theme';
 
-import { useIsIllustrated } from './useIsIllustrated';
-
 const STAFF_SPACE_POINTS = 15;
 const WIDTH_POINTS = 220;
 const HEIGHT_POINTS = 120;
@@ -40,10 +38,9 @@ function EmptyStaff() {
 }
 
 export function EmptyLibrary() {
-  const isIllustrated = useIsIllustrated();
   return (
     <StatusView
-      illustration={isIllustrated && <EmptyStaff />}
+      illustration={<EmptyStaff />}
       title="No scores yet"
       message="Write a melody, hear it played and print it. Everything works offline."
     >

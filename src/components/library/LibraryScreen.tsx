@@ -18,7 +18,6 @@ import { ScoreDialog, type ScoreDialogState } from './ScoreDialog';
 import { ScoreList } from './ScoreList';
 import { ScoreListPlaceholder } from './ScoreListPlaceholder';
 import { SearchField } from './SearchField';
-import { useIsIllustrated } from './useIsIllustrated';
 
 export function LibraryScreen() {
   const { library } = useStores();
@@ -27,7 +26,6 @@ export function LibraryScreen() {
   const [query, setQuery] = useState('');
   const [dialog, setDialog] = useState<ScoreDialogState | null>(null);
   const action = useStorageAction();
-  const isIllustrated = useIsIllustrated();
   const listRef = useRef<FlatList<ScoreSummary>>(null);
   const hasScores = status === 'ready' && summaries.length > 0;
   const matchingSummaries = hasScores ? searchSummaries(summaries, query) : [];
@@ -61,7 +59,7 @@ export function LibraryScreen() {
     ),
     ready: hasScores ? (
       <StatusView
-        icon={isIllustrated ? 'search' : undefined}
+        icon="search"
         title="No matching scores"
         message={`No title, composer or instrument matches “${query.trim()}”.`}
       >

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/controls/AppText';
 import { IconButton } from '@/src/components/controls/IconButton';
 import { Touchable } from '@/src/components/controls/Touchable';
+import { formatEditTime } from '@/src/data/timeText';
 import { useStoreValue } from '@/src/hooks/useAppContext';
 import type { ScoreSummary } from '@/src/storage/scoreSummary';
 import { colors, radii, spacing } from '@/src/theme';
 
 import { ScoreThumbnail } from './ScoreThumbnail';
-import { formatEditTime } from './timeText';
 
 export interface ScoreCardProps {
   summary: ScoreSummary;

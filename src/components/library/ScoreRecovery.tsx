@@ -5,12 +5,11 @@ import { AppText } from '@/src/components/controls/AppText';
 import { Banner } from '@/src/components/controls/Banner';
 import { Button } from '@/src/components/controls/Button';
 import { ProgressView } from '@/src/components/controls/ProgressView';
+import { formatFullTime } from '@/src/data/timeText';
 import { useStores } from '@/src/hooks/useAppContext';
 import { useAsyncResult } from '@/src/hooks/useAsyncResult';
 import { useStorageAction } from '@/src/hooks/useStorageAction';
 import { spacing } from '@/src/theme';
-
-import { formatFullTime } from './timeText';
 
 export interface ScoreRecoveryProps {
   scoreId: string;

@@ -1,6 +1,7 @@
 import { AppDialog } from '@/src/components/controls/AppDialog';
 import { Button } from '@/src/components/controls/Button';
 import { SegmentedControl } from '@/src/components/controls/SegmentedControl';
+import { formatCount } from '@/src/data/quantityText';
 import { formatKey } from '@/src/score/key';
 import { MAX_KEY_FIFTHS } from '@/src/score/limits';
 import type { KeySignature } from '@/src/score/types';
@@ -16,9 +17,7 @@ const SHARP_FIFTHS = Array.from({ length: MAX_KEY_FIFTHS }, (_, index) => index 
 const KEY_FIFTHS = [0, ...SHARP_FIFTHS, ...SHARP_FIFTHS.map((fifths) => -fifths)];
 
 function describeAccidentals(fifths: number): string {
-  const count = Math.abs(fifths);
-  if (count === 0) return 'no ♯ or ♭';
-  return `${count} ${fifths > 0 ? 'sharp' : 'flat'}${count > 1 ? 's' : ''}`;
+  return fifths === 0 ? 'no ♯ or ♭' : formatCount(Math.abs(fifths), fifths > 0 ? 'sharp' : 'flat');
 }
 
 export interface KeyDialogProps {

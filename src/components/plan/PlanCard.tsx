@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/controls/AppText';
+import { Badge } from '@/src/components/controls/Badge';
 import { Card } from '@/src/components/controls/Card';
 import { Icon } from '@/src/components/controls/Icon';
 import { PLAN_NAMES } from '@/src/data/planText';
-import { colors, radii, spacing } from '@/src/theme';
+import { colors, spacing } from '@/src/theme';
 import type { IconName } from '@/src/theme/icons';
 import type { Entitlement } from '@/src/types/planServices';
 
@@ -29,13 +30,7 @@ export function PlanCard({ plan, icon, description, isCurrent }: PlanCardProps) 
         <AppText variant="title" style={styles.name}>
           {name}
         </AppText>
-        {isCurrent && (
-          <View style={styles.badge}>
-            <AppText variant="label" color="accent">
-              Your plan
-            </AppText>
-          </View>
-        )}
+        {isCurrent && <Badge text="Your plan" />}
       </View>
       <AppText variant="detail" color="textSecondary">
         {description}
@@ -49,10 +44,4 @@ const styles = StyleSheet.create({
   current: { borderColor: colors.accent },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   name: { flex: 1 },
-  badge: {
-    paddingHorizontal: spacing.gap,
-    paddingVertical: spacing.tiny,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentSurface,
-  },
 });

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useEffect } from 'react';
 
 import { Banner, type BannerProps } from '@/src/components/controls/Banner';

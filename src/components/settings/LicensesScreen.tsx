@@ -6,11 +6,10 @@ import { AppDialog } from '@/src/components/controls/AppDialog';
 import { AppText } from '@/src/components/controls/AppText';
 import { Button } from '@/src/components/controls/Button';
 import { tabContentStyle } from '@/src/components/controls/TabScreen';
+import { ValueRow } from '@/src/components/controls/ValueRow';
 import { ASSET_NOTICES, NOTICE_TEXTS, PACKAGE_NOTICES } from '@/src/data/notices.generated';
 import type { Notice } from '@/src/types/notice';
 import { colors, radii, sizes, spacing } from '@/src/theme';
-
-import { ValueRow } from '@/src/components/controls/ValueRow';
 
 const SECTIONS = [
   { title: 'Fonts, sounds and encoders', data: ASSET_NOTICES },

@@ -14,12 +14,11 @@ import { SegmentedControl } from '@/src/components/controls/SegmentedControl';
 import { SwitchRow } from '@/src/components/controls/SwitchRow';
 import { tabContentStyle, TabScreen } from '@/src/components/controls/TabScreen';
 import { TextPromptDialog } from '@/src/components/controls/TextPromptDialog';
+import { ValueRow } from '@/src/components/controls/ValueRow';
 import { PLAN_NAMES } from '@/src/data/planText';
 import { PAGE_SIZE_OPTIONS } from '@/src/data/pageSizes';
 import { useStoreValue } from '@/src/hooks/useAppContext';
 import { tempoSchema } from '@/src/score/fieldSchemas';
-
-import { ValueRow } from '@/src/components/controls/ValueRow';
 
 const SNAPSHOT_INTERVALS_MIN = [1, 2, 5, 10, 15, 30, 60];
 

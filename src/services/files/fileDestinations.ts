@@ -7,7 +7,8 @@ import { runTask } from '@/src/score/runTask';
 import type { Task } from '@/src/score/task';
 import type { FileDestinations } from '@/src/types/filesServices';
 
-const COPY_CHUNK_BYTES = 256 * 1024;
+/** Most exports fit in one chunk, and so do not depend on a document provider's support for appending. */
+const COPY_CHUNK_BYTES = 4 * 1024 * 1024;
 
 /** The codes with which the Android and iOS directory pickers and the iOS print dialog report Cancel. */
 const CANCELLATION_CODES: readonly unknown[] = [
@@ -20,19 +21,21 @@ function ignoreCancellation(error: { code?: string }): undefined {
   if (!CANCELLATION_CODES.includes(error.code)) throw error;
 }
 
-/** `File.copy` deletes an existing destination first, which invalidates a new Android document. */
+/**
+ * On Android, `File.copy` deletes the new document first, and garbage collection can close a `FileHandle`
+ * of a document while it is in use. `File.write` opens and closes a stream of its own.
+ */
 function* copyContent(source: File, destination: File): Task<void> {
   const byteCount = source.size;
-  const writer = destination.open(FileMode.WriteOnly);
   const reader = source.open(FileMode.ReadOnly);
   try {
     for (let offset = 0; offset < byteCount; offset += COPY_CHUNK_BYTES) {
-      writer.writeBytes(reader.readBytes(Math.min(COPY_CHUNK_BYTES, byteCount - offset)));
+      const chunk = reader.readBytes(Math.min(COPY_CHUNK_BYTES, byteCount - offset));
+      destination.write(chunk, { append: offset > 0 });
       yield offset / byteCount;
     }
   } finally {
     reader.close();
-    writer.close();
   }
 }
 

@@ -141,7 +141,7 @@ describe('destinations', () => {
 
   it('saves every byte of a file that spans several chunks', async () => {
     const directory = mockPickedDirectory();
-    const bytes = Uint8Array.from({ length: 600_000 }, (_, index) => index % 251);
+    const bytes = Uint8Array.from({ length: 9_000_000 }, (_, index) => index % 251);
 
     await fileDestinations.saveFile(createExportedFile(bytes));
 

@@ -1,18 +1,18 @@
 import { Button } from '@/src/components/controls/Button';
+import { OutcomeView } from '@/src/components/controls/OutcomeView';
 import { ProgressView } from '@/src/components/controls/ProgressView';
-import { Sheet } from '@/src/components/controls/Sheet';
-import { formatFullTime } from '@/src/components/library/timeText';
+import type { SheetProps } from '@/src/components/controls/Sheet';
+import { formatFullTime } from '@/src/data/timeText';
 import { useStores } from '@/src/hooks/useAppContext';
 import type { DriveTransfer } from '@/src/stores/driveStore';
 
 import { DriveFailureView } from './DriveFailureView';
-import { OutcomeView } from './OutcomeView';
 
-export interface DriveTransferSheetProps {
+interface TransferStatusProps {
   transfer: DriveTransfer;
 }
 
-function TransferStatus({ transfer }: DriveTransferSheetProps) {
+function TransferStatus({ transfer }: TransferStatusProps) {
   const { resolveConflict, retryTransfer, closeTransfer } = useStores().drive.getState();
   switch (transfer.status) {
     case 'uploading':
@@ -48,12 +48,12 @@ function TransferStatus({ transfer }: DriveTransferSheetProps) {
   }
 }
 
-export function DriveTransferSheet({ transfer }: DriveTransferSheetProps) {
-  const { closeTransfer } = useStores().drive.getState();
-  const isFinished = transfer.status === 'saved';
-  return (
-    <Sheet title="Google Drive" closeLabel={isFinished ? 'Done' : 'Close'} onBack={closeTransfer}>
-      <TransferStatus transfer={transfer} />
-    </Sheet>
-  );
+export function createDriveTransferPage(transfer: DriveTransfer, onBack: () => void): SheetProps {
+  return {
+    pageKey: 'driveTransfer',
+    title: 'Google Drive',
+    closeLabel: transfer.status === 'saved' ? 'Done' : 'Close',
+    onBack,
+    children: <TransferStatus transfer={transfer} />,
+  };
 }
