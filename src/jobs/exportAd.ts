@@ -16,6 +16,8 @@ export interface ExportAdOptions {
   isAdFree(): Promise<boolean>;
   readonly isPersonalized: boolean;
   readonly onDisplay?: () => void;
+  /** Withdraws the request for an ad when its export is cancelled. */
+  readonly signal?: AbortSignal;
 }
 
 /** Returns a lower bound of the time between two uptimes, since a reboot resets the uptime to zero. */
@@ -65,6 +67,7 @@ export function createExportAd(services: ExportAdServices) {
         options.onDisplay?.();
       };
       timer = setTimeout(failAd, AD_LOAD_TIMEOUT_MS);
+      options.signal?.addEventListener('abort', () => resolve('skipped'));
       const request = { isPersonalized: options.isPersonalized, onDisplay, signal: controller.signal };
       showAdIfDue(options, request).then(resolve, failAd);
     });

@@ -39,7 +39,7 @@ export interface EntitlementState {
    * Applies the ad rule before a PDF, PNG or audio export, and resolves when the export can start.
    * It never rejects, and times out if the ad hangs. `onDisplay` is called if an ad appears.
    */
-  showExportAd(onDisplay?: () => void): Promise<AdOutcome>;
+  showExportAd(onDisplay?: () => void, signal?: AbortSignal): Promise<AdOutcome>;
 }
 
 export type EntitlementStore = ReturnType<typeof createEntitlementStore>;
@@ -81,11 +81,12 @@ export function createEntitlementStore({ services, settings }: EntitlementDepend
         return entitlement.plan === 'adFree' ? 'restored' : 'nothingToRestore';
       }),
     clearOutcome: () => set({ outcome: null }),
-    showExportAd: (onDisplay) =>
+    showExportAd: (onDisplay, signal) =>
       showExportAd({
         isAdFree: () => initialLoad.then(() => get().plan === 'adFree'),
         isPersonalized: settings.getState().adConsent,
         onDisplay,
+        signal,
       }),
   }));
 

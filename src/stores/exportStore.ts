@@ -109,7 +109,7 @@ export function createExportStore({ services, entitlement, playback }: ExportDep
     deleteEarlierFiles();
     try {
       if (EXPORT_FORMATS[request.format].kind !== 'data') {
-        await entitlement.getState().showExportAd(() => showProgress({ status: 'adShowing' }));
+        await entitlement.getState().showExportAd(() => showProgress({ status: 'adShowing' }), signal);
       }
       onProgress(0);
       const file = await renderExport(request, { services, signal, onProgress });

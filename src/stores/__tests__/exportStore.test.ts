@@ -96,6 +96,18 @@ describe('jobs', () => {
     expect((await shareExport(createRequest('pdf'))).name).toBe('Air.pdf');
   });
 
+  it('withdraws a loading ad when it is cancelled', async () => {
+    const { showInterstitial } = app.services.ads;
+    showInterstitial.mockImplementation(({ signal }) => {
+      getExporting().closeJob();
+      return new Promise((resolve) => setTimeout(() => resolve(signal.aborted ? 'skipped' : 'shown')));
+    });
+
+    await getExporting().startExport(createRequest('pdf'), 'share');
+
+    expect(await showInterstitial.mock.results[0].value).toBe('skipped');
+  });
+
   it('starts one job on a double tap', async () => {
     const startExport = () => getExporting().startExport(createRequest('wav'), 'share');
 
@@ -112,17 +124,38 @@ describe('jobs', () => {
     expect(app.services.fileDestinations.printFile).toHaveBeenCalledTimes(1);
   });
 
-  it('leaves no partial file after a failure, and succeeds on retry', async () => {
-    app.services.audioExporter.renderAudio.mockImplementationOnce(async ({ writeChunk }) => {
-      await writeChunk(Uint8Array.of(1), 0);
-      throw new Error('ENOSPC');
+  describe('after rendering fails', () => {
+    beforeEach(async () => {
+      app.services.audioExporter.renderAudio.mockImplementationOnce(async ({ writeChunk }) => {
+        await writeChunk(Uint8Array.of(1), 0);
+        throw new Error('ENOSPC');
+      });
+      await getExporting().startExport(createRequest('mp3'), 'save');
     });
-    await getExporting().startExport(createRequest('mp3'), 'save');
-    expect([getExporting().job?.status, listTemporaryUris()]).toEqual(['failed', []]);
 
-    await getExporting().retryExport();
+    it('records the score and the error', () => {
+      expect(getExporting().job).toMatchObject({
+        scoreId: duet.id,
+        status: 'failed',
+        error: 'Error: ENOSPC',
+      });
+    });
 
-    expect(getExporting().job).toMatchObject({ status: 'done', delivery: { status: 'saved' } });
+    it('leaves no partial file', () => {
+      expect(listTemporaryUris()).toEqual([]);
+    });
+
+    it('delivers the file on retry', async () => {
+      await getExporting().retryExport();
+
+      expect(getExporting().job).toMatchObject({ status: 'done', delivery: { status: 'saved' } });
+    });
+
+    it('retries once on a double tap', async () => {
+      await Promise.all([getExporting().retryExport(), getExporting().retryExport()]);
+
+      expect(app.services.fileDestinations.saveFile).toHaveBeenCalledTimes(1);
+    });
   });
 
   it('fails when the disk fills up inside a ZIP', async () => {
