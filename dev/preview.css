@@ -6,6 +6,10 @@ html {
   -webkit-tap-highlight-color: transparent;
 }
 
+::selection {
+  background: rgba(255, 102, 0, 0.4);
+}
+
 input:focus,
 textarea:focus {
   outline: none;
@@ -47,6 +51,13 @@ textarea:focus {
 
 [role='tablist'][aria-label='Main'] [role='tab']:nth-child(3) span::before {
   content: '\e8b8' / '';
+}
+
+/* The back button of a stack header is as large as the native one. */
+a[aria-label$=', back'] {
+  min-width: 44px;
+  min-height: 44px;
+  justify-content: center;
 }
 
 /* A form sheet gets the dimmed backdrop, grabber and tablet size that it has on a device. */

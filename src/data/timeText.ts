@@ -17,7 +17,7 @@ export function formatClockTime(time: number): string {
   return format(time, 'HH:mm');
 }
 
-export function formatDayAndTime(time: number, now: number): string {
+function formatDayAndTime(time: number, now: number): string {
   return `${formatDay(time, now)} ${formatClockTime(time)}`;
 }
 

@@ -64,6 +64,8 @@ export const radii = { small: 8, control: 10, card: 12, sheet: 20, pill: 999 } a
 export const sizes = {
   touchTarget: 44,
   button: 48,
+  /** A button under a centred message. */
+  actionWidth: 220,
   hairline: StyleSheet.hairlineWidth,
   /** Lists and forms stay this narrow on a tablet. */
   maxContentWidth: 720,

@@ -7,7 +7,7 @@ import { colors, radii, spacing } from '@/src/theme';
 
 import { AppText } from './AppText';
 
-const MAX_WIDTH = 420;
+const MAX_WIDTH_POINTS = 420;
 
 export interface AppDialogProps {
   title: string;
@@ -23,7 +23,7 @@ export interface AppDialogProps {
  */
 export function AppDialog({ title, onDismiss, actions, children }: AppDialogProps) {
   // On iOS Paper splits the style between two views, so a relative size would apply twice.
-  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * spacing.section);
+  const width = Math.min(MAX_WIDTH_POINTS, useWindowDimensions().width - 2 * spacing.section);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={StyleSheet.absoluteFill}>
@@ -55,6 +55,8 @@ const styles = StyleSheet.create({
     marginVertical: spacing.screen,
     alignSelf: 'center',
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
   title: { marginHorizontal: spacing.screen, marginBottom: spacing.gap },

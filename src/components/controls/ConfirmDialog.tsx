@@ -6,7 +6,9 @@ export interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -15,7 +17,9 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  cancelLabel = 'Cancel',
   isDestructive = false,
+  isConfirmDisabled,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -25,8 +29,13 @@ export function ConfirmDialog({
       onDismiss={onCancel}
       actions={
         <>
-          <Button label="Cancel" variant="secondary" onPress={onCancel} />
-          <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isDisabled={isConfirmDisabled}
+            onPress={onConfirm}
+          />
         </>
       }
     >

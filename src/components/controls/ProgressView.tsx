@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { colors, radii, spacing } from '@/src/theme';
+import { colors, radii, sizes, spacing, textStyles } from '@/src/theme';
 
 import { AppText } from './AppText';
 
@@ -21,22 +21,25 @@ export function ProgressView({ label, progress, children }: ProgressViewProps) {
       {progress === undefined ? (
         <ActivityIndicator aria-label={label} />
       ) : (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={label}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.fill, { width: `${percent}%` }]} />
-        </View>
+        <>
+          <AppText variant="value" aria-hidden style={styles.percent}>{`${percent}%`}</AppText>
+          <View
+            accessible
+            role="progressbar"
+            aria-label={label}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            style={styles.track}
+          >
+            <View style={[styles.fill, { width: `${percent}%` }]} />
+          </View>
+        </>
       )}
       <AppText color="textSecondary" aria-live="polite" style={styles.label}>
         {label}
       </AppText>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -50,12 +53,14 @@ const styles = StyleSheet.create({
     padding: spacing.section,
   },
   track: {
-    width: 240,
+    width: sizes.actionWidth,
     height: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.control,
     overflow: 'hidden',
   },
   fill: { height: '100%', backgroundColor: colors.accent },
+  percent: { fontSize: textStyles.largeTitle.fontSize },
   label: { textAlign: 'center' },
+  actions: { minWidth: sizes.actionWidth },
 });

@@ -65,6 +65,7 @@ export function Sheet({
         </View>
         <KeyboardAwareScrollView
           ref={scrollViewRef}
+          testID="sheet-content"
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
           bottomOffset={sizes.button}
@@ -91,5 +92,11 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   leadingTitle: { marginLeft: spacing.screen },
   content: { flexGrow: 1, gap: spacing.gap, padding: spacing.screen, paddingTop: spacing.tiny },
-  footer: { gap: spacing.small, paddingHorizontal: spacing.screen, paddingVertical: spacing.gap },
+  footer: {
+    gap: spacing.small,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.gap,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.hairline,
+  },
 });

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/src/theme';
+import { colors, radii, sizes, spacing } from '@/src/theme';
 import type { IconName } from '@/src/theme/icons';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** In a shorter window, such as a phone in landscape, a picture would push the buttons out of view. */
-const MIN_ILLUSTRATED_HEIGHT_POINTS = 560;
+/** In a shorter window, such as a phone in landscape, a picture or padding would push the buttons out of view. */
+const MIN_REGULAR_HEIGHT_POINTS = 560;
 
 export interface StatusViewProps {
   title: string;
@@ -22,20 +22,21 @@ export interface StatusViewProps {
 
 /** An empty, finished or failed state, centred in the space it is given. */
 export function StatusView({ title, message, icon, illustration, children }: StatusViewProps) {
-  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT_POINTS;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT_POINTS;
+  const textStyle = [styles.text, isCompact && styles.wideText];
   return (
-    <View style={styles.container}>
-      {isIllustrated && illustration}
-      {isIllustrated && icon && (
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && illustration}
+      {!isCompact && icon && (
         <View style={styles.badge}>
           <Icon name={icon} size={32} color="accent" />
         </View>
       )}
-      <AppText variant="title" role="heading" style={styles.text}>
+      <AppText variant="title" role="heading" style={textStyle}>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText color="textSecondary" style={styles.text}>
+        <AppText color="textSecondary" style={textStyle}>
           {message}
         </AppText>
       )}
@@ -52,6 +53,7 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     padding: spacing.section,
   },
+  compact: { paddingVertical: 0 },
   badge: {
     padding: spacing.screen,
     marginBottom: spacing.small,
@@ -59,5 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentSurface,
   },
   text: { maxWidth: 340, textAlign: 'center' },
-  actions: { minWidth: 220, gap: spacing.small, marginTop: spacing.card },
+  wideText: { maxWidth: 520 },
+  actions: { minWidth: sizes.actionWidth, gap: spacing.small, marginTop: spacing.card },
 });

@@ -6,7 +6,7 @@ import { PAGE_SIZE_OPTIONS } from '@/src/data/pageSizes';
 import { formatCount } from '@/src/data/quantityText';
 import { EXPORT_FORMATS } from '@/src/jobs/export/exportFormats';
 import { getAudibleVolume } from '@/src/playback/mix';
-import type { Score } from '@/src/score/types';
+import type { Part, Score } from '@/src/score/types';
 import { spacing } from '@/src/theme';
 
 import { PageThumbnail } from './PageThumbnail';
@@ -36,11 +36,18 @@ function describeContent({ score, choices, preview }: ContentOptionsProps): stri
   return options.isConcertPitch ? `${pageCount} · Concert pitch` : pageCount;
 }
 
+function formatNames(parts: readonly Part[]): string {
+  return parts.map((part) => part.name).join(', ');
+}
+
 function describeMix({ parts }: Score): string {
   const audibleParts = parts.filter((part) => getAudibleVolume(part, parts) > 0);
   if (audibleParts.length === 0) return 'Every part is muted, so the file will be silent.';
   if (audibleParts.length === parts.length) return 'Every part sounds, at its volume in Instruments.';
-  return `Mute and solo leave only: ${audibleParts.map((part) => part.name).join(', ')}`;
+  const silentParts = parts.filter((part) => !audibleParts.includes(part));
+  return silentParts.length < audibleParts.length
+    ? `Mute and solo leave out: ${formatNames(silentParts)}`
+    : `Mute and solo leave only: ${formatNames(audibleParts)}`;
 }
 
 export function ContentOptions(props: ContentOptionsProps) {

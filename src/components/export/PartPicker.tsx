@@ -21,7 +21,7 @@ export function PartPicker({ score, partId, onChange }: PartPickerProps) {
   return (
     <>
       <Touchable label={`Part: ${name}`} onPress={() => setIsOpen(true)} style={styles.button}>
-        <AppText variant="control" numberOfLines={1} style={styles.name}>
+        <AppText variant="control" style={styles.name}>
           {name}
         </AppText>
         <Icon name="chevronDown" size={18} color="accent" />
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.control,
   },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: spacing.small },
 });

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.screen,
+    paddingVertical: spacing.tiny,
   },
   titles: { flex: 1 },
 });

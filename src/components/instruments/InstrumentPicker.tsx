@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppDialog } from '@/src/components/controls/AppDialog';
@@ -21,6 +21,7 @@ export interface InstrumentPickerProps {
 
 export function InstrumentPicker({ onSelect, onDismiss }: InstrumentPickerProps) {
   const { playback } = useStores();
+  const hasSelectedRef = useRef(false);
   useEffect(
     () => () => {
       if (playback.getState().previewedInstrument) playback.getState().stop();
@@ -28,16 +29,20 @@ export function InstrumentPicker({ onSelect, onDismiss }: InstrumentPickerProps)
     [playback],
   );
 
+  const selectChoice = (choice: PartOptions) => {
+    // The second tap of a double tap can arrive before the dialog has closed.
+    if (hasSelectedRef.current) return;
+    hasSelectedRef.current = true;
+    onDismiss();
+    onSelect(choice);
+  };
+
   const renderChoice = (choice: PartOptions) => {
     const { title, detail } = describePartOptions(choice);
-    const selectChoice = () => {
-      onDismiss();
-      onSelect(choice);
-    };
     return (
       <View key={title} style={styles.choice}>
         <View style={styles.name}>
-          <Row title={title} detail={detail} onPress={selectChoice} />
+          <Row title={title} detail={detail} onPress={() => selectChoice(choice)} />
         </View>
         <InstrumentPreviewButton instrument={choice.instrument} name={title} />
       </View>

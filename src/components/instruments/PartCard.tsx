@@ -31,9 +31,7 @@ export function PartCard({ part, description, isAudible, dragHandle, onOpenMenu 
         <View style={[styles.row, styles.header]}>
           {dragHandle}
           <View style={styles.texts}>
-            <AppText variant="heading" numberOfLines={2}>
-              {part.name}
-            </AppText>
+            <AppText variant="heading">{part.name}</AppText>
             <AppText variant="caption" color="textSecondary">
               {description}
             </AppText>

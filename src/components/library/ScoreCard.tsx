@@ -38,7 +38,7 @@ export function ScoreCard({ summary, now, onOpen, onShowMenu }: ScoreCardProps) 
           <AppText variant="heading" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="detail" color={isDamaged ? 'danger' : 'textSecondary'} numberOfLines={1}>
+          <AppText variant="detail" color={isDamaged ? 'danger' : 'textSecondary'} numberOfLines={2}>
             {description}
           </AppText>
           <AppText variant="metadata" color="textMuted" style={styles.metadata}>

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { ActionMenu } from '@/src/components/controls/ActionMenu';
 import { AppDialog } from '@/src/components/controls/AppDialog';
 import { Button } from '@/src/components/controls/Button';
-import { ConfirmDialog } from '@/src/components/controls/ConfirmDialog';
 import { ProgressView } from '@/src/components/controls/ProgressView';
 import { TextPromptDialog } from '@/src/components/controls/TextPromptDialog';
 import { useStores } from '@/src/hooks/useAppContext';
@@ -11,6 +10,7 @@ import type { StorageAction } from '@/src/hooks/useStorageAction';
 import { titleSchema } from '@/src/score/fieldSchemas';
 import type { ScoreSummary } from '@/src/storage/scoreSummary';
 
+import { DeleteScoreDialog } from './DeleteScoreDialog';
 import { ScoreRecovery } from './ScoreRecovery';
 
 export interface ScoreDialogState {
@@ -84,12 +84,9 @@ export function ScoreDialog({ dialog: { kind, summary }, action, onChangeDialog 
       );
     case 'delete':
       return (
-        <ConfirmDialog
-          title={`Delete “${summary.title}”?`}
-          message="The score and all its versions will be removed from this device. This cannot be undone."
-          confirmLabel="Delete"
-          isDestructive
-          onConfirm={() => runWithProgress('deleting', library.getState().deleteScore)}
+        <DeleteScoreDialog
+          title={summary.title}
+          onDelete={() => runWithProgress('deleting', library.getState().deleteScore)}
           onCancel={closeDialog}
         />
       );

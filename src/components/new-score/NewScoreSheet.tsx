@@ -49,6 +49,7 @@ export function NewScoreSheet() {
             title="Discard this score?"
             message="It has not been created yet, so what you typed will be lost."
             confirmLabel="Discard"
+            cancelLabel="Keep editing"
             isDestructive
             onConfirm={() => {
               discardDraft();

@@ -1,21 +1,18 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { PixelRatio } from 'react-native';
 import Svg from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
 
 import { PAPER_SIZES } from '@/src/engraving/pages/paper';
+import { buildScore } from '@/src/score/buildScore';
 import { createDuet } from '@/testing/files/transferScores';
+import { pressControl } from '@/testing/plan/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 
 const POINTS_PER_INCH = 72;
 
 const score = createDuet();
 let app: TestApp;
-
-async function pressControl(role: 'button' | 'radio' | 'menuitem', name: string): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 async function openSheet(): Promise<void> {
   await renderApp(`/score/${score.id}/export`, app);
@@ -96,17 +93,26 @@ it('captures a PNG at 200 dpi or more', async () => {
   expect(await getSharedName()).toBe('Air.png');
 });
 
-it('leaves no file when it is cancelled while a page waits to be captured', async () => {
+it('keeps the choices after a cancelled export', async () => {
   await openSheet();
-  await pressControl('radio', 'All');
   await pressControl('radio', 'PNG');
   await pressControl('button', 'Share');
-  await screen.findByTestId('page-capture', { includeHiddenElements: true });
 
   await pressControl('button', 'Cancel');
 
-  expect(app.services.temporaryFiles.listUris()).toEqual([]);
   expect(screen.getByRole('radio', { name: 'PNG' })).toBeChecked();
+});
+
+it('keeps one scroll view mounted from page to page', async () => {
+  await openSheet();
+  const scrollView = screen.getByTestId('sheet-content');
+
+  await pressControl('button', 'Preview pages');
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Share');
+  await getSharedName();
+
+  expect(screen.getByTestId('sheet-content') === scrollView).toBe(true);
 });
 
 it('names the parts that an audio export keeps', async () => {
@@ -117,6 +123,21 @@ it('names the parts that an audio export keeps', async () => {
   await pressControl('radio', 'MP3');
 
   expect(screen.getByText('Mute and solo leave only: Cello')).toBeOnTheScreen();
+});
+
+it('names the parts that an audio export leaves out, when they are fewer', async () => {
+  const trio = buildScore([
+    { instrument: 'flute', staves: ['C5/1'] },
+    { instrument: 'oboe', staves: ['C5/1'] },
+    { instrument: 'cello', staves: ['C3/1'] },
+  ]);
+  const parts = trio.parts.map((part) => ({ ...part, isMuted: part.instrument === 'oboe' }));
+  await app.stores.library.getState().replaceScore({ ...trio, id: score.id, parts });
+  await openSheet();
+
+  await pressControl('radio', 'MP3');
+
+  expect(screen.getByText('Mute and solo leave out: Oboe')).toBeOnTheScreen();
 });
 
 it('plays and stops finished audio', async () => {

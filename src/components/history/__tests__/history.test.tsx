@@ -1,5 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
+import { pressControl, typeText } from '@/testing/plan/screenActions';
 import { createTestApp, renderApp } from '@/testing/renderApp';
 import { buildMelody, failStatements, writeMeasure } from '@/testing/storage/createTestStorage';
 
@@ -18,13 +19,9 @@ async function createEditedApp() {
   return { ...app, session: result.session };
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitName(name: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  await pressButton('Save');
+  await typeText('Name', name);
+  await pressControl('button', 'Save');
 }
 
 describe('the list', () => {
@@ -46,7 +43,7 @@ describe('the list', () => {
 
   it('names a version', async () => {
     await renderApp(HISTORY_URL, await createEditedApp());
-    await pressButton(/^Name version: Created/);
+    await pressControl('button', /^Name version: Created/);
 
     await submitName('Sketch');
 
@@ -55,7 +52,7 @@ describe('the list', () => {
 
   it('saves the edits as a named version', async () => {
     await renderApp(HISTORY_URL, await createEditedApp());
-    await pressButton('Save a version now');
+    await pressControl('button', 'Save a version now');
 
     await submitName('Draft');
 
@@ -71,15 +68,15 @@ describe('the list', () => {
 
 describe('the preview', () => {
   async function restoreFirstVersion(): Promise<void> {
-    await pressButton(/^Created/);
-    await pressButton('Restore');
-    await pressButton('Restore version');
+    await pressControl('button', /^Created/);
+    await pressControl('button', 'Restore');
+    await pressControl('button', 'Restore version');
   }
 
   it('counts the measures that differ from the current score', async () => {
     await renderApp(HISTORY_URL, await createEditedApp());
 
-    await pressButton(/^Created/);
+    await pressControl('button', /^Created/);
 
     expect(await screen.findByText('1 marked measure differs from the current score.')).toBeOnTheScreen();
   });
@@ -89,7 +86,7 @@ describe('the preview', () => {
     await app.session.close();
     await renderApp(HISTORY_URL, app);
 
-    await pressButton(/^End of editing/);
+    await pressControl('button', /^End of editing/);
 
     expect(await screen.findByRole('button', { name: 'Restore' })).toBeDisabled();
   });
@@ -117,7 +114,7 @@ describe('the preview', () => {
     const { services } = await renderApp(HISTORY_URL, await createEditedApp());
     await services.database.execute('UPDATE versions SET snapshot = substr(snapshot, 1, 50)');
 
-    await pressButton(/^Created/);
+    await pressControl('button', /^Created/);
 
     expect(await screen.findByText('This version could not be read')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { strToU8 } from 'fflate';
 
 import { redirectSystemPath } from '@/app/+native-intent';
@@ -7,6 +7,7 @@ import type { SourceFile } from '@/src/types/filesServices';
 import { createSourceFile } from '@/testing/files';
 import { createScoreSource } from '@/testing/files/transferFixtures';
 import { createDuet, MUSICXML_WITH_LOSSES } from '@/testing/files/transferScores';
+import { pressControl } from '@/testing/plan/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 
 const CONTENT_URI = 'content://documents/document/primary%3AMusic%2FAir%20100%25.stavelet';
@@ -17,15 +18,10 @@ beforeEach(async () => {
   app = await createTestApp();
 });
 
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function chooseFile(source: SourceFile): Promise<void> {
   app.services.sourceFiles.pickFile.mockResolvedValue(source);
   await renderApp('/import', app);
-  await pressButton('Choose a file');
+  await pressControl('button', 'Choose a file');
 }
 
 it('shows the import report', async () => {
@@ -39,11 +35,21 @@ it('opens the imported score above the Library', async () => {
   const score = createDuet();
   await chooseFile(createScoreSource(score));
 
-  await pressButton('Open score');
+  await pressControl('button', 'Open score');
   expect(screen).toHavePathname(`/score/${score.id}`);
 
   await act(async () => router.back());
   expect(screen).toHavePathname('/');
+});
+
+it('keeps one scroll view mounted from page to page', async () => {
+  await chooseFile(createScoreSource(createDuet()));
+  await screen.findByRole('button', { name: 'Open score' });
+  const scrollView = screen.getByTestId('sheet-content');
+
+  await pressControl('button', 'Back');
+
+  expect(screen.getByTestId('sheet-content') === scrollView).toBe(true);
 });
 
 it('shows why a file could not be read', async () => {
@@ -56,7 +62,7 @@ it('shows why a file could not be read', async () => {
 it('returns to the sources when an import is cancelled', async () => {
   await chooseFile({ name: 'Slow.mxl', byteCount: 1, readBytes: () => new Promise(() => {}) });
 
-  await pressButton('Cancel');
+  await pressControl('button', 'Cancel');
 
   expect(await screen.findByRole('button', { name: 'Sign in with Google' })).toBeOnTheScreen();
 });
@@ -103,7 +109,7 @@ it('says so when sign-in is denied', async () => {
   app.services.driveSettings.driveFailure = 'denySignIn';
   await renderApp('/import', app);
 
-  await pressButton('Sign in with Google');
+  await pressControl('button', 'Sign in with Google');
 
   expect(await screen.findByRole('heading', { name: 'Sign-in was cancelled' })).toBeOnTheScreen();
 });

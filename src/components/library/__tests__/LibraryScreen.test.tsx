@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import type { Score } from '@/src/score/types';
+import { pressControl, typeText } from '@/testing/plan/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 import { buildMelody, failStatements, writeMeasure } from '@/testing/storage/createTestStorage';
 
@@ -13,25 +14,21 @@ async function renderLibrary(...scores: Score[]): Promise<TestApp> {
   return renderApp('/', app);
 }
 
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function chooseAction(title: string, action: string): Promise<void> {
-  await pressButton(`Actions for ${title}`);
-  fireEvent.press(await screen.findByRole('menuitem', { name: action }));
+  await pressControl('button', `Actions for ${title}`);
+  await pressControl('menuitem', action);
 }
 
 async function submitTitle(title: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Title'), title);
-  await pressButton('Rename');
+  await typeText('Title', title);
+  await pressControl('button', 'Rename');
 }
 
 it('leads from the empty state to New Score', async () => {
   await renderLibrary();
   expect(await screen.findByText('No scores yet')).toBeOnTheScreen();
 
-  await pressButton('Create');
+  await pressControl('button', 'Create');
 
   expect(screen).toHavePathname('/new-score');
 });
@@ -47,7 +44,7 @@ it('opens the score of a card', async () => {
   const score = buildMelody('Air');
   await renderLibrary(score);
 
-  await pressButton('Air');
+  await pressControl('button', 'Air');
 
   await waitFor(() => expect(screen).toHavePathname(`/score/${score.id}`));
 });
@@ -65,7 +62,7 @@ it('offers all scores when none matches', async () => {
   await renderLibrary(buildMelody('Air'));
   fireEvent.changeText(await screen.findByLabelText('Search scores'), 'tuba');
 
-  await pressButton('Show all scores');
+  await pressControl('button', 'Show all scores');
 
   expect(screen.getByText('Air')).toBeOnTheScreen();
 });
@@ -102,8 +99,8 @@ it('keeps the typed title for another try when renaming fails', async () => {
   expect(await screen.findByText(STORAGE_FULL_TEXT)).toBeOnTheScreen();
 
   endFailures();
-  await pressButton('Close');
-  await pressButton('Rename');
+  await pressControl('button', 'Close');
+  await pressControl('button', 'Rename');
 
   expect(await screen.findByRole('button', { name: 'Aria' })).toBeOnTheScreen();
 });
@@ -120,9 +117,17 @@ it('deletes a score after confirmation', async () => {
   await renderLibrary(buildMelody('Air'));
   await chooseAction('Air', 'Delete');
 
-  await pressButton('Delete');
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete', disabled: false }));
 
   expect(await screen.findByText('No scores yet')).toBeOnTheScreen();
+});
+
+it("does not take the second tap on the menu's Delete as the confirmation", async () => {
+  await renderLibrary(buildMelody('Air'));
+
+  await chooseAction('Air', 'Delete');
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
 });
 
 it('keeps a score whose deletion is cancelled', async () => {
@@ -130,7 +135,7 @@ it('keeps a score whose deletion is cancelled', async () => {
   const { stores } = await renderLibrary(score);
   await chooseAction('Air', 'Delete');
 
-  await pressButton('Cancel');
+  await pressControl('button', 'Cancel');
 
   expect(await stores.library.getState().hasScore(score.id)).toBe(true);
 });
@@ -141,7 +146,7 @@ it('loads the scores on a second try', async () => {
   await renderApp('/', app);
 
   endFailures();
-  await pressButton('Try again');
+  await pressControl('button', 'Try again');
 
   expect(await screen.findByText('No scores yet')).toBeOnTheScreen();
 });
@@ -152,8 +157,8 @@ it('recovers a damaged score from its card', async () => {
   await services.database.execute('DELETE FROM measures');
   await act(() => stores.saving.getState().openScore(score.id, jest.fn()));
 
-  await pressButton('Air');
-  await pressButton('Recover this version');
+  await pressControl('button', 'Air');
+  await pressControl('button', 'Recover this version');
 
   expect(await screen.findByText('Flute')).toBeOnTheScreen();
   expect(await stores.library.getState().readScore(score.id)).toEqual(score);
@@ -173,6 +178,6 @@ it("shows SQLite's disk-full error until the edits of a closed score are stored"
   expect(screen.getByText(STORAGE_FULL_TEXT)).toBeOnTheScreen();
 
   await services.database.execute('PRAGMA max_page_count = 1000000');
-  await pressButton('Try saving now');
+  await pressControl('button', 'Try saving now');
   await waitFor(() => expect(screen.queryByText(STORAGE_FULL_TEXT)).not.toBeOnTheScreen());
 });
