@@ -4,30 +4,19 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
 import { drawShapes } from '@/src/engraving/drawing';
-import { engravePages } from '@/src/engraving/pageLayout';
-import { createScreenEngraver } from '@/src/engraving/screenLayout';
 import type { Page, SystemGeometry } from '@/src/engraving/types';
 import { importScore } from '@/src/formats/importScore';
-import { FULL_SCORE_VIEW } from '@/src/score/parts';
 import { completeTask } from '@/src/score/task';
 import type { Score } from '@/src/score/types';
 import { describeShape, findCollisions, findShapesOutside } from '@/testing/engraving/collisions';
-
-const PHONE_WIDTH_SPACES = 52;
+import { engraveAllPages, engraveSystems, PHONE_WIDTH_SPACES } from '@/testing/engraving/engrave';
 
 type Surface = Page | SystemGeometry;
 
 const LAYOUTS: Record<string, (score: Score) => Surface[]> = {
-  score: (score) =>
-    completeTask(engravePages(score, { content: { kind: 'score' }, pageSize: 'a4', isConcertPitch: false })),
-  parts: (score) =>
-    completeTask(
-      engravePages(score, { content: { kind: 'allParts' }, pageSize: 'letter', isConcertPitch: false }),
-    ),
-  phone: (score) => {
-    const layout = createScreenEngraver(FULL_SCORE_VIEW, PHONE_WIDTH_SPACES).layOut(score);
-    return layout.systems.map((_, index) => layout.getSystem(index));
-  },
+  score: (score) => engraveAllPages(score),
+  parts: (score) => engraveAllPages(score, { content: { kind: 'allParts' }, pageSize: 'letter' }),
+  phone: (score) => engraveSystems(score, PHONE_WIDTH_SPACES),
 };
 
 function listFaults(surface: Surface): string[] {

@@ -1,5 +1,8 @@
-import { formatCoordinate } from './numbers';
+import { createCoordinateFormatter } from './numbers';
 import type { Bounds, Drawing, EngravedSystem, Figure, PlacedFigure, Shape, TextRun, Tile } from './types';
+
+const formatMoveX = createCoordinateFormatter('M');
+const formatMoveY = createCoordinateFormatter(' ');
 
 /** Receives a figure that has an outline or system text, at its final position. */
 export type LeafVisitor = (figure: Figure, x: number, y: number) => void;
@@ -16,8 +19,9 @@ export function visitLeaves(figure: Figure, x: number, y: number, visit: LeafVis
   }
 }
 
-export function formatSubpath(figure: Figure, x: number, y: number): string {
-  return 'M' + formatCoordinate(x) + ' ' + formatCoordinate(y) + figure.outline;
+/** Appends the path data of `figure` to `fragments`. Joining shared strings once spares a string a figure. */
+export function appendSubpath(fragments: string[], figure: Figure, x: number, y: number): void {
+  fragments.push(formatMoveX(x), formatMoveY(y), figure.outline);
 }
 
 export function createTextRun(
@@ -37,21 +41,22 @@ export function createTextRun(
 
 /** Merges `shapes` into one path for each colour. */
 export function drawShapes(shapes: readonly Shape[]): Drawing {
-  const inkSubpaths: string[] = [];
-  const warningSubpaths: string[] = [];
+  const inkFragments: string[] = [];
+  const warningFragments: string[] = [];
   const textRuns: TextRun[] = [];
-  let subpaths = inkSubpaths;
+  let fragments = inkFragments;
   const drawLeaf: LeafVisitor = (figure, x, y) => {
     const textRun = figure.systemText && createTextRun(figure, x, y);
     if (textRun) textRuns.push(textRun);
-    else subpaths.push(formatSubpath(figure, x, y));
+    else appendSubpath(fragments, figure, x, y);
   };
   for (let index = 0; index < shapes.length; index++) {
-    const shape = shapes[index];
-    subpaths = shape.isWarning ? warningSubpaths : inkSubpaths;
-    visitLeaves(shape.figure, shape.x, shape.y, drawLeaf);
+    const { figure, x, y, isWarning } = shapes[index];
+    fragments = isWarning ? warningFragments : inkFragments;
+    if (figure.outline === '') visitLeaves(figure, x, y, drawLeaf);
+    else appendSubpath(fragments, figure, x, y);
   }
-  return { inkPath: inkSubpaths.join(''), warningPath: warningSubpaths.join(''), textRuns };
+  return { inkPath: inkFragments.join(''), warningPath: warningFragments.join(''), textRuns };
 }
 
 export function getShapeBounds({ figure, x, y }: PlacedFigure): Bounds {

@@ -1,20 +1,35 @@
 /** Times closer than this, in whole notes, differ only by floating-point error. */
 export const TIME_EPSILON = 1e-7;
 
+/** Lengths closer than this, in staff spaces, differ only by rounding. */
+export const LENGTH_EPSILON = 0.01;
+
 export function clamp(value: number, minimum: number, maximum: number): number {
   return value < minimum ? minimum : value > maximum ? maximum : value;
 }
 
-/** The texts of hundredths up to the size of a page. Printing a float costs several times a lookup. */
-const coordinateTexts = new Array<string | undefined>(40_000).fill(undefined);
+/** Covers a page of the smallest usual staves. */
+const CACHED_HUNDREDTHS_COUNT = 30_000;
 
-/** Formats `value` for path data, rounded to two decimals. */
+/**
+ * Returns a function that formats a coordinate after `prefix`, rounded to two decimals. It keeps its
+ * texts, since printing a float costs several times a lookup.
+ */
+export function createCoordinateFormatter(prefix: string): (value: number) => string {
+  const texts = new Array<string | undefined>(CACHED_HUNDREDTHS_COUNT).fill(undefined);
+  return (value) => {
+    const hundredths = Math.round(value * 100);
+    // NaN is not cached either, so that a fault shows in the output.
+    if (!(hundredths >= 0 && hundredths < CACHED_HUNDREDTHS_COUNT)) return prefix + hundredths / 100;
+    return (texts[hundredths] ??= prefix + hundredths / 100);
+  };
+}
+
+const formatMagnitude = createCoordinateFormatter('');
+
+/** Formats `value` for path data. Opposite values round alike, so that a relative outline closes. */
 export function formatCoordinate(value: number): string {
-  if (value < 0) return '-' + formatCoordinate(-value);
-  const hundredths = (value * 100 + 0.5) | 0;
-  // NaN also takes this path, so that a fault shows in the output.
-  if (!(value * 100 < coordinateTexts.length - 1)) return value.toFixed(2);
-  return (coordinateTexts[hundredths] ??= String(hundredths / 100));
+  return value < 0 ? '-' + formatMagnitude(-value) : formatMagnitude(value);
 }
 
 /** Returns the index of the last element of ascending `values` that is at most `value`, or 0. */

@@ -7,6 +7,7 @@ export const STAFF = {
   topPosition: 8,
   middlePosition: 4,
   tabLineSpacing: 1.5,
+  headHalfHeight: 0.5,
 } as const;
 
 /** Sizes relative to a full-size glyph. */
@@ -114,6 +115,8 @@ export const CURVE = {
   maximumSlurHeight: 1.6,
   /** The height to which a slur arches over obstacles before its ends move. */
   maximumArchHeight: 3.2,
+  /** The ends of even the shortest slur may differ in height by this much. */
+  freeRise: 1,
   minimumTieHeight: 0.35,
   maximumTieHeight: 0.8,
   clearance: 0.45,
@@ -197,6 +200,7 @@ export const TEXT_STYLES = {
   measureNumber: { face: 'italic', size: 1.7 },
   fingering: { face: 'bold', size: 1.45 },
   fret: { face: 'roman', size: 1.75 },
+  graceFret: { face: 'roman', size: 1.3 },
   warning: { face: 'bold', size: 2.2 },
   partName: { face: 'roman', size: 2 },
   narrowPartName: { face: 'roman', size: 1.6 },

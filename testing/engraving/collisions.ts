@@ -15,7 +15,7 @@ const CHECKED_KINDS: readonly ShapeKind[] = [
 const TOLERANCE_SPACES = 0.15;
 const SAME_POSITION_SPACES = 0.001;
 
-export type Collision = readonly [first: Shape, second: Shape];
+type Collision = readonly [first: Shape, second: Shape];
 
 function areOverlapping(first: Bounds, second: Bounds): boolean {
   const width = Math.min(first.right, second.right) - Math.max(first.left, second.left);

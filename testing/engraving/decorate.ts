@@ -17,10 +17,10 @@ import type {
 import { updateEvent, updateMeasure, updateStaff } from '@/src/score/update';
 import { parseVoice } from '@/src/score/voiceText';
 
-export type Decoration = (score: Score) => Score;
+type Decoration = (score: Score) => Score;
 
 /** An event, by its index among the stored events of its voice. */
-export type EventIndexes = readonly [
+type EventIndexes = readonly [
   measureIndex: number,
   eventIndex: number,
   staffIndex?: number,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import type { Score } from '@/src/score/types';
 import { arbitraryScore } from '@/testing/arbitraryScore';
 import { describeShape, findCollisions, findShapesOutside } from '@/testing/engraving/collisions';
 import {
@@ -10,7 +11,6 @@ import {
   PHONE_WIDTH_SPACES,
 } from '@/testing/engraving/engrave';
 import { ENGRAVING_FIXTURES } from '@/testing/engraving/fixtures';
-import type { Score } from '@/src/score/types';
 
 import { drawShapes } from '../drawing';
 

@@ -118,7 +118,7 @@ describe('directions', () => {
     expect(listMarks(system, 'staffDirection')[0].y).toBeLessThan(system.staves[0].top);
   });
 
-  it('starts a hairpin after the dynamic on its line', () => {
+  describe('a hairpin that starts at a dynamic', () => {
     const score = decorate(
       buildMelody('G4/2 F3'),
       addDirection([0, 0], piano),
@@ -129,8 +129,13 @@ describe('directions', () => {
       ({ mark }) => mark && mark.mark.kind !== 'systemDirection',
     );
 
-    expect(hairpin.y).toBe(dynamic.y);
-    expect(hairpin.x).toBeGreaterThan(getShapeBounds(dynamic).right);
+    it('shares its baseline', () => {
+      expect(hairpin.y).toBe(dynamic.y);
+    });
+
+    it('starts after it', () => {
+      expect(hairpin.x).toBeGreaterThan(getShapeBounds(dynamic).right);
+    });
   });
 
   it('moves a dynamic above the staves when a beam fills the gap between them', () => {

@@ -35,7 +35,7 @@ function listAccidentals(system: EngravedSystem): string[] {
 }
 
 describe('pitch', () => {
-  it('places notes by the clef', () => {
+  it('derives staff positions from the clef', () => {
     expect(listNotePositions(engraveOneSystem('C4/4 E4 B4 F5'))).toEqual([-2, 0, 4, 8]);
   });
 

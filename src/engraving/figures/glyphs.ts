@@ -13,7 +13,8 @@ export function scaleOutline(outline: string, xFactor: number, yFactor: number):
     const factor = coordinateCount++ % 2 === 0 ? xFactor : yFactor;
     return ` ${Math.round(Number(text) * factor * OUTLINE_PRECISION) / OUTLINE_PRECISION}`;
   });
-  return scaledOutline.replace(/([a-z]) | (?=-)/g, '$1');
+  // Outlines are most of the path data, so they drop optional spaces and leading zeros.
+  return scaledOutline.replace(/\b0\./g, '.').replace(/([a-z]) | (?=-)/g, '$1');
 }
 
 export function createStretchedGlyph(name: MusicGlyphName, xScale: number, yScale: number): Figure {

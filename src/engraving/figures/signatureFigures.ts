@@ -23,6 +23,7 @@ const LOWEST_SHARP_POSITIONS = [2, 3, 2, 2, 1, 2, 1];
 const LOWEST_FLAT_POSITIONS = [0, 1, 2, 1, 1, 0, -1];
 const FLAT_ORDER = [...SHARP_ORDER].reverse();
 const NATURAL_GAP_SPACES = 0.3;
+const TAB_CLEF_INSET_SPACES = 0.4;
 const FULL_TAB_CLEF_STRING_COUNT = 6;
 
 export function convertPositionToY(staffPosition: number): number {
@@ -37,7 +38,9 @@ export function createClef(clef: Clef, scale = 1): Figure {
 
 export function createTabClef(stringCount: number): Figure {
   const figure = getGlyph(stringCount < FULL_TAB_CLEF_STRING_COUNT ? '4stringTabClef' : '6stringTabClef');
-  return composeFigure([{ x: 0.4, y: ((stringCount - 1) * STAFF.tabLineSpacing) / 2, figure }]);
+  return composeFigure([
+    { x: TAB_CLEF_INSET_SPACES, y: ((stringCount - 1) * STAFF.tabLineSpacing) / 2, figure },
+  ]);
 }
 
 /** Returns the lowest staff position of `step` that is at least `lowestPosition`. */
@@ -50,8 +53,7 @@ function getKeySteps(fifths: number): readonly Step[] {
   return (fifths > 0 ? SHARP_ORDER : FLAT_ORDER).slice(0, Math.abs(fifths));
 }
 
-/** Returns the signature of `fifths`, after naturals for what it drops from `previousFifths`. */
-export function createKeySignature(fifths: number, previousFifths: number, clef: Clef): Figure {
+function createKeySignature(fifths: number, previousFifths: number, clef: Clef): Figure {
   const pieces: PlacedFigure[] = [];
   const clefIndex = findStepPosition('F', clef, 0);
   let x = 0;
@@ -70,6 +72,16 @@ export function createKeySignature(fifths: number, previousFifths: number, clef:
   const accidental = getGlyph(fifths > 0 ? 'accidentalSharp' : 'accidentalFlat');
   appendAccidentals(getKeySteps(fifths), fifths, accidental, SPACING.keyAccidental);
   return composeFigure(pieces);
+}
+
+const keySignatures = new Map<string, Figure>();
+
+/** Returns the shared signature of `fifths`, after naturals for what it drops from `previousFifths`. */
+export function getKeySignature(fifths: number, previousFifths: number, clef: Clef): Figure {
+  const key = `${fifths} ${previousFifths} ${clef.sign}${clef.line}`;
+  let figure = keySignatures.get(key);
+  if (!figure) keySignatures.set(key, (figure = createKeySignature(fifths, previousFifths, clef)));
+  return figure;
 }
 
 export function createTimeSignature({ numerator, denominator, symbol }: TimeSignature): Figure {

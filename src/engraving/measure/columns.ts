@@ -54,15 +54,12 @@ export function createColumns(
 function arrangeChords(chords: readonly ChordLayout[], extent: Extent): void {
   arrangeNoteheads(chords);
   let left = 0;
-
   let right = 0;
   let hasArpeggio = false;
   for (const chord of chords) {
     const ledgerWidth = hasLedgerLines(chord) ? LEDGER_ALLOWANCE_SPACES * chord.scale : 0;
-
     left = Math.min(left, getHeadsLeft(chord) - ledgerWidth);
     right = Math.max(right, getHeadsRight(chord) + ledgerWidth);
-
     if (chord.flagCount > 0 && !chord.isBeamed) {
       const stemX = chord.x + (chord.direction === UP ? chord.width - THICKNESS.stem : 0);
       right = Math.max(right, stemX + getFlag(chord.flagCount, chord.direction, chord.scale).right);

@@ -15,7 +15,7 @@ function getUsualRestY(chord: ChordLayout): number {
 function getReachY(chord: ChordLayout, side: Side): number {
   if (chord.rest) return chord.restY + (side === UP ? chord.rest.top : chord.rest.bottom);
   const { y } = chord.notes[side === UP ? chord.notes.length - 1 : 0];
-  return y + side * (chord.hasStem && chord.direction === side ? STEM.length : 0.5);
+  return y + side * (chord.hasStem && chord.direction === side ? STEM.length : STAFF.headHalfHeight);
 }
 
 /** Returns the y at which the rest of `chord` clears the other voices among `chords`. */

@@ -8,7 +8,7 @@ import { BARLINE_TIME } from './rods';
 import { getDurationSpace, solveStretch } from './springs';
 import type { MeasureLayout, PartLayout, Rod } from './types';
 
-export type MeasureSpacing = Pick<MeasureLayout, 'columnTimes' | 'idealWidths' | 'minimumWidths'>;
+type MeasureSpacing = Pick<MeasureLayout, 'columnTimes' | 'idealWidths' | 'minimumWidths'>;
 
 /** Returns the length of the shortest event that starts at each time that needs a column. */
 function collectOnsets(parts: readonly PartLayout[], measureLength: number): Map<number, number> {

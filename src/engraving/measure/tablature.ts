@@ -3,10 +3,8 @@ import { getMidiKey } from '@/src/score/pitch';
 import type { Fretboard } from '@/src/score/types';
 
 import { createText } from '../figures/text';
-import { TEXT_STYLES, type TextStyle } from '../style';
+import { TEXT_STYLES } from '../style';
 import type { ChordLayout, StaffColumn } from './types';
-
-const GRACE_FRET_STYLE: TextStyle = { ...TEXT_STYLES.fret, size: 1.3 };
 
 function assignChordFrets(chords: readonly ChordLayout[], fretboard: Fretboard, hasTab: boolean): void {
   const layouts = chords.flatMap((chord) => chord.notes);
@@ -19,7 +17,7 @@ function assignChordFrets(chords: readonly ChordLayout[], fretboard: Fretboard, 
     fretboard,
     distinct.map(({ note }) => note),
   );
-  const style = chords[0].graceIndex === undefined ? TEXT_STYLES.fret : GRACE_FRET_STYLE;
+  const style = chords[0].graceIndex === undefined ? TEXT_STYLES.fret : TEXT_STYLES.graceFret;
   distinct.forEach((layout, index) => {
     const position = positions[index];
     // An imported chord can name one string twice. The string sounds, and shows, its first fret only.

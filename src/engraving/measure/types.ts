@@ -26,7 +26,7 @@ export interface StaffMarker {
   readonly staffIndex: number;
 }
 
-/** A start marker with its place in the score. */
+/** A start marker with the index of its measure. */
 export interface OpenSpanner extends StaffMarker {
   readonly measureIndex: number;
 }

@@ -1,6 +1,6 @@
 import { VERTICAL } from '../style';
 import type { MovableSystem } from '../system/engraveSystem';
-import { createShape } from '../system/staffCanvas';
+import { createShape } from '../system/shape';
 import type { Figure, Page } from '../types';
 import { createHeading, type HeadingText } from './heading';
 import { PAGE_MARGIN_POINTS, PAPER_SIZES, type PageSize } from './paper';

@@ -1,3 +1,4 @@
+import { LENGTH_EPSILON } from '../numbers';
 import { getOutermostY, type Side } from '../side';
 import { VERTICAL } from '../style';
 import type { Figure, MarkAddress, ShapeKind } from '../types';
@@ -9,8 +10,6 @@ export interface PendingMark {
   readonly x: number;
   readonly mark: MarkAddress;
 }
-
-const OVERLAP_TOLERANCE_SPACES = 0.01;
 
 function drawChain(
   canvas: StaffCanvas,
@@ -43,7 +42,7 @@ export function drawAlignedMarks(
     (left, right) => left.x + left.figure.left - right.x - right.figure.left,
   )) {
     const gap = mark.x + mark.figure.left - chainRight;
-    if (gap < -OVERLAP_TOLERANCE_SPACES) {
+    if (gap < -LENGTH_EPSILON) {
       deferred.push(mark);
       continue;
     }

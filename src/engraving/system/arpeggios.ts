@@ -1,7 +1,7 @@
 import { createArpeggio } from '../figures/arpeggio';
 import { isArpeggiated } from '../measure/arpeggios';
 import type { PartCanvas } from './partCanvas';
-import { createShape } from './staffCanvas';
+import { createShape } from './shape';
 import type { PlacedChord } from './types';
 
 const OVERHANG_SPACES = 0.7;

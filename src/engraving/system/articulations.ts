@@ -51,6 +51,8 @@ const PAUSE_MARKS: Partial<Record<Articulation, MusicGlyphName>> = {
 
 const INNER_CLEARANCE_SPACES = 0.35;
 
+/** A mark this little past the middle of a space stays in that space. */
+const SNAP_TOLERANCE_SPACES = 0.1;
 const PAUSE_GAP_SPACES = 0.6;
 
 function getSidedGlyph(glyphs: GlyphPair, side: Side, chord: PlacedChord): Figure {
@@ -60,7 +62,7 @@ function getSidedGlyph(glyphs: GlyphPair, side: Side, chord: PlacedChord): Figur
 /** Moves a y inside the staff outwards to the middle of a space. */
 function snapToSpace(y: number, side: Side): number {
   const isOutsideStaff = Math.abs(y - STAFF.middleY) > STAFF.middleY + INNER_CLEARANCE_SPACES;
-  return isOutsideStaff ? y : side * (Math.ceil(side * y - 0.6) + 0.5);
+  return isOutsideStaff ? y : side * (Math.ceil(side * y - 0.5 - SNAP_TOLERANCE_SPACES) + 0.5);
 }
 
 /** The side of the head, unless another voice or the lyrics need it. */

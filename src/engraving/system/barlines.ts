@@ -4,7 +4,7 @@ import { createDashedLine, createRectangle } from '../figures/strokes';
 import type { RowRange } from '../staffRows';
 import { THICKNESS } from '../style';
 import type { Bounds, Shape, StaffBox } from '../types';
-import { createShape, type MovableShape } from './staffCanvas';
+import { createShape, type MovableShape } from './shape';
 import type { SystemFrame } from './types';
 
 const TEXT_CLEARANCE_SPACES = 0.25;

@@ -5,7 +5,8 @@ import { DOWN, getOutermostY, UP, type Side } from '../side';
 import { BEAM, STAFF, STEM, THICKNESS, VERTICAL } from '../style';
 import { getChordEdge } from './chordPlacement';
 import type { PartCanvas } from './partCanvas';
-import { createShape, type StaffCanvas } from './staffCanvas';
+import { createShape } from './shape';
+import type { StaffCanvas } from './staffCanvas';
 import { drawStem, getStemLength } from './stems';
 import type { PlacedChord, PlacedPart } from './types';
 

@@ -3,12 +3,7 @@ import { areTimeSignaturesEqual } from '@/src/score/meter';
 import { getStaffNotation } from '@/src/score/transposition';
 import type { Measure, MeasureStaff } from '@/src/score/types';
 
-import {
-  createClef,
-  createKeySignature,
-  createTabClef,
-  createTimeSignature,
-} from '../figures/signatureFigures';
+import { createClef, createTabClef, createTimeSignature, getKeySignature } from '../figures/signatureFigures';
 import type { ScoreSource } from '../scoreSource';
 import type { StaffRow } from '../staffRows';
 import { SCALE, SPACING, STAFF, THICKNESS } from '../style';
@@ -143,7 +138,7 @@ function layOutChanges(
   if (!hasSignature) return boundary;
   boundary.appendSignatures(SPACING.signature, (row) => {
     if (!isKeyChanged(row)) return undefined;
-    return createKeySignature(
+    return getKeySignature(
       getWrittenFifths(source, next, row),
       getWrittenFifths(source, previous, row),
       getRowStaff(next, row).clef,
@@ -163,7 +158,7 @@ export function layOutSystemStart(source: ScoreSource, measureIndex: number): Bo
     row.isTab ? createTabClef(row.lineCount) : createClef(getRowStaff(measure, row).clef),
   );
   boundary.appendSignatures(SPACING.clef, (row) =>
-    createKeySignature(getWrittenFifths(source, measure, row), 0, getRowStaff(measure, row).clef),
+    getKeySignature(getWrittenFifths(source, measure, row), 0, getRowStaff(measure, row).clef),
   );
   if (
     measureIndex === 0 ||

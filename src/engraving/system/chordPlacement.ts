@@ -1,12 +1,10 @@
 import type { ChordLayout } from '../measure/types';
 import { TIME_EPSILON } from '../numbers';
 import { UP, type Side } from '../side';
-import { THICKNESS } from '../style';
+import { STAFF, THICKNESS } from '../style';
 import { getTimeX } from './frame';
 import type { PartCanvas } from './partCanvas';
 import type { PlacedChord, PlacedMeasure, PlacedPart } from './types';
-
-const HEAD_HALF_HEIGHT_SPACES = 0.5;
 
 export function getChordEdge(chord: PlacedChord, side: Side): number {
   return side === UP ? chord.topY : chord.bottomY;
@@ -32,8 +30,8 @@ function placeChord(part: PartCanvas, measure: PlacedMeasure, layout: ChordLayou
     : getTimeX(measure, layout.columnTime);
   let topNoteY = rest ? layout.restY : notes[notes.length - 1].y;
   let bottomNoteY = rest ? layout.restY : notes[0].y;
-  const topY = topNoteY + (rest ? rest.top : -HEAD_HALF_HEIGHT_SPACES * layout.scale);
-  const bottomY = bottomNoteY + (rest ? rest.bottom : HEAD_HALF_HEIGHT_SPACES * layout.scale);
+  const topY = topNoteY + (rest ? rest.top : -STAFF.headHalfHeight * layout.scale);
+  const bottomY = bottomNoteY + (rest ? rest.bottom : STAFF.headHalfHeight * layout.scale);
   let tipStaffIndex = staffIndex;
   for (let index = 0; index < layout.splitChords.length; index++) {
     const split = layout.splitChords[index];

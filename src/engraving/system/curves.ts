@@ -2,7 +2,8 @@ import { createCurve, type ArchSample } from '../figures/curve';
 import { getOutermostY, type Side } from '../side';
 import { CURVE } from '../style';
 import type { MarkAddress, Point } from '../types';
-import { createShape, type StaffCanvas } from './staffCanvas';
+import { createShape } from './shape';
+import type { StaffCanvas } from './staffCanvas';
 import type { SystemFrame } from './types';
 
 const MIN_CURVE_WIDTH_SPACES = 0.6;

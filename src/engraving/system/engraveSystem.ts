@@ -1,4 +1,5 @@
 import type { MeasureLayout } from '../measure/types';
+import { LENGTH_EPSILON } from '../numbers';
 import type { Medium, ScoreSource } from '../scoreSource';
 import { VERTICAL } from '../style';
 import type { StaffBox, SystemGeometry } from '../types';
@@ -6,11 +7,8 @@ import { drawBarlines } from './barlines';
 import { engravePart, type EngravedPart } from './engravePart';
 import { createFrame, getLastMeasureIndex } from './frame';
 import { drawLeftMargin, getLeftMargin, type LeftMargins } from './leftMargin';
-import type { MovableShape } from './staffCanvas';
+import type { MovableShape } from './shape';
 import { SystemMarks } from './systemMarks';
-
-/** A system may exceed its width by rounding errors. */
-const WIDTH_TOLERANCE_SPACES = 0.01;
 
 export interface SystemOptions {
   readonly width: number;
@@ -98,7 +96,7 @@ export function engraveSystem(
   const barlines = drawBarlines(frame, source.arrangement.barlineRanges, staves, staffShapes);
   const shapes = staffShapes.concat(barlines, drawLeftMargin(source, margin, staves));
   const { offset, height } = moveIntoBounds(shapes, staves[staves.length - 1].bottom, source.medium);
-  const isOverfull = frame.staffRight > options.width + WIDTH_TOLERANCE_SPACES;
+  const isOverfull = frame.staffRight > options.width + LENGTH_EPSILON;
   return {
     firstMeasureIndex,
     lastMeasureIndex: getLastMeasureIndex(frame.lastMeasure.layout),

@@ -6,7 +6,7 @@ import type { ScoreSource } from '../scoreSource';
 import type { RowRange } from '../staffRows';
 import { MARGIN, STAFF, TEXT_STYLES, THICKNESS } from '../style';
 import type { Figure, StaffBox } from '../types';
-import { createShape, type MovableShape } from './staffCanvas';
+import { createShape, type MovableShape } from './shape';
 
 /** On a narrow screen, this many parts are told apart without names after the first system. */
 const MAX_UNNAMED_PART_COUNT = 4;
@@ -14,7 +14,7 @@ const BRACE = { widthScale: 3.4, gap: 0.3 };
 const BRACKET = { gap: 0.35, overhang: 0.3, tipScale: 0.85 };
 
 /** What stands left of the staves. */
-export interface LeftMargin {
+interface LeftMargin {
   readonly width: number;
   /** One right-aligned figure for each part, or none. */
   readonly names: readonly Figure[];

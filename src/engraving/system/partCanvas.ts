@@ -1,14 +1,12 @@
 import type { EventAddress, Fraction, Part } from '@/src/score/types';
 
 import type { ChordLayout, PartContext } from '../measure/types';
+import { LENGTH_EPSILON } from '../numbers';
 import type { ScoreSource } from '../scoreSource';
 import { UP, type Side } from '../side';
 import { SPACING } from '../style';
 import { StaffCanvas } from './staffCanvas';
 import type { PlacedPart, SystemFrame } from './types';
-
-/** Crossings that only touch a mark by rounding errors do not count. */
-const OVERLAP_TOLERANCE_SPACES = 0.01;
 
 /** A horizontal range in which stems, a beam or an arpeggio fill the gaps between staves. */
 interface Crossing {
@@ -74,7 +72,7 @@ export class PartCanvas {
       (crossing) =>
         crossing.upperStaffIndex <= indexAboveGap &&
         crossing.lowerStaffIndex > indexAboveGap &&
-        Math.min(right, crossing.right) - Math.max(left, crossing.left) > OVERLAP_TOLERANCE_SPACES,
+        Math.min(right, crossing.right) - Math.max(left, crossing.left) > LENGTH_EPSILON,
     );
   }
 

@@ -1,36 +1,25 @@
 import { areFractionsEqual } from '@/src/score/fraction';
 
-import { getArchElevation, sampleArch, type ArchSample } from '../figures/curve';
+import { sampleArch } from '../figures/curve';
 import type { NoteLayout } from '../measure/types';
 import { clamp } from '../numbers';
 import { DOWN, getOutermostY, getPlacementSide, getUsualVoiceSide, UP, type Side } from '../side';
 import { CURVE, STAFF, THICKNESS } from '../style';
 import type { Point } from '../types';
+import { fitArch, listObstacles } from './archFitting';
 import { getChordEdge, hasStemTowards } from './chordPlacement';
-import { drawArch, getArchWidth, getIncomingX, getOutgoingX, type Arch } from './curves';
+import { drawArch, getArchWidth, getIncomingX, getOutgoingX } from './curves';
 import type { PartCanvas } from './partCanvas';
 import type { SpannerEnd, SpannerSegment } from './spanners';
-import type { StaffCanvas } from './staffCanvas';
 import type { PlacedChord } from './types';
 
-/** Content this near to an end belongs to the end's own chord. */
-const END_ZONE_SPACES = 1.05;
 const HEAD_INSET_SPACES = 0.1;
 const STEM_SIDE_GAP_SPACES = 0.35;
 /** How near to its notehead a slur may end on a stem. */
 const MIN_STEM_ATTACHMENT_SPACES = 1.1;
 const TIE_ALLOWANCE_SPACES = 0.4;
-/** The ends differ in height by at most this much, plus `MAX_SLOPE` of the width. */
-const FREE_RISE_SPACES = 1;
+/** The ends differ in height by at most `CURVE.freeRise` plus this share of the width. */
 const MAX_SLOPE = { oneStaff: 0.55, twoStaves: 1.6 };
-/** Obstacles where the arch is lower than this share of its height move the ends, not the middle. */
-const MIN_ARCHING_ELEVATION = 0.55;
-const MAX_HEIGHT_RATIO = 0.33;
-
-/** `level` is a y that grows towards the side of the slur. */
-interface Obstacle extends ArchSample {
-  readonly level: number;
-}
 
 /** `first` or `last` is absent when that end is in another system or hidden. */
 interface Slur {
@@ -117,67 +106,12 @@ function findAccidentalEdge({ layout, columnX }: PlacedChord, side: Side): Point
   };
 }
 
-/** Returns what an arch from `startX` must clear: the skyline between its end zones, and `accidentalEdge`. */
-function listObstacles(
-  canvas: StaffCanvas,
-  startX: number,
-  width: number,
-  side: Side,
-  samples: readonly ArchSample[],
-  accidentalEdge: Point | undefined,
-): Obstacle[] {
-  const obstacles: Obstacle[] = [];
-  const reach = width / samples.length / 2;
-  for (const { progress, elevation } of samples) {
-    const x = progress * width;
-    if (x < END_ZONE_SPACES + reach || x > width - END_ZONE_SPACES - reach) continue;
-    const level =
-      side * canvas.getContentEdge(side, startX + x - reach, startX + x + reach) + CURVE.clearance;
-    obstacles.push({ progress, elevation, level });
-  }
-  if (accidentalEdge && accidentalEdge.x > startX) {
-    const progress = (accidentalEdge.x - startX) / width;
-    const level = side * accidentalEdge.y + CURVE.middleThickness;
-    obstacles.push({ progress, elevation: getArchElevation(progress), level });
-  }
-  return obstacles;
-}
-
-/** Raises the arch, and then its ends, until it clears `obstacles`. */
-function fitArch(
-  start: Point,
-  end: Point,
-  side: Side,
-  obstacles: readonly Obstacle[],
-  maximumSlope: number,
-): Arch {
-  const width = getArchWidth(start, end);
-  const maximumRise = width * maximumSlope + FREE_RISE_SPACES;
-
-  let startLevel = Math.max(side * start.y, side * end.y - maximumRise);
-  let endLevel = Math.max(side * end.y, side * start.y - maximumRise);
-  let height = clamp(width * CURVE.heightRatio, CURVE.minimumSlurHeight, CURVE.maximumSlurHeight);
-  const maximumHeight = clamp(width * MAX_HEIGHT_RATIO, height, CURVE.maximumArchHeight);
-  for (const { progress, elevation, level } of obstacles) {
-    const clearingHeight = (level - startLevel - (endLevel - startLevel) * progress) / elevation;
-    if (elevation >= MIN_ARCHING_ELEVATION) height = clamp(clearingHeight, height, maximumHeight);
-  }
-  for (const { progress, elevation, level } of obstacles) {
-    const deficit = level - startLevel - (endLevel - startLevel) * progress - height * elevation;
-    if (deficit <= 0) continue;
-    const weight = deficit / (progress ** 2 + (1 - progress) ** 2);
-    startLevel += weight * (1 - progress);
-    endLevel += weight * progress;
-  }
-  return { start: { x: start.x, y: side * startLevel }, end: { x: end.x, y: side * endLevel }, side, height };
-}
-
 /** Returns the y of the open end of a broken slur: towards the outside of the staff, near its other end. */
 function getOpenEndY(side: Side, otherY: number | undefined): number {
   const staffY = side === UP ? -1 : STAFF.height + 1;
   return otherY === undefined
     ? staffY
-    : getOutermostY(side, otherY, clamp(staffY, otherY - FREE_RISE_SPACES, otherY + FREE_RISE_SPACES));
+    : getOutermostY(side, otherY, clamp(staffY, otherY - CURVE.freeRise, otherY + CURVE.freeRise));
 }
 
 function drawSlur(part: PartCanvas, { segment, first, last }: Slur): void {

@@ -1,30 +1,12 @@
 import type { EventAddress } from '@/src/score/types';
 
 import { getOutermostY, UP, type Side } from '../side';
-import type { Figure, MarkAddress, Point, Shape, ShapeKind } from '../types';
+import type { Figure, MarkAddress, Point, ShapeKind } from '../types';
+import { createShape, type MovableShape } from './shape';
 
 const BINS_PER_SPACE = 2;
 /** The edge of a skyline where nothing is drawn. */
 const NO_CONTENT = Infinity;
-
-/** A shape whose y is measured from its staff until the system is assembled. */
-export type MovableShape = Omit<Shape, 'x' | 'y' | 'isWarning'> & {
-  x: number;
-  y: number;
-  isWarning: boolean;
-};
-
-export function createShape(
-  kind: ShapeKind,
-  figure: Figure,
-  x: number,
-  y: number,
-  event?: EventAddress,
-  noteIndex?: number,
-  mark?: MarkAddress,
-): MovableShape {
-  return { kind, figure, x, y, event, noteIndex, mark, isWarning: false };
-}
 
 /** The shapes of one staff of a system, and their skyline: the highest and lowest y at each x. */
 export class StaffCanvas {

@@ -4,7 +4,8 @@ import { createRectangle } from '../figures/strokes';
 import type { StaffRow } from '../staffRows';
 import { STAFF, THICKNESS } from '../style';
 import type { PartCanvas } from './partCanvas';
-import { createShape, type StaffCanvas } from './staffCanvas';
+import { createShape } from './shape';
+import type { StaffCanvas } from './staffCanvas';
 import type { SystemFrame } from './types';
 
 const FRET_PADDING_SPACES = 0.15;

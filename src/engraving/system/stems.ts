@@ -7,17 +7,21 @@ import { clamp } from '../numbers';
 import { getOutermostY, UP } from '../side';
 import { BEAM, STAFF, STEM, THICKNESS } from '../style';
 import { extendChordEdge } from './chordPlacement';
-import { createShape } from './staffCanvas';
+import { createShape } from './shape';
 import type { PlacedChord } from './types';
 
 /** The stroke through the stem of an acciaccatura, placed from the end of the stem. */
 const SLASH = { left: -0.55, width: 1.5, rise: 1.15, depth: 1.6, thickness: 0.15 };
 /** The strokes between the chords of an alternating tremolo. */
 const ALTERNATION = { inset: 0.55, thickness: 0.4, maximumRise: 1 };
+const TREMOLO_STROKE_HALF_HEIGHT_SPACES = 0.5;
+const FLAG_CLEARANCE_SPACES = 0.25;
 
 /** Returns how much of a stem's end its beams or flags take. */
 function getBeamDepth({ isBeamed, flagCount }: ChordLayout): number {
-  return flagCount === 0 ? 0 : flagCount * BEAM.distance + (isBeamed ? -0.25 : 0.25);
+  return flagCount === 0
+    ? 0
+    : flagCount * BEAM.distance + (isBeamed ? BEAM.thickness - BEAM.distance : FLAG_CLEARANCE_SPACES);
 }
 
 /** Returns the length from the tip note, shortened when the stem points away from the staff. */
@@ -41,13 +45,13 @@ function drawTremoloStrokes(chord: PlacedChord, strokeCount: number): void {
   const { layout, tipCanvas, tipOffset, address } = chord;
   const { direction } = layout;
   const x = layout.hasStem ? chord.stemX + THICKNESS.stem / 2 : chord.centerX;
-  const innerY = chord.tipNoteY + direction * 0.5;
+  const innerY = chord.tipNoteY + direction * STAFF.headHalfHeight;
   const outerY = chord.stemEndY - direction * getBeamDepth(layout);
   const firstY = (innerY + outerY - (strokeCount - 1) * STEM.tremoloStrokeDistance) / 2;
   for (let index = 0; index < strokeCount; index++) {
     const y = firstY + index * STEM.tremoloStrokeDistance;
     tipCanvas.add('beam', getGlyph('tremolo1'), x, y + tipOffset, address);
-    extendChordEdge(chord, y + direction * 0.5);
+    extendChordEdge(chord, y + direction * TREMOLO_STROKE_HALF_HEIGHT_SPACES);
   }
 }
 

@@ -8,7 +8,8 @@ import { DOWN, getOutermostY, UP, type Side } from '../side';
 import { LINE, SCALE, THICKNESS, VERTICAL } from '../style';
 import type { Figure } from '../types';
 import { getChordEdge } from './chordPlacement';
-import { createShape, type StaffCanvas } from './staffCanvas';
+import { createShape } from './shape';
+import type { StaffCanvas } from './staffCanvas';
 import type { PlacedChord, PlacedPart } from './types';
 
 const NUMBER_GAP_SPACES = 0.3;

@@ -5,7 +5,7 @@ import type { MeasureBox } from '../types';
 import type { Boundary } from './boundary';
 import type { StaffCanvas } from './staffCanvas';
 
-export interface PlacedBoundary {
+interface PlacedBoundary {
   readonly boundary: Boundary;
   readonly x: number;
 }

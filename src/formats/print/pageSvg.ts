@@ -1,4 +1,4 @@
-import { createTextRun, formatSubpath, visitLeaves, type LeafVisitor } from '@/src/engraving/drawing';
+import { appendSubpath, createTextRun, visitLeaves, type LeafVisitor } from '@/src/engraving/drawing';
 import { formatCoordinate } from '@/src/engraving/numbers';
 import type { Figure, Page, TextRun } from '@/src/engraving/types';
 
@@ -29,7 +29,7 @@ function formatTextRun({ text, face, size, centerX, baselineY }: TextRun): strin
 
 /** Returns the elements of `page`, which refer to `definitions` for their glyphs. */
 export function formatPageContent(page: Page, definitions: GlyphDefinitions): string {
-  const subpaths: string[] = [];
+  const pathFragments: string[] = [];
   const elements: string[] = [];
   const formatLeaf: LeafVisitor = (figure, x, y) => {
     const textRun = createTextRun(figure, x, y);
@@ -38,10 +38,10 @@ export function formatPageContent(page: Page, definitions: GlyphDefinitions): st
       elements.push(
         `<use href="#${definitions.getId(figure)}" x="${formatCoordinate(x)}" y="${formatCoordinate(y)}"/>`,
       );
-    else subpaths.push(formatSubpath(figure, x, y));
+    else appendSubpath(pathFragments, figure, x, y);
   };
   for (const { figure, x, y } of page.shapes) visitLeaves(figure, x, y, formatLeaf);
-  return `<path d="${subpaths.join('')}"/>${elements.join('')}`;
+  return `<path d="${pathFragments.join('')}"/>${elements.join('')}`;
 }
 
 export function formatViewBox(page: Page): string {
