@@ -1,4 +1,5 @@
 // Loudness is a MIDI velocity, 1..127. Times are in whole notes from the start of the written score.
+import { createStep, type Curve, getValueAt, interpolateRamp, type Ramp } from './curve';
 import { findIndexAtOrBefore } from './sortedSearch';
 
 export interface DynamicMark {
@@ -12,24 +13,15 @@ export interface Hairpin {
   readonly isCrescendo: boolean;
 }
 
-/** From `time` the level moves linearly to `endVelocity` at `endTime`, and stays there. */
-interface LevelChange {
-  readonly time: number;
-  readonly velocity: number;
-  readonly endTime: number;
-  readonly endVelocity: number;
-}
-
 export interface DynamicCurve {
-  /** Ascending by time, and not empty. */
-  readonly changes: readonly LevelChange[];
+  readonly levels: Curve;
   /** The velocity of the notes that start on a mark such as sf or fp. */
   readonly attackVelocities: ReadonlyMap<number, number>;
 }
 
 export const MAX_VELOCITY = 127;
-export const DEFAULT_VELOCITY = 80;
 
+const DEFAULT_VELOCITY = 80;
 const MIN_VELOCITY = 24;
 const LEVEL_VELOCITIES = new Map([
   ['ppp', 32],
@@ -60,27 +52,17 @@ export function clampVelocity(velocity: number): number {
   return Math.min(MAX_VELOCITY, Math.max(MIN_VELOCITY, velocity));
 }
 
-function interpolateVelocity(change: LevelChange, time: number): number {
-  if (time >= change.endTime) return change.endVelocity;
-  const progress = (time - change.time) / (change.endTime - change.time);
-  return change.velocity + (change.endVelocity - change.velocity) * progress;
-}
-
-function createStep(time: number, velocity: number): LevelChange {
-  return { time, velocity, endTime: time, endVelocity: velocity };
-}
-
-function createRamp(hairpin: Hairpin, changes: readonly LevelChange[], index: number): LevelChange {
-  const velocity = interpolateVelocity(changes[index], hairpin.start);
+function createHairpinRamp(hairpin: Hairpin, levels: Curve, index: number): Ramp {
+  const velocity = interpolateRamp(levels[index], hairpin.start);
   const direction = hairpin.isCrescendo ? 1 : -1;
-  const next = changes[index + 1];
+  const next = levels[index + 1];
   const isTarget =
-    next && next.time <= hairpin.end + HAIRPIN_TARGET_DISTANCE && (next.velocity - velocity) * direction > 0;
+    next && next.time <= hairpin.end + HAIRPIN_TARGET_DISTANCE && (next.value - velocity) * direction > 0;
   return {
     time: hairpin.start,
-    velocity,
-    endTime: isTarget ? Math.min(hairpin.end, next.time) : hairpin.end,
-    endVelocity: isTarget ? next.velocity : clampVelocity(velocity + direction * HAIRPIN_VELOCITY_STEP),
+    value: velocity,
+    endTime: Math.min(hairpin.end, next?.time ?? Infinity),
+    endValue: isTarget ? next.value : clampVelocity(velocity + direction * HAIRPIN_VELOCITY_STEP),
   };
 }
 
@@ -89,37 +71,34 @@ export function createDynamicCurve(
   marks: readonly DynamicMark[],
   hairpins: readonly Hairpin[],
 ): DynamicCurve {
-  const changes = [createStep(0, DEFAULT_VELOCITY)];
+  const levels = [createStep(0, DEFAULT_VELOCITY)];
   for (const { time, value } of marks) {
     const velocity = parseLevel(value);
-    if (velocity !== undefined) changes.push(createStep(time, velocity));
+    if (velocity !== undefined) levels.push(createStep(time, velocity));
   }
   for (const hairpin of hairpins) {
-    const index = findIndexAtOrBefore(changes, 'time', hairpin.start);
-    changes.splice(index + 1, 0, createRamp(hairpin, changes, index));
+    const index = findIndexAtOrBefore(levels, 'time', hairpin.start);
+    levels.splice(index + 1, 0, createHairpinRamp(hairpin, levels, index));
   }
   const attackVelocities = new Map<number, number>();
   for (const { time, value } of marks) {
     if (!ATTACK_PATTERN.test(value)) continue;
-    const level = interpolateVelocity(changes[findIndexAtOrBefore(changes, 'time', time)], time);
+    const level = getValueAt(levels, time);
     attackVelocities.set(time, clampVelocity(Math.max(level, DEFAULT_VELOCITY) + SFORZANDO_VELOCITY_GAIN));
   }
-  return { changes, attackVelocities };
+  return { levels, attackVelocities };
 }
 
-export function getAttackVelocity({ changes, attackVelocities }: DynamicCurve, time: number): number {
-  return (
-    attackVelocities.get(time) ??
-    interpolateVelocity(changes[findIndexAtOrBefore(changes, 'time', time)], time)
-  );
+export function getAttackVelocity({ levels, attackVelocities }: DynamicCurve, time: number): number {
+  return attackVelocities.get(time) ?? getValueAt(levels, time);
 }
 
 /** Returns the level that a note held from `start` reaches at `end`. Hairpins change it; a new dynamic does not. */
-export function getReleaseVelocity({ changes }: DynamicCurve, start: number, end: number): number {
-  const firstIndex = findIndexAtOrBefore(changes, 'time', start);
-  let change = changes[firstIndex];
-  for (let index = firstIndex + 1; changes[index]?.time < end; index++) {
-    if (changes[index].endTime > changes[index].time) change = changes[index];
+export function getReleaseVelocity({ levels }: DynamicCurve, start: number, end: number): number {
+  const firstIndex = findIndexAtOrBefore(levels, 'time', start);
+  let ramp = levels[firstIndex];
+  for (let index = firstIndex + 1; levels[index]?.time < end; index++) {
+    if (levels[index].endTime > levels[index].time) ramp = levels[index];
   }
-  return interpolateVelocity(change, end);
+  return interpolateRamp(ramp, end);
 }

@@ -3,7 +3,6 @@ import type { Score, ScorePosition } from '@/src/score/types';
 
 import { convertOffsetToSeconds, type MeasureTiming } from './measureTiming';
 import { planClicks } from './metronome';
-import { METRONOME_PART_ID } from './mix';
 import { planMeasure, type PlannedNote } from './planMeasure';
 import { getPlayOrder, getRangeOrder, type MeasureRange } from './playOrder';
 import { createScoreIndex, type ScoreIndex } from './scoreIndex';
@@ -41,12 +40,21 @@ function findOrderIndex(order: readonly number[], measureIndex: number, visitCou
   return laterIndex < 0 ? order.length : laterIndex;
 }
 
-function cutNotesBefore(notes: readonly PlannedNote[], startSeconds: number): PlannedNote[] {
+/** Strikes again at `startSeconds` the notes that a player still holds there, and drops the other earlier ones. */
+function cutNotesBefore(
+  notes: readonly PlannedNote[],
+  startSeconds: number,
+  { parts }: Score,
+): PlannedNote[] {
+  const pitchedPartIds = new Set(parts.filter((part) => part.instrument !== 'drums').map((part) => part.id));
   return notes.flatMap((note) => {
     if (note.startSeconds >= startSeconds - ROUNDING_TOLERANCE_SECONDS) return [note];
     const durationSeconds = note.startSeconds + note.durationSeconds - startSeconds;
-    const isHeld = durationSeconds >= MIN_REMAINDER_SECONDS && note.partId !== METRONOME_PART_ID;
-    return isHeld ? [{ ...note, startSeconds, durationSeconds }] : [];
+    const isHeld = durationSeconds - (note.pedalSeconds ?? 0) >= MIN_REMAINDER_SECONDS;
+    if (!isHeld || !pitchedPartIds.has(note.partId)) return [];
+    const velocity =
+      note.endVelocity + ((note.velocity - note.endVelocity) * durationSeconds) / note.durationSeconds;
+    return [{ ...note, startSeconds, durationSeconds, velocity }];
   });
 }
 
@@ -89,7 +97,11 @@ export function createMeasureQueue(
       current = { measureId, measureIndex, visitCount };
       nextOrderIndex = orderIndex + 1;
       startOffset = 0;
-      const notesAndClicks = cutNotesBefore(notes.concat(planClicks(index, measureIndex)), startSeconds);
+      const notesAndClicks = cutNotesBefore(
+        notes.concat(planClicks(index, measureIndex)),
+        startSeconds,
+        index.score,
+      );
       return { measureId, timing, startSeconds, notes: notesAndClicks, isLoopRestart };
     },
 

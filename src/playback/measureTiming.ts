@@ -1,8 +1,8 @@
 import { convertToNumber } from '@/src/score/fraction';
 import { getEventEnd, getMeasureLength } from '@/src/score/measure';
-import { getWholeNotesPerMinute } from '@/src/score/tempo';
-import type { Measure, MetronomeMark } from '@/src/score/types';
+import type { Measure } from '@/src/score/types';
 
+import { type Curve, getValueAt } from './curve';
 import { findIndexAtOrBefore } from './sortedSearch';
 
 /** A span of constant tempo. Offsets are in whole notes, and both axes start with the measure. */
@@ -18,24 +18,22 @@ export interface MeasureTiming {
 }
 
 const FERMATA_STRETCH = 2;
+/** A ritardando or accelerando moves in steps of a sixteenth note. */
+const GRADUAL_STEP_WHOLE_NOTES = 1 / 16;
 
-export function getSecondsPerWholeNote(mark: MetronomeMark): number {
-  return 60 / getWholeNotesPerMinute(mark);
+export function getSecondsPerWholeNote(tempoCurve: Curve, time: number): number {
+  return 60 / getValueAt(tempoCurve, time);
 }
 
-/** Returns the mark in force at `offset` of a measure that starts at `startMark`. */
-export function getMetronomeMarkAt(
-  measure: Measure,
-  startMark: MetronomeMark,
-  offset: number,
-): MetronomeMark {
-  let mark = startMark;
-  for (const direction of measure.directions ?? []) {
-    if (direction.kind === 'tempo' && convertToNumber(direction.offset) <= offset) {
-      mark = direction.metronome ?? mark;
-    }
+/** Returns the offsets at which the tempo changes in the measure from `start` to `end`. */
+function getTempoOffsets(tempoCurve: Curve, start: number, end: number): number[] {
+  const offsets: number[] = [];
+  for (let index = findIndexAtOrBefore(tempoCurve, 'time', start); tempoCurve[index]?.time < end; index++) {
+    const firstTime = Math.max(start, tempoCurve[index].time);
+    const lastTime = Math.max(firstTime, Math.min(end, tempoCurve[index].endTime));
+    for (let time = firstTime; time <= lastTime; time += GRADUAL_STEP_WHOLE_NOTES) offsets.push(time - start);
   }
-  return mark;
+  return offsets;
 }
 
 /** A fermata holds from the last onset of any part under it, so that moving parts keep their tempo. */
@@ -53,22 +51,27 @@ function getFermataSpans(measure: Measure): { start: number; end: number }[] {
     });
 }
 
-export function computeMeasureTiming(measure: Measure, startMark: MetronomeMark): MeasureTiming {
+export function computeMeasureTiming(
+  measure: Measure,
+  measureStart: number,
+  tempoCurve: Curve,
+): MeasureTiming {
   const length = convertToNumber(getMeasureLength(measure));
   const fermataSpans = getFermataSpans(measure);
   const boundaries = new Set([
-    0,
     ...fermataSpans.flatMap(({ start, end }) => [start, end]),
-    ...(measure.directions ?? []).map((direction) => convertToNumber(direction.offset)),
+    ...getTempoOffsets(tempoCurve, measureStart, measureStart + length),
   ]);
   const offsets = [...boundaries].filter((offset) => offset < length).sort((left, right) => left - right);
   let durationSeconds = 0;
   const segments = offsets.map((offset, index): TempoSegment => {
     const isHeld = fermataSpans.some(({ start, end }) => start <= offset && offset < end);
-    const mark = getMetronomeMarkAt(measure, startMark, offset);
-    const secondsPerWholeNote = getSecondsPerWholeNote(mark) * (isHeld ? FERMATA_STRETCH : 1);
+    const endOffset = offsets[index + 1] ?? length;
+    const middleTime = measureStart + (offset + endOffset) / 2;
+    const secondsPerWholeNote =
+      getSecondsPerWholeNote(tempoCurve, middleTime) * (isHeld ? FERMATA_STRETCH : 1);
     const seconds = durationSeconds;
-    durationSeconds += ((offsets[index + 1] ?? length) - offset) * secondsPerWholeNote;
+    durationSeconds += (endOffset - offset) * secondsPerWholeNote;
     return { offset, seconds, secondsPerWholeNote };
   });
   return { segments, durationSeconds };

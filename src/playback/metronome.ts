@@ -3,7 +3,7 @@ import { getMeasureLength, getMetricOffset } from '@/src/score/measure';
 import { getBeatLength, getTimeSignatureLength } from '@/src/score/meter';
 
 import { MAX_VELOCITY } from './dynamics';
-import { convertOffsetToSeconds, getMetronomeMarkAt, getSecondsPerWholeNote } from './measureTiming';
+import { convertOffsetToSeconds, getSecondsPerWholeNote } from './measureTiming';
 import { COUNT_IN_CHANNEL, METRONOME_PART_ID } from './mix';
 import type { PlannedNote } from './planMeasure';
 import { METRONOME_KEYS } from './sampleSets';
@@ -54,8 +54,11 @@ export function planClicks(index: ScoreIndex, measureIndex: number): PlannedNote
 export function planCountIn(index: ScoreIndex, measureIndex: number, offset: number) {
   const measure = index.score.measures[measureIndex];
   const length = convertToNumber(getTimeSignatureLength(measure.timeSignature));
-  const mark = getMetronomeMarkAt(measure, index.startMarks[measureIndex], offset);
-  const getSeconds = (beatOffset: number) => (beatOffset - offset + length) * getSecondsPerWholeNote(mark);
+  const secondsPerWholeNote = getSecondsPerWholeNote(
+    index.tempoCurve,
+    index.measureStarts[measureIndex] + offset,
+  );
+  const getSeconds = (beatOffset: number) => (beatOffset - offset + length) * secondsPerWholeNote;
   const clicks = planBeats(index, measureIndex, offset - length, offset, getSeconds);
   return {
     clicks: clicks.map((click) => ({ ...click, partId: COUNT_IN_CHANNEL.partId })),

@@ -25,6 +25,8 @@ export interface PlannedNote {
   readonly key: number;
   readonly startSeconds: number;
   readonly durationSeconds: number;
+  /** The end of `durationSeconds` during which only the pedal holds the note. */
+  readonly pedalSeconds?: number;
   readonly velocity: number;
   /** The level at the end of the note, for instruments that can swell. */
   readonly endVelocity: number;
@@ -156,11 +158,13 @@ function planEvent(context: PartContext, played: PlayedEvent, nextEvent?: ScoreE
     const isLaterStroke = isRepeated && startSeconds > onsetSeconds;
     const start = measureStart + (isLaterStroke ? convertSecondsToOffset(timing, startSeconds) : onset);
     const end = measureStart + convertSecondsToOffset(timing, endSeconds);
+    const pedalledEndSeconds = getPedalledEndSeconds(context, endSeconds);
     return {
       partId: played.voice.partId,
       key,
       startSeconds,
-      durationSeconds: getPedalledEndSeconds(context, endSeconds) - startSeconds,
+      durationSeconds: pedalledEndSeconds - startSeconds,
+      pedalSeconds: pedalledEndSeconds - endSeconds,
       velocity: clampVelocity(getAttackVelocity(dynamics, start) + (isLaterStroke ? 0 : velocityGain)),
       endVelocity: getReleaseVelocity(dynamics, start, end),
     };

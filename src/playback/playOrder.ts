@@ -11,6 +11,8 @@ interface Volta {
   readonly passes: readonly number[];
   /** The highest pass of this and the following endings. */
   readonly finalPass: number;
+  /** The bracket ends here and a later ending follows, which implies a repeat sign. */
+  readonly leadsToLaterEnding: boolean;
 }
 
 /** A D.C. or D.S. that has been taken. */
@@ -74,7 +76,8 @@ function getVoltas(measures: readonly Measure[]): (Volta | undefined)[] {
     for (let next = index; passLists[next] ?? measures[next]?.voltaPasses; next++) {
       finalPass = Math.max(finalPass, ...(measures[next].voltaPasses ?? []));
     }
-    return { passes, finalPass };
+    const leadsToLaterEnding = Math.min(...(passLists[index + 1] ?? [0])) > Math.min(...passes);
+    return { passes, finalPass, leadsToLaterEnding };
   });
 }
 
@@ -113,13 +116,24 @@ function findJumpExit(measures: readonly Measure[], jump: Jump, index: number): 
   return index >= jump.measureIndex ? index + 1 : undefined;
 }
 
-/**
- * Returns the measure indexes in the order of performance. A repeat without a start sign goes back
- * to the end of the previous repeated section. After D.C. or D.S., repeats are not taken and the
- * last ending plays. Each jump is taken once, so every structure ends.
- */
-export function getPlayOrder(measures: readonly Measure[]): number[] {
-  const voltas = getVoltas(measures);
+/** Returns the number of passes of the section that `measure` ends, or 1 if it does not repeat. */
+function getPassCount(measure: Measure, volta: Volta | undefined): number {
+  const hasImpliedRepeat = volta?.leadsToLaterEnding && !measure.navigationMarks?.some(isJumpMark);
+  if (!measure.repeatCount && !hasImpliedRepeat) return 1;
+  return Math.min(MAX_PASS_COUNT, Math.max(measure.repeatCount ?? 1, volta?.finalPass ?? 1));
+}
+
+/** Returns whether a repeated section, with its endings, or a movement ends just before `index`. */
+function isAfterSection(measures: readonly Measure[], voltas: readonly (Volta | undefined)[], index: number) {
+  if (voltas[index]) return false;
+  const lastPlainIndex = findIndexBackward(measures, index - 1, (_, other) => !voltas[other]);
+  for (let other = Math.max(0, lastPlainIndex); other < index; other++) {
+    if (getPassCount(measures[other], voltas[other]) > 1) return true;
+  }
+  return measures[index - 1].barline === 'final';
+}
+
+function traceOrder(measures: readonly Measure[], voltas: readonly (Volta | undefined)[]): number[] {
   const order: number[] = [];
   const takenJumpIndexes = new Set<number>();
   let jump: Jump | undefined;
@@ -129,19 +143,17 @@ export function getPlayOrder(measures: readonly Measure[]): number[] {
   while (index < measures.length) {
     const measure = measures[index];
     const volta = voltas[index];
-    const previous = measures[index - 1];
-    const followsSection =
-      !volta && (voltas[index - 1] || previous?.repeatCount || previous?.barline === 'final');
-    if (index > sectionStart && (measure.hasRepeatStart || followsSection)) [sectionStart, pass] = [index, 1];
+    if (index > sectionStart && (measure.hasRepeatStart || isAfterSection(measures, voltas, index))) {
+      [sectionStart, pass] = [index, 1];
+    }
     if (volta && !volta.passes.includes(jump ? volta.finalPass : pass)) {
       index++;
       continue;
     }
     order.push(index);
-    const passCount = measure.repeatCount ? Math.max(measure.repeatCount, volta?.finalPass ?? 1) : 1;
     const jumpMark = takenJumpIndexes.has(index) ? undefined : measure.navigationMarks?.find(isJumpMark);
     const exitIndex = jump && findJumpExit(measures, jump, index);
-    if (!jump && pass < Math.min(passCount, MAX_PASS_COUNT)) {
+    if (!jump && pass < getPassCount(measure, volta)) {
       [index, pass] = [sectionStart, pass + 1];
     } else if (jumpMark) {
       takenJumpIndexes.add(index);
@@ -155,6 +167,21 @@ export function getPlayOrder(measures: readonly Measure[]): number[] {
     }
   }
   return order;
+}
+
+/**
+ * Returns the measure indexes in the order of performance. A repeat without a start sign goes back
+ * to the end of the previous repeated section. After D.C. or D.S., repeats are not taken and the
+ * last ending plays. Each jump is taken once, so every structure ends. An ending that no pass
+ * reaches plays as if it had no bracket.
+ */
+export function getPlayOrder(measures: readonly Measure[]): number[] {
+  const voltas = getVoltas(measures);
+  const playedIndexes = new Set(traceOrder(measures, voltas));
+  return traceOrder(
+    measures,
+    voltas.map((volta, index) => (playedIndexes.has(index) ? volta : undefined)),
+  );
 }
 
 /** Returns the measure indexes of `range` in written order, ignoring repeats. */

@@ -1,10 +1,12 @@
 import { convertToNumber } from '@/src/score/fraction';
 import { getMeasureLength } from '@/src/score/measure';
-import { DEFAULT_METRONOME_MARK } from '@/src/score/tempo';
-import type { MetronomeMark, Score, SpannerKind } from '@/src/score/types';
+import type { Score, SpannerKind } from '@/src/score/types';
 
-import { createDynamicCurve, type DynamicCurve, type DynamicMark } from './dynamics';
-import { computeMeasureTiming, getMetronomeMarkAt, type MeasureTiming } from './measureTiming';
+import type { Curve } from './curve';
+import { createDynamicCurve, type DynamicCurve, type DynamicMark, type Hairpin } from './dynamics';
+import { parseDynamicText } from './expressionText';
+import { computeMeasureTiming, type MeasureTiming } from './measureTiming';
+import { createTempoCurve } from './tempoCurve';
 
 /** `start` and `end` are in whole notes from the start of the written score. */
 export interface Span {
@@ -26,14 +28,18 @@ export interface ScoreIndex {
   readonly score: Score;
   /** The start of each measure, then the end of the score, in whole notes. */
   readonly measureStarts: readonly number[];
-  /** The tempo that each measure inherits. */
-  readonly startMarks: readonly MetronomeMark[];
+  /** In whole notes a minute. */
+  readonly tempoCurve: Curve;
   readonly marksByPartId: ReadonlyMap<string, PartMarks>;
   getTiming(measureIndex: number): MeasureTiming;
 }
 
+/** "Cresc." and "dim." last until the next dynamic, or for this many measures. */
+const MAX_TEXT_HAIRPIN_MEASURE_COUNT = 4;
+
 function collectPartMarks(score: Score, partId: string, measureStarts: readonly number[]): PartMarks {
   const marks: DynamicMark[] = [];
+  const textHairpins: Hairpin[] = [];
   const starts = new Map<string, Omit<Span, 'end'>>();
   const ends = new Map<string, number>();
   score.measures.forEach((measure, measureIndex) => {
@@ -41,6 +47,10 @@ function collectPartMarks(score: Score, partId: string, measureStarts: readonly 
       directions?.forEach((direction) => {
         const time = measureStarts[measureIndex] + convertToNumber(direction.offset);
         if (direction.kind === 'dynamic') marks.push({ time, value: direction.value });
+        const kind = direction.kind === 'text' && parseDynamicText(direction.text);
+        if (!kind) return;
+        const endIndex = Math.min(measureIndex + MAX_TEXT_HAIRPIN_MEASURE_COUNT, score.measures.length);
+        textHairpins.push({ start: time, end: measureStarts[endIndex], isCrescendo: kind === 'crescendo' });
       });
       spannerMarkers?.forEach(({ id, kind, edge, offset, voiceNumber }) => {
         const time = measureStarts[measureIndex] + convertToNumber(offset);
@@ -54,7 +64,9 @@ function collectPartMarks(score: Score, partId: string, measureStarts: readonly 
   marks.sort((left, right) => left.time - right.time);
   const hairpins = spans
     .filter(({ kind }) => kind === 'crescendo' || kind === 'diminuendo')
-    .map(({ kind, start, end }) => ({ start, end, isCrescendo: kind === 'crescendo' }));
+    .map(({ kind, start, end }) => ({ start, end, isCrescendo: kind === 'crescendo' }))
+    .concat(textHairpins)
+    .sort((left, right) => left.start - right.start);
   return {
     dynamics: createDynamicCurve(marks, hairpins),
     slurs: spans.filter(({ kind }) => kind === 'slur'),
@@ -64,21 +76,20 @@ function collectPartMarks(score: Score, partId: string, measureStarts: readonly 
 
 export function createScoreIndex(score: Score): ScoreIndex {
   const measureStarts = [0];
-  const startMarks = [DEFAULT_METRONOME_MARK];
   score.measures.forEach((measure, index) => {
     measureStarts.push(measureStarts[index] + convertToNumber(getMeasureLength(measure)));
-    startMarks.push(getMetronomeMarkAt(measure, startMarks[index], Infinity));
   });
+  const tempoCurve = createTempoCurve(score.measures, measureStarts);
   const timings = new Map<number, MeasureTiming>();
   return {
     score,
     measureStarts,
-    startMarks,
+    tempoCurve,
     marksByPartId: new Map(score.parts.map(({ id }) => [id, collectPartMarks(score, id, measureStarts)])),
     getTiming(measureIndex) {
       const timing =
         timings.get(measureIndex) ??
-        computeMeasureTiming(score.measures[measureIndex], startMarks[measureIndex]);
+        computeMeasureTiming(score.measures[measureIndex], measureStarts[measureIndex], tempoCurve);
       timings.set(measureIndex, timing);
       return timing;
     },

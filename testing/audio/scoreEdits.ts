@@ -8,6 +8,7 @@ import type {
   Score,
   ScoreEvent,
   SpannerKind,
+  StaffDirection,
 } from '@/src/score/types';
 import { updateEvent, updateMeasure, updateStaff } from '@/src/score/update';
 
@@ -39,7 +40,7 @@ export function changeEvent(score: Score, beat: Beat, changes: Partial<ScoreEven
   return updateEvent(score, address, (event) => ({ ...event, ...changes }));
 }
 
-function changeFirstStaffs(
+function changeFirstStaves(
   score: Score,
   measureIndex: number,
   update: (staff: MeasureStaff) => MeasureStaff,
@@ -52,19 +53,28 @@ function changeFirstStaffs(
   );
 }
 
+function addDirection(score: Score, measureIndex: number, direction: StaffDirection): Score {
+  return changeFirstStaves(score, measureIndex, (staff) => ({
+    ...staff,
+    directions: [...(staff.directions ?? []), direction],
+  }));
+}
+
 /** Adds the dynamic to every part. */
 export function addDynamic(score: Score, beat: Beat, value: string): Score {
-  const { measureIndex, offset } = getBeatPosition(beat);
-  return changeFirstStaffs(score, measureIndex, (staff) => ({
-    ...staff,
-    directions: [...(staff.directions ?? []), { kind: 'dynamic', offset, value }],
-  }));
+  return addDirection(score, beat[0], { kind: 'dynamic', offset: getBeatPosition(beat).offset, value });
+}
+
+/** Adds the text to every part. */
+export function addStaffText(score: Score, beat: Beat, text: string): Score {
+  const { offset } = getBeatPosition(beat);
+  return addDirection(score, beat[0], { kind: 'text', offset, text, placement: 'below' });
 }
 
 export function addSpanner(score: Score, kind: SpannerKind, start: Beat, end: Beat): Score {
   const id = `${kind} ${start}`;
   const addMarker = (source: Score, edge: 'start' | 'end', beat: Beat) =>
-    changeFirstStaffs(source, beat[0], (staff) => ({
+    changeFirstStaves(source, beat[0], (staff) => ({
       ...staff,
       spannerMarkers: [
         ...(staff.spannerMarkers ?? []),

@@ -35,6 +35,17 @@ it('counts in one measure', () => {
   expect([formatClicks(clicks), durationSeconds]).toEqual(['0! 1 2 3', 4]);
 });
 
+it('leaves an eighth-note pickup in 6/8 between the clicks of the count-in and the first measure', () => {
+  const timeSignature = { numerator: 6, denominator: 8 };
+  const score = buildMelody('G4/8 | C5', 'flute', { timeSignature, pickupLength: createFraction(1, 8) });
+  const { clicks, durationSeconds } = planCountIn(createScoreIndex(score), 0, 0);
+
+  expect(clicks.map((click) => durationSeconds - click.startSeconds)).toEqual([
+    expect.closeTo(5 / 3),
+    expect.closeTo(2 / 3),
+  ]);
+});
+
 it('counts in to a pickup on the beats that precede it', () => {
   expect(formatClicks(planCountIn(pickupIndex, 0, 0).clicks)).toBe('0 1! 2 3');
 });

@@ -4,12 +4,19 @@ import { createFraction } from '@/src/score/fraction';
 import { parsePitch } from '@/src/score/pitch';
 import { completeTask } from '@/src/score/task';
 import type { GraceNote, Score, ScoreEvent } from '@/src/score/types';
-import { addDynamic, addSpanner, buildMelody, changeEvent, changeMeasure } from '@/testing/audio/scoreEdits';
+import {
+  addDynamic,
+  addSpanner,
+  addStaffText,
+  buildMelody,
+  changeEvent,
+  changeMeasure,
+} from '@/testing/audio/scoreEdits';
 
 import type { PlannedNote } from '../planMeasure';
 import { planTimeline } from '../timeline';
 
-function planValues(score: Score, field: Exclude<keyof PlannedNote, 'partId'>): number[] {
+function planValues(score: Score, field: Exclude<keyof PlannedNote, 'partId' | 'pedalSeconds'>): number[] {
   return completeTask(planTimeline(score)).notes.map((note) => Number(note[field].toFixed(3)));
 }
 
@@ -139,6 +146,12 @@ describe('dynamics', () => {
     const score = addSpanner(fourNotes, 'diminuendo', [0, 0], [0, 4]);
 
     expect(planValues(score, 'velocity')).toEqual([80, 75, 70, 65, 60]);
+  });
+
+  it('moves from "cresc." to the next dynamic', () => {
+    const score = addDynamic(addStaffText(fourNotes, [0, 0], 'cresc.'), [1, 0], 'ff');
+
+    expect(planValues(score, 'velocity')).toEqual([80, 88, 96, 104, 112]);
   });
 
   it('swells a held note under a hairpin', () => {
