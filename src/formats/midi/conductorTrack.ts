@@ -5,7 +5,7 @@ import { getMeasureLength } from '@/src/score/measure';
 import { getBeatLength } from '@/src/score/meter';
 import type { Measure, TimeSignature } from '@/src/score/types';
 
-import { encodeText, type TimedEvent } from './track';
+import { createNameEvent, META, type TimedEvent } from './track';
 
 export const TICKS_PER_QUARTER = 960;
 
@@ -13,7 +13,6 @@ const TICKS_PER_WHOLE_NOTE = 4 * TICKS_PER_QUARTER;
 const MIDI_CLOCKS_PER_WHOLE_NOTE = 96;
 /** A tempo has three bytes. */
 const MAX_MICROSECONDS_PER_QUARTER = 0xffffff;
-const META = { meta: true, deltaTime: 0 } as const;
 
 interface TempoPoint {
   readonly seconds: number;
@@ -31,9 +30,7 @@ function getActualMeter({ timeSignature, irregularLength }: Measure): TimeSignat
 
 /** Returns the title and every change of meter, key and tempo. A fermata is a slower tempo. */
 export function createConductorEvents({ index, visits }: Timeline) {
-  const events: TimedEvent[] = [
-    { tick: 0, event: { ...META, type: 'trackName', text: encodeText(index.score.title) } },
-  ];
+  const events = [createNameEvent(index.score.title)];
   const tempoPoints: TempoPoint[] = [];
   const lastValues = new Map<string, string>();
   function addChange(tick: number, event: TimedEvent['event']): void {

@@ -6,9 +6,11 @@ export interface TimedEvent {
   readonly event: MidiEvent;
 }
 
-/** midi-file writes one byte for each character, so text goes in as its UTF-8 bytes. */
-export function encodeText(text: string): string {
-  return strFromU8(strToU8(text), true);
+export const META = { meta: true, deltaTime: 0 } as const;
+
+export function createNameEvent(name: string): TimedEvent {
+  // midi-file writes one byte for each character, so text goes in as its UTF-8 bytes.
+  return { tick: 0, event: { ...META, type: 'trackName', text: strFromU8(strToU8(name), true) } };
 }
 
 /** Orders `events` by tick, keeping their order within a tick, and ends the track no earlier than `endTick`. */

@@ -7,35 +7,21 @@ import { INSTRUMENTS } from '@/src/score/instruments';
 import { runSubtask, type Task } from '@/src/score/task';
 import type { Part, Score } from '@/src/score/types';
 
+import { assignMidiAddresses, type MidiAddress } from './channels';
 import { createConductorEvents, createTickConverter, TICKS_PER_QUARTER } from './conductorTrack';
-import { createTrack, encodeText, type TimedEvent } from './track';
+import { createNameEvent, createTrack, META, type TimedEvent } from './track';
 
-const PERCUSSION_CHANNEL = 9;
-const MELODIC_CHANNELS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 15];
 const VOLUME_CONTROLLER = 7;
 const PAN_CONTROLLER = 10;
 const MAX_DATA_VALUE = 127;
 const PLANNING_PROGRESS = 0.8;
 
-/** When there are more parts than channels, parts that have the same program share one. */
-function assignChannels(parts: readonly Part[]): number[] {
-  const melodicParts = parts.filter((part) => part.instrument !== 'drums');
-  const getOwner = (part: Part) =>
-    melodicParts.length > MELODIC_CHANNELS.length ? INSTRUMENTS[part.instrument].midiProgram : part.id;
-  const owners = [...new Set(melodicParts.map(getOwner))];
-  return parts.map((part) =>
-    part.instrument === 'drums'
-      ? PERCUSSION_CHANNEL
-      : MELODIC_CHANNELS[owners.indexOf(getOwner(part)) % MELODIC_CHANNELS.length],
-  );
-}
-
-function createSetupEvents(part: Part, channel: number, pan: number): TimedEvent[] {
+function createSetupEvents(part: Part, { port, channel }: MidiAddress, pan: number): TimedEvent[] {
   const common = { deltaTime: 0, channel };
   // The volume controller is squared to give the gain.
   const volume = Math.round(Math.sqrt(part.volume) * MAX_DATA_VALUE);
   const events: MidiEvent[] = [
-    { type: 'trackName', meta: true, deltaTime: 0, text: encodeText(part.name) },
+    { ...META, type: 'portPrefix', port },
     { ...common, type: 'programChange', programNumber: INSTRUMENTS[part.instrument].midiProgram },
     { ...common, type: 'controller', controllerType: VOLUME_CONTROLLER, value: volume },
     {
@@ -79,21 +65,26 @@ function createNoteEvents(
 
 /**
  * Returns a Standard MIDI file of type 1 with the notes of playback: a tempo track, then a track
- * for each part. A part that is muted, or left out by a solo, has no notes.
+ * for each part. A part that is muted, or left out by a solo, has only its name.
  */
 export function* writeMidiFile(score: Score): Task<Uint8Array> {
   const timeline = yield* runSubtask(planTimeline(score), 0, PLANNING_PROGRESS);
   const { events: conductorEvents, tempoPoints, endTick } = createConductorEvents(timeline);
   const getTick = createTickConverter(tempoPoints);
-  const midiChannels = assignChannels(score.parts);
+  const addresses = assignMidiAddresses(
+    score.parts.filter((part) => getAudibleVolume(part, score.parts) > 0),
+  );
   const mixChannels = getChannels(score.parts);
   const tracks = [createTrack(conductorEvents, endTick)];
   for (const [partIndex, part] of score.parts.entries()) {
-    const isAudible = getAudibleVolume(part, score.parts) > 0;
-    const notes = isAudible ? timeline.notes.filter((note) => note.partId === part.id) : [];
-    const channel = midiChannels[partIndex];
-    const setupEvents = createSetupEvents(part, channel, mixChannels[partIndex].pan);
-    tracks.push(createTrack(setupEvents.concat(createNoteEvents(notes, channel, getTick)), endTick));
+    const address = addresses.get(part.id);
+    const notes = timeline.notes.filter((note) => note.partId === part.id);
+    const events = address
+      ? createSetupEvents(part, address, mixChannels[partIndex].pan).concat(
+          createNoteEvents(notes, address.channel, getTick),
+        )
+      : [];
+    tracks.push(createTrack([createNameEvent(part.name)].concat(events), endTick));
     yield PLANNING_PROGRESS + ((1 - PLANNING_PROGRESS) * (partIndex + 1)) / score.parts.length;
   }
   const header = { format: 1 as const, numTracks: tracks.length, ticksPerBeat: TICKS_PER_QUARTER };
