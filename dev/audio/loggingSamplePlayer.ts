@@ -18,7 +18,8 @@ export function createLoggingSamplePlayer(player: SamplePlayer): LoggingSamplePl
   return {
     ...player,
     playNote(note, channel) {
-      if (channel.gain > 0) noteOns.push({ ...note, channelGain: channel.gain });
+      if (channel.gain > 0 && note.takeoverSeconds === undefined)
+        noteOns.push({ ...note, channelGain: channel.gain });
       if (noteOns.length > MAX_LOG_LENGTH) noteOns.shift();
       return player.playNote(note, channel);
     },

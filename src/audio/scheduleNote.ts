@@ -1,7 +1,7 @@
 import { MAX_VELOCITY } from '@/src/playback/dynamics';
 import type { PlannedNote } from '@/src/playback/planMeasure';
 import { SAMPLE_RATE_HZ, type SampleSetId, type SampleZone } from '@/src/playback/sampleSets';
-import type { SoundingNote } from '@/src/types/audioServices';
+import type { ScheduledNote, SoundingNote } from '@/src/types/audioServices';
 
 import { findZone, MAX_BUFFER_SECONDS, type SampleBank } from './sampleBank';
 import type { WebAudioContext, WebAudioNode } from './webAudio';
@@ -60,11 +60,13 @@ export function scheduleNote(
   context: WebAudioContext,
   bank: SampleBank,
   id: SampleSetId,
-  note: PlannedNote,
+  note: ScheduledNote,
   destination: WebAudioNode,
 ): SoundingNote {
   const { zone, rate, timeConstant, tailSeconds, holdSeconds, isLooped } = getNoteShape(id, note);
-  const { startSeconds } = note;
+  const { startSeconds, takeoverSeconds } = note;
+  const sourceStartSeconds = takeoverSeconds ?? startSeconds;
+  const isPitched = zone.tuningCents !== undefined;
   const startGain = convertVelocityToGain(note.velocity);
   const gainChange = isLooped ? convertVelocityToGain(note.endVelocity) - startGain : 0;
   const source = context.createBufferSource();
@@ -72,24 +74,37 @@ export function scheduleNote(
   let releaseSeconds = startSeconds + holdSeconds;
 
   function scheduleRelease(): void {
-    const gain = startGain + (gainChange * (releaseSeconds - startSeconds)) / holdSeconds;
-    envelope.gain.linearRampToValueAtTime(gain, releaseSeconds);
+    if (takeoverSeconds === undefined) {
+      const gain = startGain + (gainChange * (releaseSeconds - startSeconds)) / holdSeconds;
+      envelope.gain.linearRampToValueAtTime(gain, releaseSeconds);
+    } else {
+      const fadeInRatio = 1 - Math.exp((takeoverSeconds - releaseSeconds) / timeConstant);
+      envelope.gain.setValueAtTime((startGain + gainChange) * fadeInRatio, releaseSeconds);
+    }
     envelope.gain.setTargetAtTime(0, releaseSeconds, timeConstant);
   }
 
   source.buffer = bank.getBuffer(context, id, zone, (holdSeconds + tailSeconds) * rate);
   source.playbackRate.value = rate;
-  envelope.gain.setValueAtTime(startGain, startSeconds);
+  if (takeoverSeconds === undefined) {
+    envelope.gain.setValueAtTime(startGain, startSeconds);
+  } else {
+    // This mirrors the release of the earlier source, which plays the same frames, so their sum is level.
+    envelope.gain.value = 0;
+    envelope.gain.setValueAtTime(0, takeoverSeconds);
+    envelope.gain.setTargetAtTime(startGain + gainChange, takeoverSeconds, timeConstant);
+  }
   scheduleRelease();
   source.connect(envelope);
   envelope.connect(destination);
-  source.start(startSeconds);
+  source.start(sourceStartSeconds, (sourceStartSeconds - startSeconds) * rate);
   source.stop(releaseSeconds + tailSeconds);
 
   return {
+    canBeProlonged: isPitched && holdSeconds === note.durationSeconds,
     endSeconds: releaseSeconds + tailSeconds,
     releaseAt(seconds) {
-      if (seconds >= releaseSeconds || seconds <= startSeconds || zone.tuningCents === undefined) return;
+      if (seconds >= releaseSeconds || seconds <= sourceStartSeconds || !isPitched) return;
       releaseSeconds = seconds;
       envelope.gain.cancelScheduledValues(seconds);
       scheduleRelease();

@@ -9,7 +9,9 @@ import { shiftNote } from '@/src/playback/timeline';
 import { convertToNumber, createFraction } from '@/src/score/fraction';
 import { getMeasureLength } from '@/src/score/measure';
 import type { Score, ScorePosition } from '@/src/score/types';
-import type { SamplePlayer, SoundingNote } from '@/src/types/audioServices';
+import type { SamplePlayer } from '@/src/types/audioServices';
+
+import { createHeldNotes } from './heldNotes';
 
 export interface SequencerSettings {
   readonly score: Score;
@@ -73,9 +75,13 @@ export function createSequencer(
   let settings = initialSettings;
   let channels = mapChannels(settings);
   let speed = settings.speedPercent / 100;
+  const heldNotes = createHeldNotes((note) => {
+    const channel = channels.get(note.partId);
+    // An edit can remove the part, or add one whose sounds are still loading.
+    return channel && player.isLoaded(channel.sampleSetId) ? player.playNote(note, channel) : undefined;
+  });
   let plan: MeasurePlan | undefined;
   let pendingNotes: PlannedNote[] = countIn?.clicks ?? [];
-  let heldNotes: { soundingNote: SoundingNote; endSeconds: number }[] = [];
   let measureEndSeconds = countIn?.durationSeconds ?? 0;
   // Everything before this moment is scheduled. It is held on both time axes.
   let performanceSeconds = 0;
@@ -98,34 +104,22 @@ export function createSequencer(
     return clockSeconds + (seconds - performanceSeconds) / speed;
   }
 
-  function applySpeed(): void {
-    heldNotes = heldNotes.filter(({ endSeconds }) => endSeconds > performanceSeconds);
-    if (speed === settings.speedPercent / 100) return;
-    speed = settings.speedPercent / 100;
-    heldNotes.forEach(({ soundingNote, endSeconds }) =>
-      soundingNote.releaseAt(convertToClockSeconds(endSeconds)),
-    );
-  }
-
   function playNote(note: PlannedNote): void {
-    const channel = channels.get(note.partId);
-    // An edit can remove the part, or add one whose sounds are still loading.
-    if (!channel || !player.isLoaded(channel.sampleSetId)) return;
     const startSeconds = convertToClockSeconds(note.startSeconds);
-    const soundingNote = player.playNote(
+    heldNotes.play(
       { ...note, startSeconds, durationSeconds: note.durationSeconds / speed },
-      channel,
+      note.startSeconds + note.durationSeconds,
     );
-    heldNotes.push({ soundingNote, endSeconds: note.startSeconds + note.durationSeconds });
   }
 
   /** Returns the number of notes that it scheduled. */
   function scheduleSlice(): number {
-    applySpeed();
+    speed = settings.speedPercent / 100;
     const endSeconds = Math.min(measureEndSeconds, performanceSeconds + SLICE_SECONDS * speed);
     let noteCount = 0;
     while (pendingNotes[noteCount]?.startSeconds < endSeconds) playNote(pendingNotes[noteCount++]);
     pendingNotes.splice(0, noteCount);
+    heldNotes.settleReleases(clockSeconds, convertToClockSeconds(endSeconds), convertToClockSeconds);
     if (plan) {
       const measureSeconds = plan.timing.durationSeconds - (measureEndSeconds - performanceSeconds);
       slices.push({ plan, clockSeconds, measureSeconds, speed });

@@ -22,7 +22,7 @@ export interface WebAudioNode {
 export interface WebAudioSource extends WebAudioNode {
   buffer: WebAudioBuffer | null;
   readonly playbackRate: WebAudioParam;
-  start(seconds: number): void;
+  start(seconds: number, offsetSeconds: number): void;
   stop(seconds: number): void;
 }
 

@@ -3,7 +3,15 @@ import type { PlannedNote } from '@/src/playback/planMeasure';
 import type { SampleSetId } from '@/src/playback/sampleSets';
 import type { InstrumentId, Score } from '@/src/score/types';
 
+/** A note whose seconds are on the clock of the player. */
+export interface ScheduledNote extends PlannedNote {
+  /** Prolongs an earlier scheduling of the same note: this one fades in while that one is released, at this time. */
+  readonly takeoverSeconds?: number;
+}
+
 export interface SoundingNote {
+  /** `false` for a drum, and for a note that outlasts its sample. */
+  readonly canBeProlonged: boolean;
   /** When its release has died away. */
   readonly endSeconds: number;
   /** Ends the note earlier than scheduled. A later time has no effect. */
@@ -22,7 +30,7 @@ export interface SamplePlayer {
   /** Also `false` for a moment while the system moves the sound to another output. */
   isRunning(): boolean;
   getCurrentSeconds(): number;
-  playNote(note: PlannedNote, channel: Channel): SoundingNote;
+  playNote(note: ScheduledNote, channel: Channel): SoundingNote;
   /** Applies the gain of `channel` to the notes that are sounding or scheduled on it. */
   updateChannel(channel: Channel): void;
   /** Fades out every note that is sounding or scheduled. */

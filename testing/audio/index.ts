@@ -18,7 +18,11 @@ function createSilentSamplePlayer() {
     resume: jest.fn(async () => {}),
     suspend: jest.fn(),
     getCurrentSeconds: () => (Date.now() % 1e9) / 1000,
-    playNote: (note) => ({ endSeconds: note.startSeconds + note.durationSeconds, releaseAt: () => {} }),
+    playNote: (note) => ({
+      endSeconds: note.startSeconds + note.durationSeconds,
+      canBeProlonged: true,
+      releaseAt: () => {},
+    }),
     updateChannel: jest.fn(),
     silence: jest.fn(),
   } satisfies SamplePlayer;

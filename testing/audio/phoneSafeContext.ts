@@ -83,11 +83,15 @@ export function createPhoneSafeContext(seconds: number) {
     createBufferSource() {
       const source = context.createBufferSource();
       let startSeconds = Infinity;
+      let offsetSeconds = 0;
       ['loop', 'onended', 'onEnded'].forEach((name) => forbidAssignment(source, name));
-      checkCalls(source, 'start', (when) => checkStart((startSeconds = when)));
+      checkCalls(source, 'start', (when, offset = 0) => {
+        [startSeconds, offsetSeconds] = [when, offset];
+        checkStart(when);
+      });
       checkCalls(source, 'stop', (stopSeconds) => {
         assertSafe(stopSeconds > startSeconds, 'a source stopped before its start');
-        const neededSeconds = (stopSeconds - startSeconds) * source.playbackRate.value;
+        const neededSeconds = offsetSeconds + (stopSeconds - startSeconds) * source.playbackRate.value;
         const maxSeconds = Math.max(MAX_SHORT_BUFFER_SECONDS, neededSeconds * MAX_BUFFER_EXCESS_RATIO);
         assertSafe((source.buffer?.duration ?? 0) <= maxSeconds, 'a buffer much longer than its note');
       });

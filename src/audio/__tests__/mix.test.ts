@@ -132,6 +132,15 @@ describe('while playing', () => {
     expect(measurePeak(sliceSeconds(left, 2.8))).toBeLessThan(0.001);
   });
 
+  it.each(['violin', 'piano'] as const)('holds a %s note to its new end when the speed falls', async (id) => {
+    const score = buildMelody('C4/2', id);
+    // The first 0.7 s are already scheduled, so the 1.94 s of the note become 3.18 s.
+    const slowed = await renderPlayback(score, 4, { onTick: () => ({ speedPercent: 50 }) });
+    const steady = await renderPlayback(score, 4, { speedPercent: (100 * 1.94) / 3.18 });
+
+    expect(measureDifference(slowed.left, steady.left)).toBeLessThan(0.002);
+  });
+
   it('follows a long drag of the volume slider', async () => {
     const { left } = await renderPlayback(longNote, 4, {
       onTick: (seconds) => ({ score: changePart(longNote, 0, { volume: 0.8 - seconds / 5 }) }),
