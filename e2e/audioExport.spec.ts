@@ -1,11 +1,12 @@
 import { type Browser, expect, type Page } from '@playwright/test';
 
 import { exportAudioInChromium } from '../scripts/convert/audioExportInChromium';
-import { measurePeak, measureTuningCents } from '../scripts/samples/analysis';
+import { measurePeak } from '../scripts/samples/analysis';
 import { TAIL_SECONDS } from '../src/audio/export/renderMix';
 import { SAMPLE_RATE_HZ } from '../src/playback/sampleSets';
 import { buildScore } from '../src/score/buildScore';
 import type { AudioFileFormat } from '../src/types/audioServices';
+import { measurePitchErrorCents } from '../testing/audio/measurePitch';
 import { buildMelody, changePart } from '../testing/audio/scoreEdits';
 import { openApp, test } from './support/app';
 
@@ -65,9 +66,9 @@ for (const format of ['wav', 'mp3', 'm4a'] as const) {
     expect(file.includes(SIGNATURES[format])).toBe(true);
     expect(frames.length / SAMPLE_RATE_HZ).toBeCloseTo(SCORE_SECONDS + TAIL_SECONDS, 1);
     expect(measurePeak(getSpan(0.5, 1.5))).toBeGreaterThan(0.02);
-    expect(Math.abs(measureTuningCents(getSpan(0.5, 1.5), 69))).toBeLessThan(10);
+    expect(Math.abs(measurePitchErrorCents(getSpan(0.5, 1.5), 69))).toBeLessThan(10);
     expect(measurePeak(getSpan(2.5, 3.5))).toBeLessThan(0.001);
-    expect(Math.abs(measureTuningCents(getSpan(4.5, 5.5), 76))).toBeLessThan(10);
+    expect(Math.abs(measurePitchErrorCents(getSpan(4.5, 5.5), 76))).toBeLessThan(10);
   });
 }
 

@@ -2,7 +2,7 @@ import { METRONOME_KEYS, type SampleSetId, type SampleZone } from '@/src/playbac
 import { DRUM_KIT } from '@/src/score/drums';
 import { INSTRUMENTS } from '@/src/score/instruments';
 
-import { measureLoudness, measurePeak, measureTuningCents } from './analysis';
+import { measureLoudness, measurePeak, measureZoneTuningCents } from './analysis';
 import { type Preset, synthesizeNotes } from './synthesizer';
 import {
   convertToFrames,
@@ -23,7 +23,6 @@ const METRONOME_PROGRAM = 55;
 const HOLD_SECONDS = 8;
 /** Lets the longest release die away before the next note. */
 const SLOT_SECONDS = 20;
-const ATTACK_SECONDS = 0.1;
 const TARGET_LOUDNESS = 0.1;
 const MAX_PEAK = 0.7;
 const MAX_PERCUSSION_SECONDS = 3;
@@ -64,7 +63,7 @@ function editPitchedZone(
   const { frames, ...loop } = decaySeconds
     ? { frames: trimDecay(source, decaySeconds[0] + (decaySeconds[1] - decaySeconds[0]) * rangeRatio) }
     : createLoop(levelSustain(source));
-  const tuningCents = Math.round(measureTuningCents(frames.subarray(convertToFrames(ATTACK_SECONDS)), key));
+  const tuningCents = measureZoneTuningCents(frames, key, !decaySeconds);
   const gain = getNormalizingGain(frames);
   return { key, tuningCents, ...loop, frames: frames.map((value) => value * gain) };
 }

@@ -22,7 +22,3 @@ export interface SampleZone {
 
 /** The zones of each sample set, ascending by key. */
 export type SampleManifest = Readonly<Record<SampleSetId, readonly SampleZone[]>>;
-
-export function getKeyFrequencyHz(key: number): number {
-  return 440 * 2 ** ((key - 69) / 12);
-}

@@ -1,7 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { measureLoudness, measurePeak, measureTuningCents } from '@/scripts/samples/analysis';
+import { measureLoudness, measurePeak } from '@/scripts/samples/analysis';
 import { SAMPLE_RATE_HZ } from '@/src/playback/sampleSets';
 import { buildScore } from '@/src/score/buildScore';
 import { INSTRUMENT_IDS } from '@/src/score/enums';
@@ -9,6 +9,7 @@ import { INSTRUMENTS } from '@/src/score/instruments';
 import { C_MAJOR, spellInKey } from '@/src/score/key';
 import { formatPitch, parsePitch } from '@/src/score/pitch';
 import type { InstrumentId } from '@/src/score/types';
+import { measurePitchErrorCents } from '@/testing/audio/measurePitch';
 import { decodeSampleSet, renderPlayback, SAMPLE_DIRECTORY, sliceSeconds } from '@/testing/audio/renderAudio';
 import { buildMelody, changeEvent } from '@/testing/audio/scoreEdits';
 
@@ -45,7 +46,7 @@ describe.each(PITCHED_IDS)('%s', (id) => {
   it.each(getTestKeys(id))('sounds key %i within 10 cents', async (key) => {
     const frames = await renderKey(id, key, 'X/2', 1.3);
 
-    expect(Math.abs(measureTuningCents(sliceSeconds(frames, 0.2), key))).toBeLessThan(10);
+    expect(Math.abs(measurePitchErrorCents(sliceSeconds(frames, 0.1), key))).toBeLessThan(10);
   });
 
   it('starts within 2 ms of the beat', async () => {
@@ -75,18 +76,29 @@ describe.each(PITCHED_IDS)('%s', (id) => {
   });
 });
 
+describe.each(SUSTAINED_IDS)('the loop of %s', (id) => {
+  it.each(getTestKeys(id))('sounds key %i within 10 cents', async (key) => {
+    const frames = await renderKey(id, key, 'X/1', 3.9);
+
+    expect(Math.abs(measurePitchErrorCents(sliceSeconds(frames, 1.9), key))).toBeLessThan(10);
+  });
+});
+
+it('detects a note that is a semitone above the expected key', async () => {
+  expect(measurePitchErrorCents(await renderKey('clarinetBb', 61, 'X/2', 1.3), 60)).toBeCloseTo(100, -1);
+});
+
 it.each(SUSTAINED_IDS)('%s keeps its level to the end of a 10 s note', async (id) => {
   const frames = await renderKey(id, getTestKeys(id)[1], 'X~/1 | X~/1 | X/2', 10);
+  const ratio = measureLoudness(sliceSeconds(frames, 8.5)) / measureLoudness(sliceSeconds(frames, 0, 1.5));
 
-  expect(
-    measureLoudness(sliceSeconds(frames, 8.5)) / measureLoudness(sliceSeconds(frames, 0, 1.5)),
-  ).toBeCloseTo(1, 0.5);
+  expect(Math.abs(ratio - 1)).toBeLessThan(0.15);
 });
 
 it('sounds a key outside the range of its instrument in tune', async () => {
   const frames = await renderKey('tuba', 84, 'X/2', 1.3);
 
-  expect(Math.abs(measureTuningCents(frames, 84))).toBeLessThan(10);
+  expect(Math.abs(measurePitchErrorCents(frames, 84))).toBeLessThan(10);
 });
 
 it.each([0, 27, 35, 58, 81, 87, 127])('sounds drum key %i', async (drumKey) => {
