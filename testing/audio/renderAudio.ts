@@ -72,18 +72,28 @@ export async function renderPlayback(
   };
 }
 
+function concatenateFrames(sections: readonly Float32Array[]): Float32Array {
+  const frames = new Float32Array(sections.reduce((sum, section) => sum + section.length, 0));
+  let frameCount = 0;
+  for (const section of sections) {
+    frames.set(section, frameCount);
+    frameCount += section.length;
+  }
+  return frames;
+}
+
 /** Renders `score` as an audio export does, before encoding. */
 export async function renderExport(score: Score): Promise<RenderedAudio> {
   const createContext = (frameCount: number) => new OfflineAudioContext(2, frameCount, SAMPLE_RATE_HZ);
-  const channels: number[][][] = [[], []];
+  const blocks: Float32Array[] = [];
   for await (const { planarFrames } of renderMix(score, {
     bank: createSampleBank(decodeSampleSet),
     createContext,
   })) {
-    channels[0].push([...planarFrames.subarray(0, planarFrames.length / 2)]);
-    channels[1].push([...planarFrames.subarray(planarFrames.length / 2)]);
+    blocks.push(planarFrames);
   }
-  const [left, right] = channels.map((blocks) => Float32Array.from(blocks.flat()));
+  const left = concatenateFrames(blocks.map((frames) => frames.subarray(0, frames.length / 2)));
+  const right = concatenateFrames(blocks.map((frames) => frames.subarray(frames.length / 2)));
   return { left, right };
 }
 

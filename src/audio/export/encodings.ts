@@ -30,6 +30,11 @@ const MAX_PCM_VALUE = 32_767;
 const MP3_BITS_PER_SECOND = 192_000;
 const AAC_BITS_PER_SECOND = 160_000;
 
+/** `Math.round` branches on the fraction, which is unpredictable in audio and makes it several times slower. */
+function convertToPcm(amplitude: number): number {
+  return Math.floor(amplitude * MAX_PCM_VALUE + 0.5);
+}
+
 /** Mediabunny's general PCM encoder takes as long as all the rest of a WAV export. */
 function createPcmEncoding(): Encoding {
   const source = new EncodedAudioPacketSource(PCM_CODEC);
@@ -40,8 +45,8 @@ function createPcmEncoding(): Encoding {
       const frameCount = planarFrames.length / CHANNEL_COUNT;
       const pcm = new Int16Array(planarFrames.length);
       for (let frame = 0; frame < frameCount; frame++) {
-        pcm[2 * frame] = Math.round(planarFrames[frame] * MAX_PCM_VALUE);
-        pcm[2 * frame + 1] = Math.round(planarFrames[frameCount + frame] * MAX_PCM_VALUE);
+        pcm[2 * frame] = convertToPcm(planarFrames[frame]);
+        pcm[2 * frame + 1] = convertToPcm(planarFrames[frameCount + frame]);
       }
       const packet = new EncodedPacket(
         new Uint8Array(pcm.buffer),

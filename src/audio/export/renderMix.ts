@@ -15,10 +15,10 @@ export const CHANNEL_COUNT = 2;
 export const TAIL_SECONDS = 1.5;
 
 /** An audio context slows down with every node it holds, so each one renders only this span's notes. */
-const WINDOW_SECONDS = 2;
+const WINDOW_SECONDS = 1;
 const WINDOW_FRAME_COUNT = WINDOW_SECONDS * SAMPLE_RATE_HZ;
 /** Contexts render on their own threads while earlier windows are encoded. */
-const PREFETCHED_WINDOW_COUNT = 3;
+const PREFETCHED_WINDOW_COUNT = 6;
 const FADE_OUT_FRAME_COUNT = SAMPLE_RATE_HZ / 2;
 
 export interface OfflineContext extends WebAudioContext {
@@ -58,14 +58,17 @@ async function renderWindow(renderer: MixRenderer, notes: readonly WindowNote[])
   return Array.from({ length: CHANNEL_COUNT }, (_, channelIndex) => buffer.getChannelData(channelIndex));
 }
 
+function addFrames(target: Float32Array, source: Float32Array): void {
+  const frameCount = Math.min(target.length, source.length);
+  for (let frame = 0; frame < frameCount; frame++) target[frame] += source[frame];
+}
+
 function sumWindows(windows: readonly Float32Array[][], frameCount: number): Float32Array {
   const planarFrames = new Float32Array(CHANNEL_COUNT * frameCount);
   for (const channelFrames of windows) {
-    channelFrames.forEach((frames, channelIndex) => {
-      const offset = channelIndex * frameCount;
-      const count = Math.min(frameCount, frames.length);
-      for (let frame = 0; frame < count; frame++) planarFrames[offset + frame] += frames[frame];
-    });
+    channelFrames.forEach((frames, channelIndex) =>
+      addFrames(planarFrames.subarray(channelIndex * frameCount, (channelIndex + 1) * frameCount), frames),
+    );
   }
   return planarFrames;
 }
@@ -99,7 +102,7 @@ export async function* renderMix(score: Score, renderer: MixRenderer): AsyncGene
 
   const rendering = notesByWindow
     .slice(0, PREFETCHED_WINDOW_COUNT)
-    .map((first) => renderWindow(renderer, first));
+    .map((windowNotes) => renderWindow(renderer, windowNotes));
   let soundingWindows: Float32Array[][] = [];
   for (let windowIndex = 0; windowIndex < windowCount; windowIndex++) {
     soundingWindows.push((await rendering.shift()) ?? []);

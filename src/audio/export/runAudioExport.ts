@@ -10,6 +10,8 @@ import { createEncoding } from './encodings';
 import { CHANNEL_COUNT, type MixRenderer, renderMix } from './renderMix';
 
 const CHUNK_BYTE_COUNT = 512 * 1024;
+/** Rendering goes on while this many chunks wait to cross the bridge. */
+const MAX_QUEUED_CHUNK_COUNT = 8;
 const PROGRESS_STEP = 0.01;
 
 function createRenderer(bridge: AudioExportBridge): MixRenderer {
@@ -25,9 +27,12 @@ function createRenderer(bridge: AudioExportBridge): MixRenderer {
 async function encodeFile(bridge: AudioExportBridge): Promise<void> {
   const { score, format } = await bridge.readRequest();
   const { container, source, addBlock } = createEncoding(format);
-  const stream = new WritableStream<StreamTargetChunk>({
-    write: ({ data, position }) => bridge.writeChunk(toBase64(data), position),
-  });
+  const stream = new WritableStream<StreamTargetChunk>(
+    {
+      write: ({ data, position }) => bridge.writeChunk(toBase64(data), position),
+    },
+    { highWaterMark: MAX_QUEUED_CHUNK_COUNT },
+  );
   const output = new Output({
     format: container,
     target: new StreamTarget(stream, { chunked: true, chunkSize: CHUNK_BYTE_COUNT }),
