@@ -89,8 +89,9 @@ export function scheduleNote(
   if (takeoverSeconds === undefined) {
     envelope.gain.setValueAtTime(startGain, startSeconds);
   } else {
-    // This mirrors the release of the earlier source, which plays the same frames, so their sum is level.
+    // A phone can start the source one frame before the first event of its envelope.
     envelope.gain.value = 0;
+    // This mirrors the release of the earlier source, which plays the same frames, so their sum is level.
     envelope.gain.setValueAtTime(0, takeoverSeconds);
     envelope.gain.setTargetAtTime(startGain + gainChange, takeoverSeconds, timeConstant);
   }

@@ -1,7 +1,8 @@
 import type { NoteOn } from '@/dev/audio/loggingSamplePlayer';
 import { METRONOME_PART_ID } from '@/src/playback/mix';
 import { buildScore } from '@/src/score/buildScore';
-import { convertToNumber } from '@/src/score/fraction';
+import { QUARTER } from '@/src/score/duration';
+import { convertToNumber, ZERO } from '@/src/score/fraction';
 import { parsePitch } from '@/src/score/pitch';
 import type { ScorePosition } from '@/src/score/types';
 import { createTestAudioServices } from '@/testing/audio';
@@ -197,6 +198,17 @@ describe('practice', () => {
     ]);
   });
 
+  it('returns to the first tempo of a loop that changes tempo', async () => {
+    const metronome = { beatUnit: QUARTER, bpm: 120 };
+    getPlayback().setPracticeSettings({ loopRange: MIDDLE_MEASURES });
+    await getPlayback().play(
+      changeMeasure(scale, 2, { directions: [{ kind: 'tempo', offset: ZERO, metronome }] }),
+    );
+    advanceSeconds(12);
+
+    expect(getOnsets(getNoteOns())).toEqual([0, 4, 6, 10, 12]);
+  });
+
   it('raises the speed by 5% on each pass up to 100%', async () => {
     const loopRange = { startIndex: 0, endIndex: 0 };
     getPlayback().setPracticeSettings({ loopRange, speedPercent: 90, isSpeedRampOn: true });
@@ -321,7 +333,7 @@ describe('other sounds', () => {
     expect(getPlayback().previewedInstrument).toBe('tuba');
   });
 
-  it('forgets a file when it has played', () => {
+  it('clears playingFileUri when the file ends', () => {
     getPlayback().playFile('file:///export.mp3');
     services.audioFilePlayer.playFile.mock.calls[0][1]();
 
