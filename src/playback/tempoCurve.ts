@@ -77,8 +77,8 @@ export function createTempoCurve(measures: readonly Measure[], measureStarts: re
     if (mark.kind === 'gradual') {
       const value = getValueAt(curve, mark.time);
       const { endTime, targetTempo = value } = findGradualEnd(mark, marks, measureStarts);
-      const leadsToTarget = (targetTempo - value) * (mark.ratio - 1) > 0;
-      const endValue = leadsToTarget ? targetTempo : markedTempo * mark.ratio;
+      const isInDirection = (tempo: number) => (tempo - value) * (mark.ratio - 1) > 0;
+      const endValue = [targetTempo, markedTempo * mark.ratio].find(isInDirection) ?? value;
       curve.push({ time: mark.time, value, endTime, endValue });
       continue;
     }

@@ -43,6 +43,12 @@ it('speeds up from "accel." to the metronome mark that follows', () => {
   expect(getMeasureSeconds(score)).toEqual([4, 3.2, 2.3, 2]);
 });
 
+it('does not speed up at "poco rit." after "molto rit."', () => {
+  const score = addTempo(addTempo(fourMeasures, 1, { text: 'molto rit.' }), 2, { text: 'poco rit.' });
+
+  expect(getMeasureSeconds(score).slice(2)).toEqual([8, 8]);
+});
+
 it('ends a ritardando at other tempo words', () => {
   expect(getMeasureSeconds(addTempo(ritardando, 2, { text: 'Allegro' }))).toEqual([4, 4.9, 4, 4]);
 });
