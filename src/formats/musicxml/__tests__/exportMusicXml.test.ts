@@ -73,6 +73,12 @@ it('writes strings and frets on a linked TAB staff', () => {
   );
 });
 
+it('respells a note below the lowest octave of the schema', () => {
+  const root = exportPart({ instrument: 'tuba', staves: ['B#-1/1'] });
+
+  expect(['step', 'alter', 'octave'].flatMap((name) => getTexts(root, name))).toEqual(['C', '0']);
+});
+
 it('writes beams and hooks', () => {
   const root = exportPart({ instrument: 'flute', staves: ['C5/8. D5/16 E5/2.'] });
 

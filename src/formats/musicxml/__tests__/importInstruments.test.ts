@@ -131,6 +131,15 @@ describe('TAB', () => {
     expect(getFirstPartStaff(score).directions).toMatchObject([{ value: 'p' }, { text: 'let ring' }]);
   });
 
+  it('keeps the voice numbers of the notation', () => {
+    const voices =
+      createNote('D3', 4, '<voice>1</voice>') + createBackup(4) + createNote('A3', 4, '<voice>3</voice>');
+
+    const { score } = importParts(createPart('Guitar', twoStaffAttributes, voices));
+
+    expect(getFirstPartStaff(score).voices.map(({ number }) => number)).toEqual([1, 3]);
+  });
+
   it('keeps a TAB part that plays other notes', () => {
     expect(
       importParts(createPart('Flute', TREBLE_CLEF, createNote('A4', 4)), tabPart).score.parts,

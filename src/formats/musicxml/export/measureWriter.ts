@@ -20,7 +20,7 @@ import { listTimedNodes, type TimedNode } from './writeDirections';
 import { createTupletEnds } from './writeNotations';
 import { createNode, type XmlNode } from './xmlNode';
 
-export interface MeasureRequest {
+interface MeasureRequest {
   readonly plan: PartPlan;
   readonly measureIndex: number;
   readonly spannerNumbers: SpannerNumbers;

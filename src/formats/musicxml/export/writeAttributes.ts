@@ -9,12 +9,12 @@ import { getFileInterval, type PartPlan } from './partPlan';
 import { createGroup, createNode, type XmlChild, type XmlNode } from './xmlNode';
 
 /** Returns the number of staves in the file, where a linked TAB is a staff of its own. */
-export function getFileStaffCount(part: Part): number {
+function getFileStaffCount(part: Part): number {
   return part.staffCount + (part.staffType === 'tabLinked' ? 1 : 0);
 }
 
 /** Returns the number of a staff in the file. A part with one staff leaves it out. */
-export function getStaffNumber(part: Part, staffIndex: number): number | undefined {
+function getStaffNumber(part: Part, staffIndex: number): number | undefined {
   return getFileStaffCount(part) > 1 ? staffIndex + 1 : undefined;
 }
 

@@ -1,6 +1,6 @@
 import { getFretPositions } from '@/src/score/fretboard';
 import { MAX_ALTER, MAX_VOICE_COUNT } from '@/src/score/limits';
-import { getMidiKey, getSoundingKey } from '@/src/score/pitch';
+import { getMidiKey, getSoundingKey, parsePitch } from '@/src/score/pitch';
 import { transposePitch } from '@/src/score/transposition';
 import type { GraceNote, Interval, Note, Pitch, ScoreEvent } from '@/src/score/types';
 import { NOTEHEAD_NAMES } from '../vocabulary';
@@ -11,7 +11,7 @@ import { createChordMarks, createLyric, createTechniques } from './writeNotation
 import { createGroup, createNode, repeatNode, type XmlChild, type XmlNode } from './xmlNode';
 
 /** An event or one of its grace notes, with everything that depends on its surroundings. */
-export interface ChordRequest {
+interface ChordRequest {
   readonly plan: PartPlan;
   readonly chord: GraceNote;
   readonly event: ScoreEvent;
@@ -33,9 +33,18 @@ export interface ChordRequest {
 
 /** From a double flat to a double sharp. */
 const ACCIDENTAL_NAMES = ['flat-flat', 'flat', 'natural', 'sharp', 'double-sharp'];
+const LOWEST_PITCH = parsePitch('C0');
+const HIGHEST_PITCH = parsePitch('B9');
 
 export function createVoiceNode(staffIndex: number, voiceNumber: number): XmlNode {
   return createNode('voice', staffIndex * MAX_VOICE_COUNT + voiceNumber);
+}
+
+/** The schema limits `<octave>` but not `<alter>`, so a pitch beyond it is an alteration of the nearest step. */
+function spellWithinRange(pitch: Pitch): Pitch {
+  if (pitch.octave >= LOWEST_PITCH.octave && pitch.octave <= HIGHEST_PITCH.octave) return pitch;
+  const nearest = pitch.octave < LOWEST_PITCH.octave ? LOWEST_PITCH : HIGHEST_PITCH;
+  return { ...nearest, alter: getMidiKey(pitch) - getMidiKey(nearest) };
 }
 
 function createPitch({ step, alter, octave }: Pitch, isDrum: boolean): XmlNode {
@@ -48,7 +57,8 @@ function createPitch({ step, alter, octave }: Pitch, isDrum: boolean): XmlNode {
   ]);
 }
 
-function createAccidental({ courtesyAccidental }: Note, { alter }: Pitch): XmlNode {
+function createAccidental({ courtesyAccidental }: Note, { alter }: Pitch): XmlChild {
+  if (Math.abs(alter) > MAX_ALTER) return undefined;
   return createNode('accidental', ACCIDENTAL_NAMES[alter + MAX_ALTER], {
     cautionary: courtesyAccidental !== undefined && 'yes',
     parentheses: courtesyAccidental === 'parenthesized' && 'yes',
@@ -93,7 +103,8 @@ function createNote(note: Note | undefined, isFirst: boolean, request: ChordRequ
   const isMeasureRest = isEvent && event.isMeasureRest;
   const isCue = isEvent && event.isCue;
   const staffIndex = isTab ? request.staffIndex : (note?.displayStaffIndex ?? request.staffIndex);
-  const pitch = note && transposePitch(note.pitch, request.intervals[isTab ? 0 : staffIndex]);
+  const pitch =
+    note && spellWithinRange(transposePitch(note.pitch, request.intervals[isTab ? 0 : staffIndex]));
   const isTieEnd = note && request.tiedKeys.includes(getSoundingKey(note));
   const tieTypes = [...(isTieEnd ? ['stop'] : []), ...(note?.tieNext || note?.hasOpenTie ? ['start'] : [])];
   const hasAccidental =

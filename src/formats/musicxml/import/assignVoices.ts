@@ -36,7 +36,7 @@ export function findHomeSlots(description: PartDescription): Map<string, VoiceSl
   // Most programs number the first staff 1 to 4, the second 5 to 8, and so on.
   const getBlockIndex = (number: number) => Math.floor((number - 1) / MAX_VOICE_COUNT);
   const isNumberedInBlocks =
-    (description.source.staffCount === 1 || voices.some(({ number }) => number > MAX_VOICE_COUNT)) &&
+    (description.part.staffCount === 1 || voices.some(({ number }) => number > MAX_VOICE_COUNT)) &&
     voices.every(({ number, usage }) => Number.isInteger(number) && usage[getBlockIndex(number)] > 0);
   const voiceCounts = description.sourceStaffIndexes.map(() => 0);
   const slots = new Map<string, VoiceSlot>();

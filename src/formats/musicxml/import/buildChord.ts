@@ -94,6 +94,13 @@ export function buildNotes(chord: SourceChord, voiceStaffIndex: number, context:
   return notes.length > 1 ? notes.sort((left, right) => comparePitches(left.pitch, right.pitch)) : notes;
 }
 
+/** Turns the tie of `note`, which reaches no other note, into one that is only drawn. */
+export function openTie(note: Mutable<Note>, losses: LossCounter): void {
+  delete note.tieNext;
+  note.hasOpenTie = true;
+  losses.add('unfinishedTie');
+}
+
 function mergeMarks<Mark>(
   order: readonly Mark[],
   existing: readonly Mark[] | undefined,

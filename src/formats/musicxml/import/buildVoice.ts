@@ -5,7 +5,7 @@ import { getSoundingKey } from '@/src/score/pitch';
 import { MEASURE_REST } from '@/src/score/rhythm';
 import type { Chord, Duration, GraceNote, Note, ScoreEvent, Voice } from '@/src/score/types';
 import type { AssignedVoice } from './assignVoices';
-import { addChordMarks, buildNotes, type MeasureContext } from './buildChord';
+import { addChordMarks, buildNotes, openTie, type MeasureContext } from './buildChord';
 import { findDurations, SHORTEST_LENGTH } from './durations';
 import { groupTuplets } from './groupTuplets';
 import type { Mutable, TupletEnd } from './items';
@@ -24,7 +24,7 @@ function buildGraceNote(chord: SourceChord, staffIndex: number, context: Measure
 }
 
 /** Keeps the tie of a grace note only when the chord after it has the same sound. */
-function dropLooseGraceTies(events: readonly ScoreEvent[], losses: LossCounter): void {
+function openUnmatchedGraceTies(events: readonly ScoreEvent[], losses: LossCounter): void {
   const chords: Chord[] = events.flatMap((event) => [
     ...(event.graceNotes ?? []),
     event,
@@ -32,15 +32,12 @@ function dropLooseGraceTies(events: readonly ScoreEvent[], losses: LossCounter):
   ]);
   chords.forEach((chord, index) => {
     if ('offset' in chord) return;
-    for (const note of chord.notes as Mutable<Note>[]) {
+    for (const note of chord.notes) {
       if (
-        !note.tieNext ||
-        chords[index + 1]?.notes.some((next) => getSoundingKey(next) === getSoundingKey(note))
+        note.tieNext &&
+        !chords[index + 1]?.notes.some((next) => getSoundingKey(next) === getSoundingKey(note))
       )
-        continue;
-      delete note.tieNext;
-      note.hasOpenTie = true;
-      losses.add('unfinishedTie');
+        openTie(note, losses);
     }
   });
 }
@@ -102,7 +99,7 @@ export function buildVoice({ staffIndex, number, chords }: AssignedVoice, contex
       );
     }
   }
-  if (hasGraceNotes) dropLooseGraceTies(events, context.losses);
+  if (hasGraceNotes) openUnmatchedGraceTies(events, context.losses);
   const tuplets = tupletEnds && groupTuplets(events, tupletEnds);
   return tuplets?.length ? { number, events, tuplets } : { number, events };
 }

@@ -1,37 +1,33 @@
 import { checkVoice } from '@/src/score/invariants/voiceViolations';
 import type { Task } from '@/src/score/task';
 import { findTieTarget } from '@/src/score/ties';
-import type { Measure, Note, Part, Voice, VoiceAddress } from '@/src/score/types';
+import type { Measure, Part, Voice, VoiceAddress } from '@/src/score/types';
 import { rejectDamagedFile } from '../../unreadableFileError';
-import type { Mutable } from './items';
+import { openTie } from './buildChord';
 import type { LossCounter } from './losses';
 
 const MEASURES_PER_STEP = 16;
 
-function dropLooseTies(
+function openUnmatchedTies(
   measures: readonly Measure[],
   measureIndex: number,
   address: VoiceAddress,
   voice: Voice,
-): number {
-  let droppedCount = 0;
+  losses: LossCounter,
+): void {
   for (const event of voice.events) {
-    for (const note of event.notes as Mutable<Note>[]) {
+    for (const note of event.notes) {
       if (
-        !note.tieNext ||
-        findTieTarget(measures, { ...address, measureIndex, offset: event.offset }, event, note)
+        note.tieNext &&
+        !findTieTarget(measures, { ...address, measureIndex, offset: event.offset }, event, note)
       )
-        continue;
-      delete note.tieNext;
-      note.hasOpenTie = true;
-      droppedCount++;
+        openTie(note, losses);
     }
   }
-  return droppedCount;
 }
 
 /**
- * Drops the ties of `part` that reach no note. Refuses a file whose tuplets are so irregular that
+ * Opens the ties of `part` that reach no note. Refuses a file whose tuplets are so irregular that
  * their arithmetic is no longer exact.
  */
 export function* finishPart(part: Part, measures: readonly Measure[], losses: LossCounter): Task<void> {
@@ -41,7 +37,7 @@ export function* finishPart(part: Part, measures: readonly Measure[], losses: Lo
       for (const voice of voices) {
         if (voice.tuplets) checkVoice(voice, measure, part, rejectDamagedFile);
         const address = { partId: part.id, staffIndex, voiceNumber: voice.number };
-        losses.add('unfinishedTie', dropLooseTies(measures, measureIndex, address, voice));
+        openUnmatchedTies(measures, measureIndex, address, voice, losses);
       }
     });
     if (measureIndex % MEASURES_PER_STEP === 0) yield measureIndex / measures.length;

@@ -93,7 +93,7 @@ export interface NoteItem extends ItemBase {
   lyrics: SourceLyric[] | undefined;
 }
 
-export interface MoveItem extends ItemBase {
+interface MoveItem extends ItemBase {
   readonly kind: 'move';
   /** Negative for a backup. */
   readonly duration: number;
@@ -148,7 +148,7 @@ export interface BarlineItem extends ItemBase {
   readonly signs: readonly NavigationMark[];
 }
 
-export interface LayoutItem extends ItemBase {
+interface LayoutItem extends ItemBase {
   readonly kind: 'layout';
   readonly startsSystem: boolean;
 }

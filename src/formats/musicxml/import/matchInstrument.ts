@@ -10,7 +10,7 @@ export interface InstrumentMatch {
   readonly isSubstitute: boolean;
 }
 
-export interface PartTraits {
+interface PartTraits {
   readonly hasLyrics: boolean;
   readonly hasTab: boolean;
   readonly staffCount: number;

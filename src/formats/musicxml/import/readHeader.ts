@@ -11,7 +11,7 @@ import {
   type XmlElement,
 } from './xmlElement';
 
-export interface SourceInstrument {
+interface SourceInstrument {
   readonly id: string | undefined;
   readonly name: string;
   /** A MusicXML sound id such as "wind.reed.oboe". */

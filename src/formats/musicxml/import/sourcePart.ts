@@ -22,7 +22,7 @@ export interface SourceMarking {
   readonly marking: Marking;
 }
 
-export interface SourceClef {
+interface SourceClef {
   readonly offset: Fraction;
   readonly staffIndex: number;
   readonly clef: Clef;

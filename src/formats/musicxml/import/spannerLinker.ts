@@ -4,7 +4,7 @@ import type { MeasureStaff, ScorePosition, SpannerMarker } from '@/src/score/typ
 import type { Mutable, SpannerEnd } from './items';
 import type { LossCounter } from './losses';
 
-export interface LocatedEnd extends ScorePosition {
+interface LocatedEnd extends ScorePosition {
   readonly end: SpannerEnd;
   readonly staff: Mutable<MeasureStaff>;
   readonly staffIndex: number;
