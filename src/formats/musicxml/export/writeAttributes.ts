@@ -85,8 +85,11 @@ function createFretboardNodes(part: Part): XmlChild[] {
   const { fretboard } = part;
   if (!fretboard) return [];
   if (part.staffType !== 'tabLinked') {
-    const isStandard = fretboard.capo === 0 && fretboard.tuning.join() === STANDARD_FRETBOARD.tuning.join();
-    return [!isStandard && createNode('staff-details', createTuning(fretboard))];
+    const isImplied =
+      part.instrument === 'guitar' &&
+      fretboard.capo === 0 &&
+      fretboard.tuning.join() === STANDARD_FRETBOARD.tuning.join();
+    return [!isImplied && createNode('staff-details', createTuning(fretboard))];
   }
   const number = getFileStaffCount(part);
   const details = [

@@ -126,7 +126,7 @@ export function* describePart(
       });
   if (!isPercussion) losses.add('instrumentChange', countSoundChanges(header, survey.instrumentIds));
   const { instrument } = match;
-  const hasFretboard = !isPercussion && (hasTab || instrument === 'guitar');
+  const hasFretboard = !isPercussion && (hasTab || instrument === 'guitar' || source.tuning !== undefined);
   const part: Part = {
     id: createId(),
     instrument,
