@@ -81,6 +81,50 @@ test('a swipe scrolls the keyboard and enters no note', async ({ page }) => {
   await expectMusic(page, '');
 });
 
+test('a swipe scrolls the score', async ({ page }) => {
+  await openEditor(page, buildScore([{ instrument: 'flute', staves: [Array(10).fill(SCALE).join('|')] }]));
+
+  await dragFingers(page, [{ x: 200, y: 450 }], [{ x: 200, y: 100 }]);
+
+  await expect(page.getByTestId('system-0')).not.toBeInViewport();
+});
+
+test('the keyboard gains octaves when the phone is rotated', async ({ page }) => {
+  await openEditor(page, buildScore([{ instrument: 'piano', staves: [''] }]));
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(getKey(page, 'G3')).toBeInViewport();
+  await expect(getKey(page, 'G5')).toBeInViewport();
+});
+
+test('the fretboard pages to higher frets', async ({ page }) => {
+  await openEditor(page, buildScore([{ instrument: 'guitar', hasLinkedTab: true, staves: [''] }]));
+
+  await tapButton(page, 'Higher frets');
+
+  await expect(getFret(page, 1, 11)).toBeInViewport();
+});
+
+test('the keyboard shows the key of a note that is tapped on another staff', async ({ page }) => {
+  await openEditor(page, buildScore([{ instrument: 'piano', staves: ['C5/1', 'A1/1'] }]));
+
+  await tapScore(page, { measure: 1, staff: 2 });
+
+  await expect(getKey(page, 'A1')).toBeInViewport();
+});
+
+test('the scroll bar reaches the end of a system that is wider than the screen', async ({ page }) => {
+  await openEditor(page, buildScore([{ instrument: 'flute', staves: ['C#5/64 D5 Eb5 F5 '.repeat(16)] }]));
+  const getSystemRight = () =>
+    page.getByTestId('system-0').evaluate((system) => system.getBoundingClientRect().right);
+  expect(await getSystemRight()).toBeGreaterThan(390);
+
+  await page.getByTestId('score-scroll-bar').tap({ position: { x: 380, y: 12 } });
+
+  await expect.poll(getSystemRight).toBeLessThanOrEqual(390);
+});
+
 test('the handles of a long-pressed measure resize the range by beats', async ({ page }) => {
   await openEditor(page, buildScore([{ instrument: 'flute', staves: [SCALE] }]));
 

@@ -6,7 +6,7 @@ import { METRONOME_KEYS } from '../src/playback/sampleSets';
 import { buildScore } from '../src/score/buildScore';
 import { buildMelody } from '../testing/audio/scoreEdits';
 import { tapButton, test } from './support/app';
-import { enterMusic, getScoreView, openEditor, selectMeasures } from './support/editor';
+import { chooseFromScoreMenu, enterMusic, getScoreView, openEditor, selectMeasures } from './support/editor';
 
 const duet = buildScore([
   { instrument: 'flute', staves: ['C5/2 D5'] },
@@ -24,9 +24,8 @@ async function readKeys(page: Page, partId?: string): Promise<number[]> {
   return (await readNoteOns(page, partId)).map((noteOn) => noteOn.key);
 }
 
-/** Clicks, because Chromium takes the first tap after a drag as the end of a fling. */
 async function turnOnSwitch(page: Page, name: string): Promise<void> {
-  await page.getByRole('switch', { name, exact: true }).check();
+  await page.getByRole('switch', { name, exact: true }).tap();
 }
 
 async function playToEnd(page: Page): Promise<void> {
@@ -50,7 +49,7 @@ test('acceptance check 6: a loop of measures 2–3 repeats at half tempo with cl
   await selectMeasures(page, 2, 3);
   await turnOnSwitch(page, 'Loop');
   await turnOnSwitch(page, 'Metronome');
-  await tapButton(page, 'Practice');
+  await chooseFromScoreMenu(page, 'Practice');
   await page.getByRole('radio', { name: '50%' }).tap();
   await tapButton(page, 'Done');
   await tapButton(page, 'Play');

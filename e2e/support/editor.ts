@@ -1,4 +1,4 @@
-/** Works the Editor by touch. */
+/** Drives the Editor with touch events. */
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { SIDE_MARGIN } from '../../src/components/score-view/scoreFrame';
@@ -22,7 +22,8 @@ const DURATION_NAMES: Record<string, string> = {
   64: 'Sixty-fourth',
 };
 const DRAG_STEP_COUNT = 10;
-const REST_SECONDS = 0.2;
+/** After a fling, Chromium uses the next tap to stop it. Fingers that pause before they lift start none. */
+const LIFT_PAUSE_MS = 150;
 
 /** A point of the score. */
 export interface ScoreTarget {
@@ -104,12 +105,11 @@ export async function dragFingers(
   const dispatchTouches = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: readonly Point[]) =>
     session.send('Input.dispatchTouchEvent', {
       type,
-      // Fingers rest before they lift. After a fling, Chromium would use the next tap to stop it.
-      timestamp: Date.now() / 1000 - (type === 'touchEnd' ? 0 : REST_SECONDS),
       touchPoints: points.map((point, id) => ({ ...point, id })),
     });
-  await dispatchTouches('touchStart', starts);
-  await whileHeld?.();
+  const touchStart = dispatchTouches('touchStart', starts);
+  // Without `whileHeld`, the first move does not wait: on a busy machine the delay would make a long press.
+  if (whileHeld) await touchStart.then(whileHeld);
   for (let step = 1; ends !== starts && step <= DRAG_STEP_COUNT; step++) {
     // Fingers slow down towards the end, as real ones do.
     const ratio = 1 - (1 - step / DRAG_STEP_COUNT) ** 3;
@@ -121,12 +121,13 @@ export async function dragFingers(
       })),
     );
   }
+  if (ends !== starts) await page.waitForTimeout(LIFT_PAUSE_MS);
   await dispatchTouches('touchEnd', []);
   await session.detach();
 }
 
 /** Presses keys, frets or pads with one finger each, at the same time. */
-export async function pressTogether(page: Page, targets: readonly Locator[]): Promise<void> {
+async function pressTogether(page: Page, targets: readonly Locator[]): Promise<void> {
   if (targets.length === 1) return targets[0].tap();
   for (const target of targets) await target.scrollIntoViewIfNeeded();
   await dragFingers(page, await Promise.all(targets.map(getCenter)));
@@ -176,6 +177,8 @@ async function locateInSystem(page: Page, { measure, beat = 1, staff = 1 }: Scor
 /** Scrolls until `target` is in view, and returns its position on the screen. */
 export async function findScorePoint(page: Page, target: ScoreTarget): Promise<Point> {
   const location = await locateInSystem(page, target);
+  // Waits until nothing covers the score, as the double-tap guard does after a menu closes.
+  await getScoreView(page).tap({ trial: true });
   const handle = await page.waitForFunction(
     ({ firstMeasureIndex, x, y }) => {
       const scroller = document.querySelector('[data-testid="score-scroll"]') as HTMLElement & {

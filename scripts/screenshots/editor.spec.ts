@@ -79,6 +79,14 @@ test('fretboard and a note out of range', async ({ page }) => {
   await captureScreen(page, 'editor-out-of-range');
 });
 
+test('a measure that is wider than the screen', async ({ page }) => {
+  await openEditor(
+    page,
+    buildScore([{ instrument: 'flute', staves: ['C#5/64 D5 Eb5 F5 '.repeat(16)] }], { title: 'Cadenza' }),
+  );
+  await captureScreen(page, 'editor-wide-measure');
+});
+
 test('drum pads, looping', async ({ page }) => {
   await openEditor(
     page,

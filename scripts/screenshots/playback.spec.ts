@@ -1,5 +1,5 @@
-import { openEditor, selectMeasures } from '../../e2e/support/editor';
 import { tapButton, test } from '../../e2e/support/app';
+import { chooseFromScoreMenu, openEditor, selectMeasures } from '../../e2e/support/editor';
 import { buildMelody } from '../../testing/audio/scoreEdits';
 import { captureScreen } from './captureScreen';
 
@@ -10,9 +10,9 @@ const score = buildMelody('G4/4 A4 B4 G4 | B4 C5 D5/2 | D5/4 C5 B4 A4 | G4/1', '
 test('looping and practice options', async ({ page }) => {
   await openEditor(page, score);
   await selectMeasures(page, 1, 2);
-  await page.getByRole('switch', { name: 'Loop', exact: true }).check();
+  await page.getByRole('switch', { name: 'Loop', exact: true }).tap();
   await page.getByRole('switch', { name: 'Metronome' }).tap();
-  await tapButton(page, 'Practice');
+  await chooseFromScoreMenu(page, 'Practice');
   await page.getByRole('radio', { name: '75%' }).tap();
   await page.getByRole('switch', { name: /Speed up/ }).tap();
   await captureScreen(page, 'playback-practice');

@@ -1,16 +1,20 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import type { Score } from '@/src/score/types';
 
 import { formatMusic, type VoiceIndexes } from '../formatMusic';
 import { createTestApp, renderApp, type TestApp } from '../renderApp';
 
-/** Stores `score` and renders its Editor. */
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+/** Stores `score` and renders its Editor in a phone's window. */
 export async function renderEditor(score: Score, existingApp?: TestApp): Promise<TestApp> {
+  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
   const app = existingApp ?? (await createTestApp());
   await app.stores.library.getState().addScore(score);
   await renderApp(`/score/${score.id}`, app);
-  await screen.findByRole('slider', { name: 'Score' });
+  await screen.findByRole('adjustable', { name: 'Score' });
   return app;
 }
 

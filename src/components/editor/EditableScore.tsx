@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { getAdjustableProps } from '@/src/components/note-input/adjustableProps';
 import { Playhead } from '@/src/components/score-view/Playhead';
 import { ScoreErrorBoundary } from '@/src/components/score-view/ScoreErrorBoundary';
 import { createMeasureSpan } from '@/src/components/score-view/scoreRects';
@@ -21,8 +22,6 @@ import { RangeHandles } from './RangeHandles';
 import { Cursor, SelectedShapes } from './SelectionOverlay';
 import { useRevealSelection } from './useRevealSelection';
 import { useSelectionGesture } from './useSelectionGesture';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface EditableScoreProps {
   zoomPercent: number;
@@ -48,18 +47,14 @@ function ScoreCanvas({ score, selection, zoomPercent, onZoom }: EditableScorePro
 
   const description = describeSelection(score, selection, view.isConcertPitch);
   useEffect(() => AccessibilityInfo.announceForAccessibility(description), [description]);
-  const moveCursor = ({ nativeEvent }: AccessibilityActionEvent) =>
-    editor.getState().runCommand(nativeEvent.actionName === 'increment' ? selectNext : selectPrevious);
+  const moveCursor = (direction: 1 | -1) =>
+    editor.getState().runCommand(direction > 0 ? selectNext : selectPrevious);
 
   const size = { width: frame.width, height: frame.height };
   return (
     <View
-      accessible
-      role="slider"
-      aria-label="Score"
+      {...getAdjustableProps('Score', moveCursor)}
       aria-valuetext={description}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={moveCursor}
       onLayout={measureViewport}
       style={[styles.canvas, { backgroundColor: background }]}
     >

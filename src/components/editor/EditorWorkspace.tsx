@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SaveFailureBanner } from '@/src/components/library/SaveFailureBanner';
 import type { PanelName } from '@/src/components/note-input/ToolRow';
 import { PalettePanel } from '@/src/components/palette/PalettePanel';
 import { TextEntryBar } from '@/src/components/palette/TextEntryBar';
+import { PracticeDialog } from '@/src/components/playback/PracticeDialog';
 import { getFormFactor } from '@/src/components/score-view/formFactor';
 import { createCursor } from '@/src/editing/selection';
 import { useServices, useStores, useStoreValue } from '@/src/hooks/useAppContext';
@@ -16,11 +17,12 @@ import { colors, sizes, spacing } from '@/src/theme';
 
 import { CommandDialog, type CommandDialogName } from './CommandDialog';
 import { ControlRows } from './ControlRows';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { EditableScore } from './EditableScore';
-import { getBottomPanelHeight, getSidePanelWidth, TABLET_PALETTE_WIDTH } from './panelSizes';
 import { EditorNotices } from './EditorNotices';
 import { EditorPlaybackBar } from './EditorPlaybackBar';
 import { InputPanel } from './InputPanel';
+import { getBottomPanelHeight, getSidePanelWidth, TABLET_PALETTE_WIDTH } from './panelSizes';
 import { ScoreMenu } from './ScoreMenu';
 import { TopBar } from './TopBar';
 import { useAndroidBackButton } from './useAndroidBackButton';
@@ -29,6 +31,8 @@ import { ViewMenu } from './ViewMenu';
 export interface EditorWorkspaceProps {
   scoreId: string;
 }
+
+type DialogName = CommandDialogName | 'viewMenu' | 'scoreMenu' | 'practice';
 
 /** A fretboard or drum pads need more height than a keyboard. */
 function hasTallInputSurface({ score, view }: EditorState): boolean {
@@ -43,21 +47,21 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
   const { editor } = useStores();
   const { audioSession } = useServices();
   const [openPanel, setOpenPanel] = useState<PanelName | null>(null);
-  const [openMenu, setOpenMenu] = useState<'view' | 'score' | null>(null);
-  const [openDialog, setOpenDialog] = useState<CommandDialogName | null>(null);
+  // `undefined` until the first dialog opens, and `null` after one closes.
+  const [openDialog, setOpenDialog] = useState<DialogName | null>();
   const [isReading, setIsReading] = useState(false);
   const [zoomPercent, setZoomPercent] = useState(100);
   const isTyping = useStoreValue('editor', (state) => state.textEntry !== null);
   const isRangeSelected = useStoreValue('editor', (state) => state.selection?.kind === 'range');
   const isSurfaceTall = useStoreValue('editor', hasTallInputSurface);
 
-  const frame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const size = {
-    width: frame.width - insets.left - insets.right,
-    height: frame.height - insets.top - insets.bottom,
+    width: windowSize.width - insets.left - insets.right,
+    height: windowSize.height - insets.top - insets.bottom,
   };
-  const formFactor = getFormFactor(frame);
+  const formFactor = getFormFactor(windowSize);
   const isLandscapePhone = formFactor === 'landscapePhone';
   const isWide = formFactor !== 'phone';
   const hasControls = !isReading && !isTyping;
@@ -78,6 +82,28 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
   // A score on a music stand is not touched for minutes.
   useEffect(() => (isReading ? audioSession.keepScreenAwake() : undefined), [isReading, audioSession]);
 
+  const closeDialog = () => setOpenDialog(null);
+  const renderDialog = (name: DialogName) => {
+    switch (name) {
+      case 'viewMenu':
+        return <ViewMenu zoomPercent={zoomPercent} onZoom={setZoomPercent} onDismiss={closeDialog} />;
+      case 'scoreMenu':
+        return (
+          <ScoreMenu
+            scoreId={scoreId}
+            isReading={isReading}
+            onSetReading={setIsReading}
+            onOpenDialog={setOpenDialog}
+            onDismiss={closeDialog}
+          />
+        );
+      case 'practice':
+        return <PracticeDialog onClose={closeDialog} />;
+      default:
+        return <CommandDialog name={name} onClose={closeDialog} />;
+    }
+  };
+
   const playbackBar = <EditorPlaybackBar scoreId={scoreId} />;
   const padding = {
     paddingTop: insets.top,
@@ -94,8 +120,8 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
               scoreId={scoreId}
               isReading={isReading}
               onShowControls={() => setIsReading(false)}
-              onOpenViewMenu={() => setOpenMenu('view')}
-              onOpenScoreMenu={() => setOpenMenu('score')}
+              onOpenViewMenu={() => setOpenDialog('viewMenu')}
+              onOpenScoreMenu={() => setOpenDialog('scoreMenu')}
             />
             {isWide && <View style={{ width: getSidePanelWidth(size.width) }}>{playbackBar}</View>}
           </View>
@@ -136,19 +162,8 @@ export function EditorWorkspace({ scoreId }: EditorWorkspaceProps) {
           </>
         )}
       </View>
-      {openMenu === 'view' && (
-        <ViewMenu zoomPercent={zoomPercent} onZoom={setZoomPercent} onDismiss={() => setOpenMenu(null)} />
-      )}
-      {openMenu === 'score' && (
-        <ScoreMenu
-          scoreId={scoreId}
-          isReading={isReading}
-          onSetReading={setIsReading}
-          onOpenDialog={setOpenDialog}
-          onDismiss={() => setOpenMenu(null)}
-        />
-      )}
-      {openDialog && <CommandDialog name={openDialog} onClose={() => setOpenDialog(null)} />}
+      {openDialog && renderDialog(openDialog)}
+      {openDialog !== undefined && <DoubleTapGuard key={openDialog ?? 'closed'} />}
     </KeyboardAvoidingView>
   );
 }

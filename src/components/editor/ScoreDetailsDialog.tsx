@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { AppDialog } from '@/src/components/controls/AppDialog';
 import { Button } from '@/src/components/controls/Button';
-import { TextField } from '@/src/components/controls/TextField';
 import type { ScoreDetails } from '@/src/editing/commands/details';
 import { composerSchema, tempoSchema, titleSchema } from '@/src/score/fieldSchemas';
+
+import { DialogTextField } from './DialogTextField';
 
 const detailsSchema = z.object({ title: titleSchema, composer: composerSchema, tempoBpm: tempoSchema });
 
@@ -42,22 +43,8 @@ export function ScoreDetailsDialog({ details, onSubmit, onCancel }: ScoreDetails
         </>
       }
     >
-      {FIELDS.map(({ name, ...fieldProps }) => (
-        <Controller
-          key={name}
-          name={name}
-          control={control}
-          render={({ field, fieldState }) => (
-            <TextField
-              {...fieldProps}
-              value={field.value}
-              error={fieldState.error?.message}
-              returnKeyType="done"
-              onChangeText={field.onChange}
-              onSubmitEditing={submitDetails}
-            />
-          )}
-        />
+      {FIELDS.map((field) => (
+        <DialogTextField key={field.name} {...field} control={control} onSubmitEditing={submitDetails} />
       ))}
     </AppDialog>
   );

@@ -10,7 +10,7 @@ export interface ScoreMenuProps {
   scoreId: string;
   isReading: boolean;
   onSetReading: (isReading: boolean) => void;
-  onOpenDialog: (name: CommandDialogName) => void;
+  onOpenDialog: (name: CommandDialogName | 'practice') => void;
   onDismiss: () => void;
 }
 
@@ -24,6 +24,12 @@ export function ScoreMenu({ scoreId, isReading, onSetReading, onOpenDialog, onDi
       title: 'Version history',
       icon: 'history',
       onPress: () => router.navigate(`/score/${scoreId}/history`),
+    },
+    {
+      title: 'Practice',
+      detail: 'Count-in and speed training',
+      icon: 'speed',
+      onPress: () => onOpenDialog('practice'),
     },
     { title: 'Go to measure', icon: 'goTo', onPress: () => onOpenDialog('goToMeasure') },
     { title: 'Select measures', icon: 'select', onPress: () => onOpenDialog('selectMeasures') },

@@ -1,15 +1,24 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 
 import { AppDialog } from '@/src/components/controls/AppDialog';
 import { Button } from '@/src/components/controls/Button';
-import { Row } from '@/src/components/controls/Row';
-import { Stepper } from '@/src/components/controls/Stepper';
 import { SwitchRow } from '@/src/components/controls/SwitchRow';
 import type { MeasureRange } from '@/src/editing/selection';
+import { createIntegerTextSchema } from '@/src/score/fieldSchemas';
 import { getMeasureNumber } from '@/src/score/measure';
 import type { Score } from '@/src/score/types';
 import { spacing } from '@/src/theme';
+
+import { DialogTextField } from './DialogTextField';
+
+const FIELDS = [
+  { name: 'first', label: 'First measure' },
+  { name: 'last', label: 'Last measure' },
+] as const;
 
 export interface SelectMeasuresDialogProps {
   score: Score;
@@ -20,7 +29,20 @@ export interface SelectMeasuresDialogProps {
   onCancel: () => void;
 }
 
-/** Selects a range without dragging, as a screen reader must. */
+/** Returns a schema that parses two printed measure numbers, in either order, as a range of `score`. */
+function createRangeSchema(score: Score): z.ZodType<MeasureRange, { first: string; last: string }> {
+  const firstNumber = getMeasureNumber(score, 0);
+  const numberSchema = createIntegerTextSchema(
+    firstNumber,
+    getMeasureNumber(score, score.measures.length - 1),
+  );
+  return z.object({ first: numberSchema, last: numberSchema }).transform(({ first, last }) => ({
+    firstIndex: Math.min(first, last) - firstNumber,
+    lastIndex: Math.max(first, last) - firstNumber,
+  }));
+}
+
+/** Selects a range without dragging, for a long passage or a screen reader. */
 export function SelectMeasuresDialog({
   score,
   initialRange,
@@ -28,13 +50,15 @@ export function SelectMeasuresDialog({
   onSubmit,
   onCancel,
 }: SelectMeasuresDialogProps) {
-  const [{ firstIndex, lastIndex }, setRange] = useState(initialRange);
   const [areAllPartsSelected, setAreAllPartsSelected] = useState(false);
-  const stepperProps = {
-    minimum: 0,
-    maximum: score.measures.length - 1,
-    formatValue: (measureIndex: number) => String(getMeasureNumber(score, measureIndex)),
-  };
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createRangeSchema(score)),
+    defaultValues: {
+      first: String(getMeasureNumber(score, initialRange.firstIndex)),
+      last: String(getMeasureNumber(score, initialRange.lastIndex)),
+    },
+  });
+  const submitRange = () => void handleSubmit((range) => onSubmit(range, areAllPartsSelected))();
   return (
     <AppDialog
       title="Select measures"
@@ -42,35 +66,34 @@ export function SelectMeasuresDialog({
       actions={
         <>
           <Button label="Cancel" variant="secondary" onPress={onCancel} />
-          <Button label="Select" onPress={() => onSubmit({ firstIndex, lastIndex }, areAllPartsSelected)} />
+          <Button label="Select" onPress={submitRange} />
         </>
       }
     >
-      <View style={styles.rows}>
-        <Row title="First measure">
-          <Stepper
-            {...stepperProps}
-            label="first measure"
-            value={firstIndex}
-            onChange={(index) => setRange({ firstIndex: index, lastIndex: Math.max(index, lastIndex) })}
-          />
-        </Row>
-        <Row title="Last measure">
-          <Stepper
-            {...stepperProps}
-            label="last measure"
-            value={lastIndex}
-            onChange={(index) => setRange({ firstIndex: Math.min(index, firstIndex), lastIndex: index })}
-          />
-        </Row>
-        {hasOtherParts && (
-          <SwitchRow title="All parts" value={areAllPartsSelected} onChange={setAreAllPartsSelected} />
-        )}
+      <View style={styles.fields}>
+        {FIELDS.map((field) => (
+          <View key={field.name} style={styles.field}>
+            <DialogTextField
+              {...field}
+              control={control}
+              keyboardType="number-pad"
+              selectTextOnFocus
+              onSubmitEditing={submitRange}
+            />
+          </View>
+        ))}
       </View>
+      {hasOtherParts && (
+        <View style={styles.switch}>
+          <SwitchRow title="All parts" value={areAllPartsSelected} onChange={setAreAllPartsSelected} />
+        </View>
+      )}
     </AppDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { marginHorizontal: -spacing.card },
+  fields: { flexDirection: 'row', gap: spacing.gap },
+  field: { flex: 1 },
+  switch: { marginHorizontal: -spacing.card },
 });

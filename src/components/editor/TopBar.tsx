@@ -6,6 +6,7 @@ import { Button } from '@/src/components/controls/Button';
 import { Icon } from '@/src/components/controls/Icon';
 import { IconButton } from '@/src/components/controls/IconButton';
 import { Touchable } from '@/src/components/controls/Touchable';
+import { MAX_CONTROL_TEXT_SCALE } from '@/src/components/note-input/ControlGrid';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
 import { useEditValue } from '@/src/hooks/useEditValue';
@@ -13,7 +14,6 @@ import { getPart } from '@/src/score/parts';
 import type { SaveStatus } from '@/src/storage/autosave';
 import { sizes, spacing } from '@/src/theme';
 
-const MAX_TEXT_SCALE = 1.3;
 const SAVE_LABELS: Record<SaveStatus, string> = {
   saved: 'Saved',
   saving: 'Saving',
@@ -43,7 +43,12 @@ function ViewSwitcher({ onPress }: { onPress: () => void }) {
       onPress={onPress}
       style={styles.switcher}
     >
-      <AppText variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <AppText
+        variant="heading"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+      >
         {title}
       </AppText>
       <View style={styles.subtitle}>
@@ -51,7 +56,7 @@ function ViewSwitcher({ onPress }: { onPress: () => void }) {
           variant="caption"
           color="accent"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
           style={styles.viewName}
         >
           {viewName}
@@ -60,7 +65,7 @@ function ViewSwitcher({ onPress }: { onPress: () => void }) {
         <AppText
           variant="caption"
           color={saveLabel === 'Not saved' ? 'danger' : 'textSecondary'}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         >
           {saveLabel}
         </AppText>

@@ -86,6 +86,6 @@ export function TransposeDialog({ title, openingKey, onSubmit, onCancel }: Trans
 
 const styles = StyleSheet.create({
   intervals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  interval: { flexBasis: '30%', flexGrow: 1 },
+  interval: { flexBasis: '30%', flexGrow: 1, paddingHorizontal: 0 },
   unselectedInterval: { backgroundColor: colors.control },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu, type MenuAction } from '@/src/components/controls/ActionMenu';
+import { AppDialog } from '@/src/components/controls/AppDialog';
+import { Icon } from '@/src/components/controls/Icon';
 import { Row } from '@/src/components/controls/Row';
 import { Stepper } from '@/src/components/controls/Stepper';
 import { SwitchRow } from '@/src/components/controls/SwitchRow';
@@ -17,46 +18,55 @@ export interface ViewMenuProps {
   onDismiss: () => void;
 }
 
-/** Chooses what the Editor shows: the full score or one part, at which pitch and how large. */
+/** Chooses the zoom, the pitch and the part that the Editor shows. The parts come last, since they can fill the screen. */
 export function ViewMenu({ zoomPercent, onZoom, onDismiss }: ViewMenuProps) {
   const { setView } = useStores().editor.getState();
   const view = useStoreValue('editor', (state) => state.view);
   const parts = useEditValue(({ score }) => score.parts) ?? [];
-  const createAction = (title: string, partId: string | null): MenuAction => ({
-    title,
-    icon: partId === null ? 'library' : 'note',
-    isSelected: view.partId === partId,
-    onPress: () => setView({ partId }),
-  });
+  const choosePart = (partId: string | null) => {
+    onDismiss();
+    setView({ partId });
+  };
   return (
-    <ActionMenu
-      title="View"
-      actions={[createAction('Full score', null), ...parts.map((part) => createAction(part.name, part.id))]}
-      onDismiss={onDismiss}
-    >
-      <View style={styles.divider} />
-      <SwitchRow
-        title="Concert pitch"
-        detail="Shows transposing parts as they sound"
-        icon="transpose"
-        value={view.isConcertPitch}
-        onChange={(isConcertPitch) => setView({ isConcertPitch })}
-      />
-      <Row title="Zoom" icon="zoomIn">
-        <Stepper
-          label="zoom"
-          value={zoomPercent}
-          minimum={MIN_ZOOM_PERCENT}
-          maximum={MAX_ZOOM_PERCENT}
-          step={ZOOM_STEP_PERCENT}
-          formatValue={(percent) => `${percent}%`}
-          onChange={onZoom}
+    <AppDialog title="View" onDismiss={onDismiss}>
+      <View role="menu" style={styles.menu}>
+        <Row title="Zoom" icon="zoomIn">
+          <Stepper
+            label="zoom"
+            value={zoomPercent}
+            minimum={MIN_ZOOM_PERCENT}
+            maximum={MAX_ZOOM_PERCENT}
+            step={ZOOM_STEP_PERCENT}
+            formatValue={(percent) => `${percent}%`}
+            onChange={onZoom}
+          />
+        </Row>
+        <SwitchRow
+          title="Concert pitch"
+          detail="Shows transposing parts as they sound"
+          icon="transpose"
+          value={view.isConcertPitch}
+          onChange={(isConcertPitch) => setView({ isConcertPitch })}
         />
-      </Row>
-    </ActionMenu>
+        <View style={styles.divider} />
+        {[{ id: null, name: 'Full score' }, ...parts].map(({ id, name }) => (
+          <Row
+            key={id}
+            role="menuitem"
+            title={name}
+            icon={id === null ? 'library' : 'note'}
+            isSelected={id === view.partId}
+            onPress={() => choosePart(id)}
+          >
+            {id === view.partId && <Icon name="check" size={20} color="accent" />}
+          </Row>
+        ))}
+      </View>
+    </AppDialog>
   );
 }
 
 const styles = StyleSheet.create({
+  menu: { marginHorizontal: -spacing.card },
   divider: { height: 1, marginVertical: spacing.tiny, backgroundColor: colors.hairline },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/src/components/controls/AppText';
 import { Icon } from '@/src/components/controls/Icon';
@@ -10,10 +10,11 @@ import { colors, sizes } from '@/src/theme';
 import type { IconName } from '@/src/theme/icons';
 
 export const CONTROL_ROW_HEIGHT = 46;
+/** The Editor's bars and input surfaces have fixed heights, so their text grows no further. */
+export const MAX_CONTROL_TEXT_SCALE = 1.3;
 const SYMBOL_SIZE = 22;
-const MAX_CAPTION_SCALE = 1.3;
-/** Cells are equally wide, except that a caption with more letters than this widens its cell. */
-const CAPTION_LENGTH_PER_SHARE = 6;
+/** Cells are equally wide, except that a caption wider than this widens its cell. */
+const MIN_CONTENT_WIDTH = 32;
 
 export interface ControlRowProps {
   label: string;
@@ -40,13 +41,10 @@ export interface ControlCellProps extends Omit<TouchableProps, 'children' | 'sty
 }
 
 export function ControlCell({ caption, icon, glyphs, staffSpace, text, ...props }: ControlCellProps) {
-  const widthShare = Math.max(1, (caption?.length ?? 0) / CAPTION_LENGTH_PER_SHARE);
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   const stateColor = props.isDisabled ? 'textDisabled' : props.isSelected ? 'accent' : undefined;
   return (
-    <Touchable
-      {...props}
-      style={[styles.cell, { flex: widthShare }, props.isSelected && styles.selectedCell]}
-    >
+    <Touchable {...props} style={[styles.cell, props.isSelected && styles.selectedCell]}>
       <View style={styles.symbol}>
         {icon && <Icon name={icon} size={SYMBOL_SIZE} color={stateColor} />}
         {glyphs?.map((glyph, index) => (
@@ -64,7 +62,8 @@ export function ControlCell({ caption, icon, glyphs, staffSpace, text, ...props 
           color={stateColor ?? 'textSecondary'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+          style={isTextEnlarged && styles.enlargedCaption}
         >
           {caption}
         </AppText>
@@ -76,6 +75,8 @@ export function ControlCell({ caption, icon, glyphs, staffSpace, text, ...props 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   cell: {
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
@@ -84,6 +85,15 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.hairline,
     borderColor: colors.hairline,
   },
+  // Enlarged capitals would not fit eight cells on a narrow phone.
+  enlargedCaption: { textTransform: 'none' },
   selectedCell: { backgroundColor: colors.accentSurface },
-  symbol: { minHeight: SYMBOL_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  symbol: {
+    minWidth: MIN_CONTENT_WIDTH,
+    minHeight: SYMBOL_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

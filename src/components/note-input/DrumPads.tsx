@@ -7,6 +7,7 @@ import { DRUM_KIT, type Drum } from '@/src/score/drums';
 import type { Notehead } from '@/src/score/types';
 import { colors, radii } from '@/src/theme';
 
+import { MAX_CONTROL_TEXT_SCALE } from './ControlGrid';
 import { InputTarget } from './InputTarget';
 import { TouchSurface } from './TouchSurface';
 import type { TouchTracker } from './touchTracker';
@@ -51,7 +52,7 @@ function PadFace({ drum, isHighlighted }: { drum: Drum; isHighlighted: boolean }
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         style={styles.name}
       >
         {drum.name}

@@ -7,6 +7,7 @@ import { MAX_FRET } from '@/src/score/limits';
 import type { Fretboard } from '@/src/score/types';
 import { colors, radii } from '@/src/theme';
 
+import { ControlCell, MAX_CONTROL_TEXT_SCALE } from './ControlGrid';
 import { InputTarget } from './InputTarget';
 import { TouchSurface } from './TouchSurface';
 import type { TouchTracker } from './touchTracker';
@@ -14,6 +15,7 @@ import { useSurfaceScroll } from './useSurfaceScroll';
 
 const FRET_WIDTH = 48;
 const STRING_NAME_WIDTH = 28;
+const BUTTON_COLUMN_WIDTH = 44;
 const INLAY_FRETS = [3, 5, 7, 9, 12, 15, 17, 19, 21, 24];
 
 export interface FretboardSurfaceProps {
@@ -21,6 +23,7 @@ export interface FretboardSurfaceProps {
   fretboard: Fretboard;
   width: number;
   height: number;
+  onUseKeyboard: () => void;
 }
 
 function formatStringName(midiKey: number): string {
@@ -34,7 +37,7 @@ function FretNumber({ fret, isHighlighted }: { fret: number; isHighlighted: bool
       <AppText
         variant="metadata"
         color={isHighlighted ? 'onAccent' : 'textSecondary'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
       >
         {fret}
       </AppText>
@@ -48,6 +51,7 @@ export function FretboardSurface({
   fretboard: { tuning, capo },
   width,
   height,
+  onUseKeyboard,
 }: FretboardSurfaceProps) {
   const stringHeight = height / tuning.length;
   const frets = Array.from({ length: MAX_FRET - capo + 1 }, (_, fret) => fret);
@@ -59,7 +63,17 @@ export function FretboardSurface({
       width: FRET_WIDTH,
     })),
   );
-  const { scrollRef } = useSurfaceScroll(tracker, targets, width - STRING_NAME_WIDTH);
+  const viewportWidth = width - STRING_NAME_WIDTH - BUTTON_COLUMN_WIDTH;
+  const { scrollRef, scrollOffset, scrollToOffset, resetScroll } = useSurfaceScroll(
+    tracker,
+    targets,
+    viewportWidth,
+  );
+  const scrollByPage = (direction: 1 | -1) => {
+    const firstFret = Math.round(scrollOffset.get() / FRET_WIDTH);
+    const pageFretCount = Math.floor(viewportWidth / FRET_WIDTH);
+    scrollToOffset(Math.max(0, firstFret + direction * pageFretCount) * FRET_WIDTH, true);
+  };
   const findInput = (x: number, y: number) =>
     targets.find(({ left, top }) => x >= left && x < left + FRET_WIDTH && y >= top && y < top + stringHeight)
       ?.input;
@@ -71,12 +85,18 @@ export function FretboardSurface({
     >
       <View aria-hidden style={styles.stringNames}>
         {tuning.map((midiKey, stringIndex) => (
-          <AppText key={stringIndex} variant="metadata" maxFontSizeMultiplier={1.3}>
+          <AppText key={stringIndex} variant="metadata" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
             {formatStringName(midiKey + capo)}
           </AppText>
         ))}
       </View>
-      <Animated.ScrollView ref={scrollRef} horizontal bounces={false} showsHorizontalScrollIndicator={false}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        horizontal
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => resetScroll(0)}
+      >
         <TouchSurface tracker={tracker} findInput={findInput} style={[styles.frets, { height }]}>
           {frets.map((fret) => (
             <View
@@ -109,6 +129,16 @@ export function FretboardSurface({
           ))}
         </TouchSurface>
       </Animated.ScrollView>
+      <View style={styles.buttons}>
+        <ControlCell
+          label="Higher frets"
+          caption="High"
+          icon="chevronRight"
+          onPress={() => scrollByPage(1)}
+        />
+        <ControlCell label="Lower frets" caption="Low" icon="chevronLeft" onPress={() => scrollByPage(-1)} />
+        <ControlCell label="Use keyboard" caption="Keys" icon="keyboard" onPress={onUseKeyboard} />
+      </View>
     </View>
   );
 }
@@ -116,6 +146,7 @@ export function FretboardSurface({
 const styles = StyleSheet.create({
   neck: { flexDirection: 'row', backgroundColor: colors.card },
   stringNames: { width: STRING_NAME_WIDTH, alignItems: 'center', justifyContent: 'space-around' },
+  buttons: { width: BUTTON_COLUMN_WIDTH, backgroundColor: colors.screen },
   frets: { flexDirection: 'row' },
   fret: {
     width: FRET_WIDTH,

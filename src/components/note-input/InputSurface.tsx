@@ -10,9 +10,8 @@ import { getStaff } from '@/src/score/measure';
 import { getPart } from '@/src/score/parts';
 import { SEMITONES_PER_OCTAVE } from '@/src/score/pitch';
 import type { Clef, Part } from '@/src/score/types';
-import { sizes, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 
-import { ControlCell } from './ControlGrid';
 import { DrumPads } from './DrumPads';
 import { FretboardSurface } from './FretboardSurface';
 import type { KeyRange } from './keyboardLayout';
@@ -75,20 +74,13 @@ export function InputSurface({ width, height }: InputSurfaceProps) {
 
   if (part.fretboard && !isKeyboardPreferred) {
     return (
-      <View style={styles.row}>
-        <FretboardSurface
-          tracker={tracker}
-          fretboard={part.fretboard}
-          width={width - sizes.touchTarget}
-          height={height}
-        />
-        <ControlCell
-          label="Use keyboard"
-          caption="Keys"
-          icon="keyboard"
-          onPress={() => setIsKeyboardPreferred(true)}
-        />
-      </View>
+      <FretboardSurface
+        tracker={tracker}
+        fretboard={part.fretboard}
+        width={width}
+        height={height}
+        onUseKeyboard={() => setIsKeyboardPreferred(true)}
+      />
     );
   }
 
@@ -112,6 +104,5 @@ export function InputSurface({ width, height }: InputSurfaceProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
   accessory: { flexDirection: 'row', paddingRight: spacing.tiny },
 });

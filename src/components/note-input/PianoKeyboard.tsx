@@ -2,10 +2,11 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import type { NoteInput } from '@/src/editing/noteInput';
 import { AppText } from '@/src/components/controls/AppText';
+import type { NoteInput } from '@/src/editing/noteInput';
 import { colors, sizes } from '@/src/theme';
 
+import { MAX_CONTROL_TEXT_SCALE } from './ControlGrid';
 import { InputTarget } from './InputTarget';
 import {
   BLACK_KEY_HEIGHT_RATIO,
@@ -44,7 +45,7 @@ function KeyView({ tracker, pianoKey }: { tracker: TouchTracker; pianoKey: Piano
     <AppText
       variant="metadata"
       color={isHighlighted ? 'onAccent' : 'whiteKeyLabel'}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
     >
       {pitch.step === 'C' ? `C${pitch.octave}` : pitch.step}
     </AppText>
@@ -72,11 +73,11 @@ export function PianoKeyboard({
 }: PianoKeyboardProps) {
   const layout = layOutKeyboard({ lowestKey, highestKey }, width);
   const targets = layout.keys.map((key) => ({ ...key, input: createKeyInput(key) }));
-  const { scrollRef, scrollOffset, scrollToOffset } = useSurfaceScroll(tracker, targets, width);
+  const { scrollRef, scrollOffset, scrollToOffset, resetScroll } = useSurfaceScroll(tracker, targets, width);
   const headerHeight = accessory ? sizes.touchTarget : RANGE_STRIP_HEIGHT;
   const keyHeight = height - headerHeight;
 
-  const scrollToCenterKey = () => scrollToOffset(getCenteredOffset(layout, centerKey, width));
+  const scrollToCenterKey = () => resetScroll(getCenteredOffset(layout, centerKey, width));
   const recenterKeys = useEffectEvent(scrollToCenterKey);
   useEffect(() => recenterKeys(), [centerKey]);
 

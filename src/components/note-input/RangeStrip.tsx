@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 
+import { ScrollStrip } from '@/src/components/score-view/ScrollStrip';
 import { STEPS_PER_OCTAVE } from '@/src/score/pitch';
-import { colors, spacing } from '@/src/theme';
+import { colors } from '@/src/theme';
 
-import { isBlackKey, type KeyboardLayout } from './keyboardLayout';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+import { getAdjustableProps } from './adjustableProps';
+import { isBlackKey, snapOffset, type KeyboardLayout } from './keyboardLayout';
 
 export interface RangeStripProps {
   layout: KeyboardLayout;
@@ -18,32 +16,23 @@ export interface RangeStripProps {
   onScrollTo: (offset: number) => void;
 }
 
-/** The whole range in miniature, with a frame around the visible keys. A tap or drag moves the frame. */
+/** The keyboard's whole range in miniature, with a frame around the visible keys. */
 export function RangeStrip({ layout, viewportWidth, scrollOffset, onScrollTo }: RangeStripProps) {
-  const [width, setWidth] = useState(viewportWidth);
-  const scale = (width - 2 * spacing.small) / layout.width;
-  const scrollToNearestKey = (offset: number) => {
-    const snappedOffset = Math.round(offset / layout.whiteKeyWidth) * layout.whiteKeyWidth;
-    onScrollTo(Math.max(0, Math.min(layout.width - viewportWidth, snappedOffset)));
-  };
-  const centerOnTouch = ({ x }: { x: number }) =>
-    scrollToNearestKey((x - spacing.small) / scale - viewportWidth / 2);
-  const gesture = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(centerOnTouch).onUpdate(centerOnTouch);
-  const frameStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() * scale }] }));
+  const scrollToNearestKey = (offset: number) => onScrollTo(snapOffset(layout, offset, viewportWidth));
+  const scrollByOctave = (direction: 1 | -1) =>
+    scrollToNearestKey(scrollOffset.get() + direction * STEPS_PER_OCTAVE * layout.whiteKeyWidth);
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="slider"
-        aria-label="Keyboard range"
-        accessibilityHint="Moves the keyboard by an octave"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-          scrollToNearestKey(scrollOffset.get() + direction * STEPS_PER_OCTAVE * layout.whiteKeyWidth);
-        }}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={styles.strip}
+    <View
+      {...getAdjustableProps('Keyboard range', scrollByOctave)}
+      accessibilityHint="Moves the keyboard by an octave"
+      style={styles.strip}
+    >
+      <ScrollStrip
+        contentWidth={layout.width}
+        viewportWidth={viewportWidth}
+        scrollOffset={scrollOffset}
+        onScrollTo={scrollToNearestKey}
+        thumbStyle={styles.frame}
       >
         <View style={styles.keys}>
           {layout.keys
@@ -52,20 +41,17 @@ export function RangeStrip({ layout, viewportWidth, scrollOffset, onScrollTo }: 
               <View key={midiKey} style={[styles.key, pitch.step === 'C' && styles.octaveKey]} />
             ))}
         </View>
-        <Animated.View style={[styles.frame, { width: viewportWidth * scale }, frameStyle]} />
-      </View>
-    </GestureDetector>
+      </ScrollStrip>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.small },
+  strip: { flex: 1 },
   keys: { height: 12, flexDirection: 'row', gap: 1 },
   key: { flex: 1, backgroundColor: colors.fret },
   octaveKey: { backgroundColor: colors.string },
   frame: {
-    position: 'absolute',
-    left: spacing.small,
     height: 20,
     borderRadius: 5,
     borderWidth: 2,

@@ -1,3 +1,4 @@
+import { clamp } from '@/src/engraving/numbers';
 import { C_MAJOR, spellInKey } from '@/src/score/key';
 import { createNaturalPitch, getDiatonicIndex, getMidiKey } from '@/src/score/pitch';
 import type { Pitch } from '@/src/score/types';
@@ -22,7 +23,6 @@ export interface PianoKey {
 export interface KeyboardLayout {
   /** Ascending by pitch. */
   readonly keys: readonly PianoKey[];
-  readonly whiteKeyCount: number;
   readonly whiteKeyWidth: number;
   readonly width: number;
 }
@@ -53,7 +53,7 @@ export function layOutKeyboard(range: KeyRange, viewportWidth: number): Keyboard
     const left = (index + 1) * whiteKeyWidth - blackKeyWidth / 2;
     keys.push({ midiKey: midiKey + 1, pitch: { ...pitch, alter: 1 }, left, width: blackKeyWidth });
   }
-  return { keys, whiteKeyCount, whiteKeyWidth, width: whiteKeyCount * whiteKeyWidth };
+  return { keys, whiteKeyWidth, width: whiteKeyCount * whiteKeyWidth };
 }
 
 /** Returns the key at `x`, and at `heightRatio` of the way down the keyboard. */
@@ -63,10 +63,15 @@ export function findKeyAt(layout: KeyboardLayout, x: number, heightRatio: number
   return blackKey ?? keys.find((key) => !isBlackKey(key));
 }
 
+/** Returns the scroll offset nearest to `offset` that stays within the keyboard and cuts no white key. */
+export function snapOffset(layout: KeyboardLayout, offset: number, viewportWidth: number): number {
+  const snappedOffset = Math.round(offset / layout.whiteKeyWidth) * layout.whiteKeyWidth;
+  return clamp(snappedOffset, 0, layout.width - viewportWidth);
+}
+
 /** Returns the scroll offset that centres `midiKey`, or the nearest key, without cutting a white key. */
 export function getCenteredOffset(layout: KeyboardLayout, midiKey: number, viewportWidth: number): number {
   const key =
     layout.keys.find((candidate) => candidate.midiKey >= midiKey) ?? layout.keys[layout.keys.length - 1];
-  const whiteKeyIndex = Math.round((key.left + key.width / 2 - viewportWidth / 2) / layout.whiteKeyWidth);
-  return Math.max(0, Math.min(layout.width - viewportWidth, whiteKeyIndex * layout.whiteKeyWidth));
+  return snapOffset(layout, key.left + key.width / 2 - viewportWidth / 2, viewportWidth);
 }

@@ -17,7 +17,7 @@ export function getSelectedInputs({ score, selection }: EditState, keyShift: num
   if (selection.kind === 'range') return [];
   const { fretboard } = getPart(score, selection.address.partId);
   const chordNotes = findSelectedNote(score, selection)?.event.notes ?? [];
-  // A chord stays lit while the Chord switch builds it, although only its newest note is selected.
+  // A chord stays highlighted while the Chord switch builds it, although only its newest note is selected.
   const notes = selection.kind === 'entry' ? chordNotes : getSelectedNotes(score, selection);
   const fretPositions = fretboard ? assignFretPositions(fretboard, chordNotes) : [];
   return notes.flatMap((note): NoteInput[] => {

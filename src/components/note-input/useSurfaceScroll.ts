@@ -6,7 +6,7 @@ import type { NoteInput } from '@/src/editing/noteInput';
 
 import { getInputId, type TouchTracker } from './touchTracker';
 
-export interface SurfaceTarget {
+interface SurfaceTarget {
   readonly input: NoteInput;
   readonly left: number;
   readonly width: number;
@@ -24,22 +24,30 @@ export function useSurfaceScroll(
   const scrollToOffset = (x: number, isAnimated = false) =>
     scrollRef.current?.scrollTo({ x, animated: isAnimated && !isMotionReduced });
 
-  const revealInputs = useEffectEvent((inputIds: readonly string[]) => {
-    const selectedTargets = targets.filter(({ input }) => inputIds.includes(getInputId(input)));
-    const offset = scrollOffset.get();
+  /** Returns the offset that centres the selected inputs, unless one of them is in view at `offset`. */
+  const findRevealOffset = (offset: number): number | undefined => {
+    const { selectedIds } = tracker.getState();
+    const selectedTargets = targets.filter(({ input }) => selectedIds.includes(getInputId(input)));
     const isAnyVisible = selectedTargets.some(
-      ({ left, width }) => left + width > offset && left < offset + viewportWidth,
+      ({ left, width }) => left + width / 2 > offset && left + width / 2 < offset + viewportWidth,
     );
-    if (selectedTargets.length === 0 || isAnyVisible) return;
+    if (selectedTargets.length === 0 || isAnyVisible) return undefined;
     const [{ left, width }] = selectedTargets;
-    scrollToOffset(Math.max(0, left + width / 2 - viewportWidth / 2), true);
+    return Math.max(0, left + width / 2 - viewportWidth / 2);
+  };
+  const revealSelectedInputs = useEffectEvent(() => {
+    const offset = findRevealOffset(scrollOffset.get());
+    if (offset !== undefined) scrollToOffset(offset, true);
   });
+  /** Scrolls to `defaultOffset`, or to the selected inputs if that would hide them. */
+  const resetScroll = (defaultOffset: number) =>
+    scrollToOffset(findRevealOffset(defaultOffset) ?? defaultOffset);
   useEffect(
     () =>
       tracker.subscribe((state, previous) => {
-        if (state.selectedIds !== previous.selectedIds) revealInputs(state.selectedIds);
+        if (state.selectedIds !== previous.selectedIds) revealSelectedInputs();
       }),
     [tracker],
   );
-  return { scrollRef, scrollOffset, scrollToOffset };
+  return { scrollRef, scrollOffset, scrollToOffset, resetScroll };
 }

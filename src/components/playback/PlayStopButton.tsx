@@ -11,20 +11,11 @@ export interface PlayStopButtonProps {
   isLoading?: boolean;
   /** What plays, when a screen has several of these buttons: "Play Flute". */
   subject?: string;
-  /** Draws only the icon, for a button in a list row. */
-  isPlain?: boolean;
   onPlay: () => void;
   onStop: () => void;
 }
 
-export function PlayStopButton({
-  isPlaying,
-  isLoading,
-  subject,
-  isPlain,
-  onPlay,
-  onStop,
-}: PlayStopButtonProps) {
+export function PlayStopButton({ isPlaying, isLoading, subject, onPlay, onStop }: PlayStopButtonProps) {
   if (isLoading) {
     return (
       <Touchable label="Loading sounds" hint="Cancels playback" onPress={onStop} style={styles.spinner}>
@@ -37,7 +28,7 @@ export function PlayStopButton({
     <TransportButton
       glyph={isPlaying ? 'stop' : 'play'}
       label={subject ? `${action} ${subject}` : action}
-      isFilled={!isPlain}
+      isFilled
       onPress={isPlaying ? onStop : onPlay}
     />
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/src/components/controls/Banner';
@@ -10,7 +9,6 @@ import { MAX_SPEED_PERCENT, MIN_SPEED_PERCENT } from '@/src/stores/playbackStore
 import { colors, spacing } from '@/src/theme';
 
 import { PlayStopButton } from './PlayStopButton';
-import { PracticeDialog } from './PracticeDialog';
 import { TransportButton } from './TransportButton';
 
 export interface PlaybackBarProps {
@@ -23,7 +21,6 @@ export interface PlaybackBarProps {
 
 export function PlaybackBar({ onPlay, getLoopRange, onOpenMixer }: PlaybackBarProps) {
   const playback = useStoreValue('playback', (state) => state);
-  const [isPracticeOpen, setIsPracticeOpen] = useState(false);
   const { isMetronomeOn, loopRange, setPracticeSettings, stop } = playback;
   const status = playback.previewedScore ? 'stopped' : playback.status;
   return (
@@ -51,14 +48,6 @@ export function PlaybackBar({ onPlay, getLoopRange, onOpenMixer }: PlaybackBarPr
             onChange={(speedPercent) => setPracticeSettings({ speedPercent })}
           />
         </View>
-        <IconButton
-          icon="speed"
-          label="Practice"
-          hint="Opens count-in and speed options"
-          color="textSecondary"
-          isSelected={playback.isCountInOn || playback.isSpeedRampOn}
-          onPress={() => setIsPracticeOpen(true)}
-        />
         <TransportButton
           glyph="metronome"
           role="switch"
@@ -84,7 +73,6 @@ export function PlaybackBar({ onPlay, getLoopRange, onOpenMixer }: PlaybackBarPr
           onPress={onOpenMixer}
         />
       </View>
-      {isPracticeOpen && <PracticeDialog onClose={() => setIsPracticeOpen(false)} />}
     </View>
   );
 }

@@ -69,7 +69,7 @@ function InlineScore(props: ReadOnlyScoreProps) {
   );
   return (
     <View onLayout={measureViewport} style={{ backgroundColor: background }}>
-      <ScrollView horizontal scrollEnabled={frame.width > viewport.width}>
+      <ScrollView horizontal alwaysBounceHorizontal={false}>
         <ScorePicture {...props} frame={frame} />
       </ScrollView>
     </View>

@@ -5,13 +5,15 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useScoreColors } from '@/src/hooks/useScoreColors';
-import { scoreColors } from '@/src/theme';
+import { colors, radii, scoreColors } from '@/src/theme';
 
+import { ScrollStrip } from './ScrollStrip';
 import { BOTTOM_CLEARANCE, type ScoreScroll } from './useScoreScroll';
 
 export const MIN_ZOOM_PERCENT = 50;
 export const MAX_ZOOM_PERCENT = 220;
 const SCROLL_EVENT_INTERVAL_MS = 32;
+const SCROLL_BAR_HEIGHT = 24;
 
 export interface ScoreScrollViewProps {
   scroll: ScoreScroll;
@@ -29,11 +31,14 @@ export function ScoreScrollView({ scroll, zoomPercent, onZoom, children }: Score
     verticalRef,
     horizontalRef,
     handleVerticalScroll,
+    scrollX,
+    scrollToX,
     handleHorizontalScroll,
     handleUserScroll,
     repeatPendingScroll,
   } = scroll;
-  const indicatorStyle = useScoreColors() === scoreColors.night ? 'white' : 'black';
+  const themeColors = useScoreColors();
+  const indicatorStyle = themeColors === scoreColors.night ? 'white' : 'black';
   const pinchScale = useSharedValue(1);
   const applyZoom = (scale: number) => {
     onZoom(Math.round(zoomPercent * scale));
@@ -73,7 +78,7 @@ export function ScoreScrollView({ scroll, zoomPercent, onZoom, children }: Score
               <ScrollView
                 ref={horizontalRef}
                 horizontal
-                scrollEnabled={frame.width > viewport.width}
+                alwaysBounceHorizontal={false}
                 overScrollMode="never"
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="always"
@@ -86,6 +91,20 @@ export function ScoreScrollView({ scroll, zoomPercent, onZoom, children }: Score
             </ScrollView>
           </GestureDetector>
         </Animated.View>
+        {/* The scroll view's own indicator would be at the end of the score, out of view. */}
+        {frame.width > viewport.width && (
+          <View testID="score-scroll-bar" style={styles.scrollBar}>
+            <ScrollStrip
+              contentWidth={frame.width}
+              viewportWidth={viewport.width}
+              scrollOffset={scrollX}
+              onScrollTo={scrollToX}
+              thumbStyle={styles.thumb}
+            >
+              <View style={[styles.track, { backgroundColor: themeColors.selectionSurface }]} />
+            </ScrollStrip>
+          </View>
+        )}
       </View>
     </GestureDetector>
   );
@@ -95,4 +114,7 @@ const styles = StyleSheet.create({
   clip: { flex: 1, overflow: 'hidden' },
   picture: { flex: 1, transformOrigin: 'left top' },
   content: { paddingBottom: BOTTOM_CLEARANCE },
+  scrollBar: { position: 'absolute', left: 0, right: 0, bottom: 0, height: SCROLL_BAR_HEIGHT },
+  track: { height: 6, borderRadius: radii.pill },
+  thumb: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
 });

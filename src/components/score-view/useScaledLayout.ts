@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { createScreenEngraver } from '@/src/engraving/screenLayout';
 import type { Score, ScoreViewOptions } from '@/src/score/types';
@@ -11,9 +10,9 @@ import { SIDE_MARGIN, type Size } from './scoreFrame';
 /** Lays `score` out for the view that is given `measureViewport` as its `onLayout`. */
 export function useScaledLayout(score: Score, view: ScoreViewOptions, zoomPercent: number) {
   // The score usually has the width of the window, so the first render can already engrave it.
-  const windowFrame = useSafeAreaFrame();
-  const [viewport, setViewport] = useState<Size>(windowFrame);
-  const staffSpace = (getDefaultStaffSpace(getFormFactor(windowFrame), score, view) * zoomPercent) / 100;
+  const windowSize = useWindowDimensions();
+  const [viewport, setViewport] = useState<Size>(windowSize);
+  const staffSpace = (getDefaultStaffSpace(getFormFactor(windowSize), score, view) * zoomPercent) / 100;
   const widthSpaces = (viewport.width - 2 * SIDE_MARGIN) / staffSpace;
   const engraver = useMemo(() => createScreenEngraver(view, widthSpaces), [view, widthSpaces]);
   const scaled = useMemo(

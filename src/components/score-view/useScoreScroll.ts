@@ -1,6 +1,6 @@
 import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/src/engraving/numbers';
 import type { Point } from '@/src/engraving/types';
@@ -36,6 +36,7 @@ export function useScoreScroll(scaled: ScaledLayout, viewport: Size) {
   const verticalRef = useRef<ScrollView>(null);
   const horizontalRef = useRef<ScrollView>(null);
   const offsetRef = useRef<Point>({ x: 0, y: 0 });
+  const scrollX = useSharedValue(0);
   /** Where a scroll that was asked for has yet to arrive. */
   const targetYRef = useRef<number | null>(null);
   /** Where to scroll once the systems of a jump are mounted. */
@@ -106,6 +107,7 @@ export function useScoreScroll(scaled: ScaledLayout, viewport: Size) {
     viewport,
     verticalRef,
     horizontalRef,
+    scrollX,
     getOffset: () => offsetRef.current,
     /** Returns whether the user or playback has moved the view since the last `revealPosition`. */
     hasScrolledAway: () => hasScrolledAwayRef.current,
@@ -137,6 +139,12 @@ export function useScoreScroll(scaled: ScaledLayout, viewport: Size) {
 
     handleHorizontalScroll({ nativeEvent: { contentOffset } }: ScrollEvent) {
       offsetRef.current = { ...offsetRef.current, x: contentOffset.x };
+      scrollX.set(contentOffset.x);
+    },
+
+    scrollToX(x: number) {
+      handleUserScroll();
+      horizontalRef.current?.scrollTo({ x: clamp(x, 0, frame.width - viewport.width), animated: false });
     },
 
     handleUserScroll,

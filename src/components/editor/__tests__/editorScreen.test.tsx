@@ -11,6 +11,8 @@ import { activateInputs, getOpenScore, readMusic, renderEditor } from '@/testing
 import { pressControl, typeText } from '@/testing/plan/screenActions';
 import { renderApp } from '@/testing/renderApp';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../DoubleTapGuard';
+
 const HINT = /Choose a note length/;
 
 const buildFluteScore = (music = '|') => buildScore([{ instrument: 'flute', staves: [music] }]);
@@ -19,7 +21,7 @@ const buildDuet = () =>
     { instrument: 'clarinetBb', staves: ['C5/1 | D5/1'] },
     { instrument: 'cello', staves: ['C3/1 | G2/1'] },
   ]);
-const getScoreView = () => screen.getByRole('slider', { name: 'Score' });
+const getScoreView = () => screen.getByRole('adjustable', { name: 'Score' });
 
 async function chooseFromMenu(name: string): Promise<void> {
   await pressControl('button', 'Score menu');
@@ -28,7 +30,7 @@ async function chooseFromMenu(name: string): Promise<void> {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('leads from a score that does not exist to the Library', async () => {
+it('navigates from a missing score to the Library', async () => {
   await renderApp('/score/missing');
   expect(await screen.findByRole('heading', { name: 'Score not found' })).toBeOnTheScreen();
 
@@ -62,8 +64,18 @@ it('shows the message of a refused edit', async () => {
   expect(screen.getByText('Select a note first')).toBeOnTheScreen();
 });
 
+it('blocks touches after a menu closes, until a double tap is over', async () => {
+  await renderEditor(buildFluteScore());
+  await chooseFromMenu('Select all');
+  expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+
+  await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
+
+  expect(screen.queryByTestId('double-tap-guard')).toBeNull();
+});
+
 describe('the entry hint', () => {
-  it('is dismissed for good', async () => {
+  it('stores its dismissal in the settings', async () => {
     const { stores } = await renderEditor(buildFluteScore());
 
     await pressControl('button', 'Dismiss hint');
@@ -97,7 +109,7 @@ describe('the menus', () => {
     await pressControl('button', 'Change view');
     await pressControl('switch', 'Concert pitch');
 
-    expect(screen.getByRole('slider', { name: 'Score', hidden: true })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: 'Score', hidden: true })).toHaveAccessibilityValue({
       text: /C 5/,
     });
   });
@@ -136,13 +148,36 @@ describe('the menus', () => {
   it('select measures to loop without a drag', async () => {
     const { stores } = await renderEditor(buildFluteScore('C5/1 | D5/1 | E5/1 | F5/1'));
     await chooseFromMenu('Select measures');
-    await pressControl('button', 'Increase first measure');
-    await pressControl('button', 'Increase last measure');
+    await typeText('First measure', '2');
+    await typeText('Last measure', '3');
     await pressControl('button', 'Select');
 
     await pressControl('switch', 'Loop');
 
     expect(stores.playback.getState().loopRange).toEqual({ startIndex: 1, endIndex: 2 });
+  });
+
+  it('select measures whose numbers are typed in descending order', async () => {
+    const app = await renderEditor(buildFluteScore('C5/1 | D5/1 | E5/1 | F5/1'));
+    await chooseFromMenu('Select measures');
+    await typeText('First measure', '4');
+    await typeText('Last measure', '2');
+
+    await pressControl('button', 'Select');
+
+    expect(app.stores.editor.getState().selection).toMatchObject({
+      address: { measureIndex: 1 },
+      end: { measureIndex: 3 },
+    });
+  });
+
+  it('turn on the count-in', async () => {
+    const { stores } = await renderEditor(buildFluteScore());
+    await chooseFromMenu('Practice');
+
+    await pressControl('switch', /Count-in/);
+
+    expect(stores.playback.getState().isCountInOn).toBe(true);
   });
 
   it('hide the controls for reading', async () => {
@@ -165,7 +200,7 @@ it('moves the cursor to a remaining part when its part is removed', async () => 
   expect(getScoreView()).toHaveAccessibilityValue({ text: /^Cello, measure 1/ });
 });
 
-it('keeps working when the measure under the cursor, loop and playhead is deleted', async () => {
+it('enters a note after the measure under the cursor, loop and playhead is deleted', async () => {
   const app = await renderEditor(buildFluteScore('C5/1 | D5/1'));
   await pressControl('button', 'Next note');
   act(() =>

@@ -14,7 +14,7 @@ it('enters and corrects a melody with accessibility queries alone', async () => 
   await activateInputs('D 5', 'F 5');
   await pressControl('radio', 'Half note');
   await activateInputs('A 5');
-  await performAction('slider', 'Score', 'decrement');
+  await performAction('adjustable', 'Score', 'decrement');
   await pressControl('button', 'Previous note');
   await pressControl('button', 'Pitch');
   await pressControl('button', 'Sharp');
@@ -64,7 +64,7 @@ it('sounds and stores a written key at concert pitch', async () => {
   expect(readMusic(app)).toBe('C4/4');
 });
 
-it('lights the fret of a note that the keyboard entered', async () => {
+it('highlights the fret of a note that the keyboard entered', async () => {
   await renderPart({ instrument: 'guitar', hasLinkedTab: true, staves: ['|'] });
 
   await pressControl('button', 'Use keyboard');
