@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGestureHandlerEventPayload } from 'react-native-gesture-handler';
 
@@ -12,6 +11,7 @@ import type { EventAddress } from '@/src/score/types';
 import { radii, sizes } from '@/src/theme';
 
 import { findAddressAt, getLastRangeAddress } from './touchSelection';
+import { useDragState } from './useDragState';
 
 const KNOB_DIAMETER = 14;
 const BAR_WIDTH = 2.5;
@@ -39,11 +39,12 @@ function RangeHandle({ scroll, range, edge, rect, onSelect }: RangeHandleProps) 
   const { frame, getOffset } = scroll;
   const { score } = frame.layout;
   const color = useScoreColors().selection;
-  const [drag, setDrag] = useState<Drag>();
+  const dragState = useDragState<Drag>();
   const isStart = edge === 'start';
   const corner = isStart ? rect : { x: rect.x + rect.width, y: rect.y + rect.height };
   const inwardSpace = isStart ? frame.staffSpace : -frame.staffSpace;
   const selectToFinger = ({ absoluteX, absoluteY }: PanGestureHandlerEventPayload) => {
+    const drag = dragState.getValue();
     if (!drag) return;
     const x = absoluteX + drag.displacement.x + getOffset().x;
     const y = absoluteY + drag.displacement.y + getOffset().y;
@@ -52,17 +53,18 @@ function RangeHandle({ scroll, range, edge, rect, onSelect }: RangeHandleProps) 
   const gesture = Gesture.Pan()
     .withTestId(`range-${edge}`)
     .runOnJS(true)
-    .minDistance(2)
+    // Activates on touch: with a threshold, a drag that starts fast is lost.
+    .minDistance(0)
     .onBegin(({ absoluteX, absoluteY }) => {
       const x = corner.x + PROBE_INSET_SPACES.x * inwardSpace - getOffset().x - absoluteX;
       const y = corner.y + PROBE_INSET_SPACES.y * inwardSpace - getOffset().y - absoluteY;
-      setDrag({
+      dragState.setValue({
         anchor: isStart ? getLastRangeAddress(score, range) : range.address,
         displacement: { x, y },
       });
     })
     .onUpdate(selectToFinger)
-    .onFinalize(() => setDrag(undefined));
+    .onFinalize(() => dragState.setValue(undefined));
   const targetPosition = { left: corner.x - sizes.touchTarget / 2, top: corner.y - sizes.touchTarget / 2 };
   return (
     <>

@@ -1,5 +1,4 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import type { ScoreFrame } from '@/src/components/score-view/scoreFrame';
@@ -10,6 +9,7 @@ import { useAudition } from '@/src/hooks/useAudition';
 import type { EventAddress } from '@/src/score/types';
 
 import { createMeasureRangeBetween, findAddressAt, getTapSelection } from './touchSelection';
+import { useDragState } from './useDragState';
 
 const LONG_PRESS_MS = 400;
 const MAX_TAP_DISTANCE = 12;
@@ -18,7 +18,7 @@ const MAX_TAP_DISTANCE = 12;
 export function useSelectionGesture(frame: ScoreFrame, onSelectRange: (range: RangeSelection) => void) {
   const { editor } = useStores();
   const auditionSelection = useAudition();
-  const [dragAnchor, setDragAnchor] = useState<EventAddress>();
+  const dragAnchor = useDragState<EventAddress>();
   const { score } = frame.layout;
 
   const selectPoint = (point: Point) => {
@@ -40,13 +40,13 @@ export function useSelectionGesture(frame: ScoreFrame, onSelectRange: (range: Ra
     .onStart((point) => {
       const address = findAddressAt(frame, point);
       void impactAsync(ImpactFeedbackStyle.Medium);
-      setDragAnchor(address);
+      dragAnchor.setValue(address);
       onSelectRange(createMeasureRangeBetween(score, address, address));
     })
     .onUpdate((point) => {
-      if (dragAnchor)
-        onSelectRange(createMeasureRangeBetween(score, dragAnchor, findAddressAt(frame, point)));
+      const anchor = dragAnchor.getValue();
+      if (anchor) onSelectRange(createMeasureRangeBetween(score, anchor, findAddressAt(frame, point)));
     })
-    .onFinalize(() => setDragAnchor(undefined));
+    .onFinalize(() => dragAnchor.setValue(undefined));
   return Gesture.Race(drag, tap);
 }

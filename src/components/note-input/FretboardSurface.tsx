@@ -68,6 +68,7 @@ export function FretboardSurface({
     tracker,
     targets,
     viewportWidth,
+    FRET_WIDTH,
   );
   const scrollByPage = (direction: 1 | -1) => {
     const firstFret = Math.round(scrollOffset.get() / FRET_WIDTH);

@@ -73,7 +73,12 @@ export function PianoKeyboard({
 }: PianoKeyboardProps) {
   const layout = layOutKeyboard({ lowestKey, highestKey }, width);
   const targets = layout.keys.map((key) => ({ ...key, input: createKeyInput(key) }));
-  const { scrollRef, scrollOffset, scrollToOffset, resetScroll } = useSurfaceScroll(tracker, targets, width);
+  const { scrollRef, scrollOffset, scrollToOffset, resetScroll } = useSurfaceScroll(
+    tracker,
+    targets,
+    width,
+    layout.whiteKeyWidth,
+  );
   const headerHeight = accessory ? sizes.touchTarget : RANGE_STRIP_HEIGHT;
   const keyHeight = height - headerHeight;
 

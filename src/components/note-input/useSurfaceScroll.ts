@@ -12,11 +12,12 @@ interface SurfaceTarget {
   readonly width: number;
 }
 
-/** Controls the horizontal scroll view of a surface, and scrolls it when no selected input is in view. */
+/** Controls the horizontal scroll view of a surface, and scrolls it by whole columns when no selected input is in view. */
 export function useSurfaceScroll(
   tracker: TouchTracker,
   targets: readonly SurfaceTarget[],
   viewportWidth: number,
+  columnWidth: number,
 ) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
@@ -33,7 +34,7 @@ export function useSurfaceScroll(
     );
     if (selectedTargets.length === 0 || isAnyVisible) return undefined;
     const [{ left, width }] = selectedTargets;
-    return Math.max(0, left + width / 2 - viewportWidth / 2);
+    return Math.max(0, Math.round((left + width / 2 - viewportWidth / 2) / columnWidth)) * columnWidth;
   };
   const revealSelectedInputs = useEffectEvent(() => {
     const offset = findRevealOffset(scrollOffset.get());
