@@ -68,6 +68,7 @@ const SINGLE_MARK_NAMES: Record<SingleMarkKind, string> = {
   fingering: 'Fingering',
   courtesyAccidental: 'Courtesy accidental',
   notehead: 'Notehead shape',
+  openTie: 'Open tie',
   crossStaff: 'Cross-staff',
   tuplet: 'Tuplet',
   clefChange: 'Clef change',

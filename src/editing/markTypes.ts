@@ -31,6 +31,7 @@ export type SingleMarkKind =
   | 'fingering'
   | 'courtesyAccidental'
   | 'notehead'
+  | 'openTie'
   | 'crossStaff'
   | 'tuplet'
   | 'clefChange'

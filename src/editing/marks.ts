@@ -39,6 +39,7 @@ function listEventMarks(event: ScoreEvent): Mark[] {
       fingering: notes.some((note) => note.fingering !== undefined),
       courtesyAccidental: notes.some((note) => note.courtesyAccidental),
       notehead: notes.some((note) => note.notehead && note.drumKey === undefined),
+      openTie: notes.some((note) => note.hasOpenTie),
       crossStaff: notes.some((note) => note.displayStaffIndex !== undefined),
     }),
   ];

@@ -82,7 +82,7 @@ function createHeldEvent(event: ScoreEvent): ScoreEvent {
 /** Returns `event` tied onward, without the marks of its release. */
 function createTiedEvent(event: ScoreEvent): ScoreEvent {
   const { trailingGraceNotes, hasFermata, ...tied } = event;
-  return { ...tied, notes: event.notes.map((note) => ({ ...note, tieNext: true })) };
+  return { ...tied, notes: event.notes.map(({ hasOpenTie, ...note }) => ({ ...note, tieNext: true })) };
 }
 
 /** Returns `event` as tied pieces of `durations` from `start`. */

@@ -77,6 +77,7 @@ it.each<[string, (event: ScoreEvent) => Partial<ScoreEvent>]>([
   ['a trailing grace note', ({ duration, notes }) => ({ trailingGraceNotes: [{ duration, notes }] })],
   ['a courtesy accidental', ({ notes }) => ({ notes: [{ ...notes[0], courtesyAccidental: 'plain' }] })],
   ['a diamond notehead', ({ notes }) => ({ notes: [{ ...notes[0], notehead: 'diamond' }] })],
+  ['an open tie', ({ notes }) => ({ notes: [{ ...notes[0], hasOpenTie: true }] })],
   ['a cross-staff note', ({ notes }) => ({ notes: [{ ...notes[0], displayStaffIndex: 1 }] })],
 ])('lists and removes the imported mark of %s', (_name, createFields) => {
   const editor = editMusic('C4/1', {}, 'piano');

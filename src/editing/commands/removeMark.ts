@@ -28,6 +28,7 @@ const NOTE_FIELDS = {
   fingering: 'fingering',
   courtesyAccidental: 'courtesyAccidental',
   notehead: 'notehead',
+  openTie: 'hasOpenTie',
   crossStaff: 'displayStaffIndex',
 } as const satisfies Record<string, keyof Note>;
 
