@@ -10,7 +10,6 @@ export const MIN_OCTAVE = -6;
 export const MAX_OCTAVE = 14;
 export const MAX_INTERVAL_SEMITONES = 48;
 export const MAX_MIDI_KEY = 127;
-export const MAX_PASS_COUNT = 100;
 export const MAX_STRING_COUNT = 14;
 export const MAX_STROKE_COUNT = 8;
 export const MAX_VERSE_NUMBER = 100;

@@ -1,4 +1,5 @@
 import { areTimeSignaturesEqual } from '@/src/score/meter';
+import { MAX_PASS_COUNT } from '@/src/score/limits';
 import type { Measure, NavigationMark } from '@/src/score/types';
 
 /** Both ends included. */
@@ -20,8 +21,6 @@ interface Jump {
   readonly mark: NavigationMark;
   readonly measureIndex: number;
 }
-
-const MAX_PASS_COUNT = 100;
 
 function hasMark(measure: Measure, mark: NavigationMark): boolean {
   return measure.navigationMarks?.includes(mark) ?? false;

@@ -12,3 +12,5 @@ export const MAX_KEY_FIFTHS = 7;
 export const MAX_FRET = 24;
 export const MAX_TIME_NUMERATOR = 32;
 export const TIME_DENOMINATORS: readonly number[] = [1, 2, 4, 8, 16, 32];
+/** The most passes through a repeated section that a file can hold and playback takes. */
+export const MAX_PASS_COUNT = 100;

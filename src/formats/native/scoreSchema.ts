@@ -15,13 +15,12 @@ import {
   SYLLABICS,
 } from '@/src/score/enums';
 import { getGreatestCommonDivisor } from '@/src/score/fraction';
-import { MAX_ALTER, MAX_DOT_COUNT, MAX_KEY_FIFTHS } from '@/src/score/limits';
+import { MAX_ALTER, MAX_DOT_COUNT, MAX_KEY_FIFTHS, MAX_PASS_COUNT } from '@/src/score/limits';
 import type * as Model from '@/src/score/types';
 import {
   MAX_INTERVAL_SEMITONES,
   MAX_MIDI_KEY,
   MAX_OCTAVE,
-  MAX_PASS_COUNT,
   MAX_STRING_COUNT,
   MAX_STROKE_COUNT,
   MAX_VERSE_NUMBER,

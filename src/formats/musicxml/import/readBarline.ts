@@ -1,5 +1,5 @@
 import type { BarlineStyle } from '@/src/score/types';
-import { MAX_PASS_COUNT } from '../../limits';
+import { MAX_PASS_COUNT } from '@/src/score/limits';
 import { BARLINE_NAMES, DEFAULT_REPEAT_COUNT, invertNames } from '../vocabulary';
 import type { BarlineItem } from './items';
 import type { Loss } from './losses';
