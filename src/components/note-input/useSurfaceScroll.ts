@@ -38,7 +38,8 @@ export function useSurfaceScroll(
   };
   const revealSelectedInputs = useEffectEvent(() => {
     const offset = findRevealOffset(scrollOffset.get());
-    if (offset !== undefined) scrollToOffset(offset, true);
+    // An animation would still be running when a change of part resets the scroll position.
+    if (offset !== undefined) scrollToOffset(offset);
   });
   /** Scrolls to `defaultOffset`, or to the selected inputs if that would hide them. */
   const resetScroll = (defaultOffset: number) =>
