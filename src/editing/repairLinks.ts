@@ -5,6 +5,7 @@ import type { MeasureStaff, Note, ScoreEvent, Voice } from '@/src/score/types';
 import { mapStaffEvents, type ScoreDraft } from './draft';
 import { mapItems, setField } from './fields';
 import { listGraceNotes } from './notes';
+import { areAddressesEqual } from './selection';
 import {
   getOppositeEnd,
   listSpannerEnds,
@@ -66,6 +67,17 @@ function isDetachedSlurEnd(draft: ScoreDraft, { address, marker }: SpannerEnd): 
   return !listGraceNotes(event)[marker.graceIndex]?.notes.length;
 }
 
+/** Deleting measures can move one end of a slur onto the note of its other end. */
+function isCollapsedSlurEnd(end: SpannerEnd, ends: readonly SpannerEnd[]): boolean {
+  const isOppositeEnd = (other: SpannerEnd) => other !== end && other.marker.id === end.marker.id;
+  const opposite = end.marker.kind === 'slur' ? ends.find(isOppositeEnd) : undefined;
+  return (
+    opposite !== undefined &&
+    opposite.marker.graceIndex === end.marker.graceIndex &&
+    areAddressesEqual(opposite.address, end.address)
+  );
+}
+
 /** Moves a slur's end inward to the nearest note, or removes the slur when it would join no two notes. */
 function reattachSlurEnd(draft: ScoreDraft, end: SpannerEnd): void {
   const opposite = getOppositeEnd(draft.measures, end).address;
@@ -83,9 +95,8 @@ function reattachSlurEnd(draft: ScoreDraft, end: SpannerEnd): void {
 
 function repairSlurs(draft: ScoreDraft, measureIndex: number, partId: string): void {
   while (draft.measures[measureIndex].parts[partId].staves.some(hasSpannerMarkers)) {
-    const detachedEnd = listSpannerEnds(draft.measures, measureIndex, partId).find((end) =>
-      isDetachedSlurEnd(draft, end),
-    );
+    const ends = listSpannerEnds(draft.measures, measureIndex, partId);
+    const detachedEnd = ends.find((end) => isDetachedSlurEnd(draft, end) || isCollapsedSlurEnd(end, ends));
     if (!detachedEnd) return;
     reattachSlurEnd(draft, detachedEnd);
   }

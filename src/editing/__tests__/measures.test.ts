@@ -15,6 +15,7 @@ import {
 import { appendMeasures, deleteMeasures, insertMeasures } from '../commands/measures';
 import { toggleKey } from '../commands/signatures';
 import { setTempo } from '../commands/tempo';
+import { toggleSlur } from '../commands/ties';
 
 const QUARTER_LENGTH = createFraction(1, 4);
 const D_MAJOR = { fifths: 2, mode: 'major' } as const;
@@ -151,4 +152,8 @@ describe('repeats', () => {
       editor.run(toggleMeasureMark, createNavigationMark(mark));
     expect(editor.score.measures[0].navigationMarks).toEqual(['segno', 'dalSegnoAlFine']);
   });
+});
+
+it('removes a slur that a deleted measure leaves on one note', () => {
+  expect(editMusic('C4/1|D4/1').run(toggleSlur).run(deleteMeasures).listSpannerEnds()).toEqual([]);
 });
