@@ -1,13 +1,13 @@
 import { decodeTrustedScoreFile, encodeScoreFile } from '@/src/formats/native/scoreFile';
-import { runTask } from '@/src/score/runTask';
+import { runTask, type TaskOptions } from '@/src/score/runTask';
 import type { Score } from '@/src/score/types';
 
-/** Spares a retried write the compression. */
+/** Lets a caller compress ahead of a write, and spares a retried write the compression. */
 const snapshotCache = new WeakMap<Score, Uint8Array>();
 
 /** Compresses `score` in slices, so that touches and playback continue. */
-export async function encodeSnapshot(score: Score): Promise<Uint8Array> {
-  const snapshot = snapshotCache.get(score) ?? (await runTask(encodeScoreFile(score)));
+export async function encodeSnapshot(score: Score, options?: TaskOptions): Promise<Uint8Array> {
+  const snapshot = snapshotCache.get(score) ?? (await runTask(encodeScoreFile(score), options));
   snapshotCache.set(score, snapshot);
   return snapshot;
 }

@@ -7,6 +7,7 @@ import { UnreadableFileError } from '@/src/formats/unreadableFileError';
 import { createId } from '@/src/score/id';
 import { CancellationError, runTask, throwIfCancelled } from '@/src/score/runTask';
 import { describeStorageFailure } from '@/src/storage/errors';
+import { encodeSnapshot } from '@/src/storage/snapshots';
 import type { SourceFile } from '@/src/types/filesServices';
 import type { Services } from '@/src/types/services';
 
@@ -25,7 +26,8 @@ export interface ImportedScore {
 }
 
 export type ImportStep =
-  | { readonly status: 'idle' | 'picking' | 'saving' }
+  | { readonly status: 'idle' | 'picking' }
+  | { readonly status: 'saving'; readonly progress?: number }
   | { readonly status: 'reading'; readonly fileName: string; readonly progress?: number }
   | { readonly status: 'duplicate'; readonly title: string }
   | { readonly status: 'done'; readonly score: ImportedScore }
@@ -143,7 +145,13 @@ export function createImportStore({ services, library }: ImportDependencies) {
     }
   }
 
-  async function storeScore({ score, report, resolution, onStored }: PendingImport): Promise<ImportStep> {
+  async function storeScore({
+    score,
+    report,
+    resolution,
+    signal,
+    onStored,
+  }: PendingImport): Promise<ImportStep> {
     const { findSummary, addScore, replaceScore, summaries } = library.getState();
     const existing = await findSummary(score.id);
     if (existing && !resolution) return { status: 'duplicate', title: existing.title };
@@ -152,6 +160,10 @@ export function createImportStore({ services, library }: ImportDependencies) {
       resolution === 'keepBoth'
         ? { ...score, id: createId(), title: createCopyTitle(score.title, summaries) }
         : score;
+    // Compressing the first version takes most of the time of the write, so it runs ahead with progress.
+    await encodeSnapshot(storedScore, {
+      onProgress: (progress) => showStep(signal, { status: 'saving', progress }),
+    });
     await (isReplacement ? replaceScore(storedScore) : addScore(storedScore, 'imported'));
     if (storedScore === score) await onStored?.(score.id);
     const { id, title, parts, measures } = storedScore;

@@ -45,6 +45,11 @@ export function ImportStepView({ step }: ImportStepViewProps) {
         </OutcomeView>
       );
     default:
-      return <ProgressView label="Adding to your Library" />;
+      return (
+        <ProgressView
+          label="Adding to your Library"
+          progress={step.status === 'saving' ? step.progress : undefined}
+        />
+      );
   }
 }
