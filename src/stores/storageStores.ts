@@ -13,8 +13,6 @@ export interface StorageDependencies {
   readonly settings: { getState(): { readonly snapshotIntervalMin: number } };
 }
 
-export type StorageStores = ReturnType<typeof createStorageStores>;
-
 export function createStorageStores({ services, settings }: StorageDependencies) {
   const repository = new ScoreRepository(services.database);
   const autosave: Autosave = new Autosave({

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { PlanCard } from '@/src/components/plan/PlanCard';
-import { pressControl } from '@/testing/plan/screenActions';
+import { pressControl } from '@/testing/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 
 jest.mock('@/src/components/plan/PlanCard');

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { createScoreSource } from '@/testing/files/transferFixtures';
 import { createDuet } from '@/testing/files/transferScores';
-import { pressControl } from '@/testing/plan/screenActions';
+import { pressControl } from '@/testing/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 
 const score = createDuet('Air');

@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { LEARN_TOPICS } from '@/src/data/learn/topics';
 import { createScoreSource } from '@/testing/files/transferFixtures';
 import { createDuet } from '@/testing/files/transferScores';
-import { pressControl } from '@/testing/plan/screenActions';
+import { pressControl } from '@/testing/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 
 const score = createDuet('Air');

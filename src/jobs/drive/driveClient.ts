@@ -29,7 +29,6 @@ const driveFileSchema = z.object({
 });
 
 export type DriveFile = z.infer<typeof driveFileSchema>;
-export type DriveClient = ReturnType<typeof createDriveClient>;
 
 export interface DriveUpload {
   readonly name: string;

@@ -8,7 +8,7 @@ import { buildScore } from '@/src/score/buildScore';
 import { getOpeningTempoBpm } from '@/src/score/tempo';
 import { STORAGE_FULL_MESSAGE } from '@/src/storage/errors';
 import { activateInputs, getOpenScore, readMusic, renderEditor } from '@/testing/editor/editorActions';
-import { pressControl, typeText } from '@/testing/plan/screenActions';
+import { pressControl, typeText } from '@/testing/screenActions';
 import { renderApp } from '@/testing/renderApp';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '../DoubleTapGuard';

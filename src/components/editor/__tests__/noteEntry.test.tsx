@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { buildScore, type PartText } from '@/src/score/buildScore';
 import { activateInputs, performAction, readMusic, renderEditor } from '@/testing/editor/editorActions';
-import { pressControl } from '@/testing/plan/screenActions';
+import { pressControl } from '@/testing/screenActions';
 
 const renderPart = (part: PartText) => renderEditor(buildScore([part]));
 

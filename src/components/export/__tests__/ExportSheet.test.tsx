@@ -6,7 +6,7 @@ import { captureRef } from 'react-native-view-shot';
 import { PAPER_SIZES } from '@/src/engraving/pages/paper';
 import { buildScore } from '@/src/score/buildScore';
 import { createDuet } from '@/testing/files/transferScores';
-import { pressControl } from '@/testing/plan/screenActions';
+import { pressControl } from '@/testing/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 
 const POINTS_PER_INCH = 72;

@@ -7,7 +7,7 @@ import type { SourceFile } from '@/src/types/filesServices';
 import { createSourceFile } from '@/testing/files';
 import { createScoreSource } from '@/testing/files/transferFixtures';
 import { createDuet, MUSICXML_WITH_LOSSES } from '@/testing/files/transferScores';
-import { pressControl } from '@/testing/plan/screenActions';
+import { pressControl } from '@/testing/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 
 const CONTENT_URI = 'content://documents/document/primary%3AMusic%2FAir%20100%25.stavelet';

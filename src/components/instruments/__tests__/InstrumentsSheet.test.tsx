@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { buildScore } from '@/src/score/buildScore';
 import { GUITAR_TUNINGS } from '@/src/score/fretboard';
 import type { InstrumentId } from '@/src/score/types';
-import { pressControl, typeText } from '@/testing/plan/screenActions';
+import { pressControl, typeText } from '@/testing/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 
 let app: TestApp;

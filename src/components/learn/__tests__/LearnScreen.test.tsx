@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { pressControl } from '@/testing/plan/screenActions';
+import { pressControl } from '@/testing/screenActions';
 import { renderApp } from '@/testing/renderApp';
 
 it('opens a topic from its card', async () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import type { Score } from '@/src/score/types';
-import { pressControl, typeText } from '@/testing/plan/screenActions';
+import { pressControl, typeText } from '@/testing/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 import { buildMelody, failStatements, writeMeasure } from '@/testing/storage/createTestStorage';
 

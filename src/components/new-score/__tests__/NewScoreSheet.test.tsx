@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getOpeningTempoBpm } from '@/src/score/tempo';
-import { pressControl, typeText } from '@/testing/plan/screenActions';
+import { pressControl, typeText } from '@/testing/screenActions';
 import { createTestApp, renderApp, type TestApp } from '@/testing/renderApp';
 
 let app: TestApp;

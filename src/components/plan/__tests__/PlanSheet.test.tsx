@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { AD_FREE_ENTITLEMENT } from '@/testing/plan';
-import { pressControl } from '@/testing/plan/screenActions';
+import { pressControl } from '@/testing/screenActions';
 import { createTestApp, renderApp } from '@/testing/renderApp';
 
 it('shows the ad-free plan after a purchase', async () => {

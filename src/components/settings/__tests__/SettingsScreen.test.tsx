@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressControl, typeText } from '@/testing/plan/screenActions';
+import { pressControl, typeText } from '@/testing/screenActions';
 import { renderApp, type TestApp } from '@/testing/renderApp';
 
 let app: TestApp;
