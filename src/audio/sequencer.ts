@@ -3,12 +3,11 @@ import { convertSecondsToOffset } from '@/src/playback/measureTiming';
 import { planCountIn } from '@/src/playback/metronome';
 import { type Channel, COUNT_IN_CHANNEL, getChannels, METRONOME_CHANNEL } from '@/src/playback/mix';
 import { compareStarts, type PlannedNote } from '@/src/playback/planMeasure';
-import type { MeasureRange } from '@/src/playback/playOrder';
 import { createScoreIndex } from '@/src/playback/scoreIndex';
 import { shiftNote } from '@/src/playback/timeline';
 import { convertToNumber, createFraction } from '@/src/score/fraction';
 import { getMeasureLength } from '@/src/score/measure';
-import type { Score, ScorePosition } from '@/src/score/types';
+import type { Score, ScorePosition, MeasureRange } from '@/src/score/types';
 import type { SamplePlayer } from '@/src/types/audioServices';
 
 import { createHeldNotes } from './heldNotes';

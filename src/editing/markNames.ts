@@ -1,3 +1,4 @@
+import { NAVIGATION_NAMES } from '@/src/score/navigationMarks';
 import type {
   Articulation,
   EventAddress,
@@ -43,19 +44,6 @@ export const SPANNER_NAMES: Record<SpannerKind, string> = {
   '8vb': 'Octave down',
   '15ma': 'Two octaves up',
   '15mb': 'Two octaves down',
-};
-
-export const NAVIGATION_NAMES: Record<NavigationMark, string> = {
-  segno: 'Segno',
-  coda: 'Coda',
-  fine: 'Fine',
-  toCoda: 'To Coda',
-  daCapo: 'D.C.',
-  daCapoAlFine: 'D.C. al Fine',
-  daCapoAlCoda: 'D.C. al Coda',
-  dalSegno: 'D.S.',
-  dalSegnoAlFine: 'D.S. al Fine',
-  dalSegnoAlCoda: 'D.S. al Coda',
 };
 
 const SINGLE_MARK_NAMES: Record<SingleMarkKind, string> = {

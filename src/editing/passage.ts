@@ -6,6 +6,8 @@ import {
   compareFractions,
   subtractFractions,
   ZERO,
+  getEarlier,
+  getLater,
 } from '@/src/score/fraction';
 import { findVoice, getEventLength, getMeasureLength, getStaff } from '@/src/score/measure';
 import type {
@@ -24,15 +26,7 @@ import type { ScoreDraft } from './draft';
 import { mergeByOffset, setField } from './fields';
 import { getRangeSpan } from './selectedEvents';
 import type { RangeSelection } from './selection';
-import {
-  doSpansOverlap,
-  getEarlier,
-  getLater,
-  getTupletSpan,
-  isInSpan,
-  isSpanInside,
-  type Span,
-} from './spans';
+import { doSpansOverlap, getTupletSpan, isInSpan, isSpanInside, type Span } from './spans';
 import { splitAtBarlines } from './splitEvent';
 import { replaceSpan } from './voiceSpans';
 

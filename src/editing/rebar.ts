@@ -10,6 +10,7 @@ import {
 import { createId } from '@/src/score/id';
 import { createFollowingMeasure, getStaff } from '@/src/score/measure';
 import { getTimeSignatureLength } from '@/src/score/meter';
+import { isNavigationSign } from '@/src/score/navigationMarks';
 import type {
   Clef,
   ClefChange,
@@ -18,10 +19,10 @@ import type {
   Score,
   StaffAddress,
   TimeSignature,
+  MeasureRange,
 } from '@/src/score/types';
 import { removeBarlineSplits } from './barlineSplits';
 import { applyClefChanges } from './commands/clefs';
-import { isAtMeasureStart } from './commands/measureMarks';
 import { checkMeasureCount, ScoreDraft } from './draft';
 import { setField } from './fields';
 import {
@@ -37,7 +38,7 @@ import {
   type Timeline,
 } from './passage';
 import { findSections, slurAcrossPadding } from './rebarSections';
-import { createMeasureRange, listStaves, type MeasureRange } from './selection';
+import { createMeasureRange, listStaves } from './selection';
 
 /** Shorter than any note, in whole notes. A mark at a time needs a measure that goes on past it. */
 const MARK_LENGTH = 1 / 4096;
@@ -100,8 +101,8 @@ function createEmptyMeasures(
     const isFirst = index === 0;
     const isLast = index === count - 1;
     const navigationMarks = [
-      ...(isFirst ? (first.navigationMarks ?? []).filter(isAtMeasureStart) : []),
-      ...(isLast ? (last.navigationMarks ?? []).filter((mark) => !isAtMeasureStart(mark)) : []),
+      ...(isFirst ? (first.navigationMarks ?? []).filter(isNavigationSign) : []),
+      ...(isLast ? (last.navigationMarks ?? []).filter((mark) => !isNavigationSign(mark)) : []),
     ];
     let measure: Measure = { ...template, id: oldMeasures.at(index)?.id ?? createId() };
     measure = setField(measure, 'navigationMarks', navigationMarks);
@@ -162,14 +163,14 @@ function rebarSection(score: Score, section: MeasureRange, timeSignature: TimeSi
   const count = countNewMeasures(oldTimeline, contentEnds, getTimeSignatureLength(timeSignature));
   checkMeasureCount(count);
 
-  const oldMeasures = measures.slice(section.firstIndex, section.lastIndex + 1);
+  const oldMeasures = measures.slice(section.firstMeasureIndex, section.lastMeasureIndex + 1);
   const emptyMeasures = keepShortEnding(
     createEmptyMeasures(oldMeasures, count, timeSignature),
-    measures[section.lastIndex],
+    measures[section.lastMeasureIndex],
     getTimelineLength(oldTimeline),
   );
   const draft = new ScoreDraft({ ...score, measures: emptyMeasures });
-  const timeline = getWholeTimeline(draft.original, { firstIndex: 0, lastIndex: count - 1 });
+  const timeline = getWholeTimeline(draft.original, { firstMeasureIndex: 0, lastMeasureIndex: count - 1 });
   staves.forEach((staff, index) => {
     writePassage(draft, timeline, staff, passages[index]);
     writeClefChanges(draft, timeline, staff, getStaff(oldMeasures[0], staff).clef, clefChanges[index]);
@@ -195,11 +196,15 @@ export function rebarMeasures(draft: ScoreDraft, range: MeasureRange, timeSignat
   const sections = findSections(score.measures, range, getTimeSignatureLength(timeSignature)).map(
     (section) =>
       section.isPickup
-        ? [{ ...score.measures[section.firstIndex], timeSignature }]
+        ? [{ ...score.measures[section.firstMeasureIndex], timeSignature }]
         : rebarSection(score, section, timeSignature),
   );
-  draft.spliceMeasures(range.firstIndex, range.lastIndex - range.firstIndex + 1, sections.flat());
-  let nextIndex = range.firstIndex;
+  draft.spliceMeasures(
+    range.firstMeasureIndex,
+    range.lastMeasureIndex - range.firstMeasureIndex + 1,
+    sections.flat(),
+  );
+  let nextIndex = range.firstMeasureIndex;
   for (const measures of sections) {
     nextIndex += measures.length;
     if (nextIndex < draft.measures.length) slurAcrossPadding(draft, nextIndex - 1);

@@ -1,10 +1,10 @@
 import { compareFractions, ZERO } from '@/src/score/fraction';
 import { getMeasureLength, getMetricOffset, getStaff } from '@/src/score/measure';
+import { isNavigationSign } from '@/src/score/navigationMarks';
 import { findTieTarget } from '@/src/score/ties';
-import type { Fraction, Measure } from '@/src/score/types';
-import { isAtMeasureStart } from './commands/measureMarks';
+import type { Fraction, Measure, MeasureRange } from '@/src/score/types';
 import type { ScoreDraft } from './draft';
-import { listStaves, type MeasureRange } from './selection';
+import { listStaves } from './selection';
 import { addSpanner } from './spannerEnds';
 import { findEventAt } from './traversal';
 
@@ -30,8 +30,8 @@ function isFixedBarline(left: Measure, right: Measure): boolean {
     left.repeatCount !== undefined ||
     left.barline !== undefined ||
     right.hasRepeatStart === true ||
-    (left.navigationMarks ?? []).some((mark) => !isAtMeasureStart(mark)) ||
-    (right.navigationMarks ?? []).some(isAtMeasureStart) ||
+    (left.navigationMarks ?? []).some((mark) => !isNavigationSign(mark)) ||
+    (right.navigationMarks ?? []).some(isNavigationSign) ||
     left.voltaPasses?.join() !== right.voltaPasses?.join() ||
     left.key.fifths !== right.key.fifths ||
     left.key.mode !== right.key.mode ||
@@ -46,16 +46,16 @@ export function findSections(
   newLength: Fraction,
 ): Section[] {
   const sections: Section[] = [];
-  let firstIndex = range.firstIndex;
-  for (let index = firstIndex; index <= range.lastIndex; index++) {
+  let firstMeasureIndex = range.firstMeasureIndex;
+  for (let index = firstMeasureIndex; index <= range.lastMeasureIndex; index++) {
     const measure = measures[index];
     const isPickup =
-      index === firstIndex &&
+      index === firstMeasureIndex &&
       getMetricOffset(measure, measures[index - 1]).numerator > 0 &&
       compareFractions(getMeasureLength(measure), newLength) < 0;
-    if (isPickup || index === range.lastIndex || isFixedBarline(measure, measures[index + 1])) {
-      sections.push({ firstIndex, lastIndex: index, isPickup });
-      firstIndex = index + 1;
+    if (isPickup || index === range.lastMeasureIndex || isFixedBarline(measure, measures[index + 1])) {
+      sections.push({ firstMeasureIndex, lastMeasureIndex: index, isPickup });
+      firstMeasureIndex = index + 1;
     }
   }
   return sections;

@@ -15,7 +15,14 @@
 import { ZERO } from '@/src/score/fraction';
 import { comparePositions, getMeasureLength } from '@/src/score/measure';
 import { getVisibleParts } from '@/src/score/parts';
-import type { EventAddress, Score, ScorePosition, ScoreViewOptions, StaffAddress } from '@/src/score/types';
+import type {
+  EventAddress,
+  Score,
+  ScorePosition,
+  ScoreViewOptions,
+  StaffAddress,
+  MeasureRange,
+} from '@/src/score/types';
 import type { Mark } from './markTypes';
 
 /** A time in one voice: on a note, on a rest or in padding. */
@@ -58,12 +65,6 @@ export interface MarkSelection {
 }
 
 export type Selection = CursorSelection | EntrySelection | RangeSelection | MarkSelection;
-
-/** Both ends included. */
-export interface MeasureRange {
-  readonly firstIndex: number;
-  readonly lastIndex: number;
-}
 
 export function createCursor(address: EventAddress, noteIndex?: number): CursorSelection {
   return noteIndex === undefined ? { kind: 'cursor', address } : { kind: 'cursor', address, noteIndex };
@@ -116,15 +117,18 @@ export function createMeasureRange(
   const { partId, staffIndex } = staves[0];
   return {
     kind: 'range',
-    address: { partId, staffIndex, voiceNumber: 1, measureIndex: measures.firstIndex, offset: ZERO },
-    end: getMeasureEnd(score, measures.lastIndex),
+    address: { partId, staffIndex, voiceNumber: 1, measureIndex: measures.firstMeasureIndex, offset: ZERO },
+    end: getMeasureEnd(score, measures.lastMeasureIndex),
     staves,
   };
 }
 
 export function getSelectedMeasures(selection: Selection): MeasureRange {
-  const firstIndex = selection.address.measureIndex;
-  return { firstIndex, lastIndex: selection.kind === 'range' ? selection.end.measureIndex : firstIndex };
+  const firstMeasureIndex = selection.address.measureIndex;
+  return {
+    firstMeasureIndex,
+    lastMeasureIndex: selection.kind === 'range' ? selection.end.measureIndex : firstMeasureIndex,
+  };
 }
 
 export function getSelectedNoteIndex(selection: Selection): number | undefined {

@@ -7,14 +7,6 @@ export interface Span {
   readonly end: Fraction;
 }
 
-export function getEarlier(left: Fraction, right: Fraction): Fraction {
-  return compareFractions(left, right) <= 0 ? left : right;
-}
-
-export function getLater(left: Fraction, right: Fraction): Fraction {
-  return compareFractions(left, right) >= 0 ? left : right;
-}
-
 export function getTupletSpan(tuplet: Tuplet): Span {
   return { start: tuplet.offset, end: addFractions(tuplet.offset, tuplet.length) };
 }

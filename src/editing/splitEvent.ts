@@ -7,6 +7,7 @@ import {
   scaleFraction,
   subtractFractions,
   ZERO,
+  getEarlier,
 } from '@/src/score/fraction';
 import { getMeasureLength, getMetricOffset } from '@/src/score/measure';
 import { getBeatLength } from '@/src/score/meter';
@@ -22,7 +23,7 @@ import type {
 import { EditRefusal } from './command';
 import type { ScoreDraft } from './draft';
 import { setField } from './fields';
-import { getEarlier, type Span } from './spans';
+import { type Span } from './spans';
 
 /** The part of an event that lies in one measure. */
 export interface MeasurePieces extends Span {

@@ -5,13 +5,14 @@ import {
   compareFractions,
   scaleFraction,
   subtractFractions,
+  getLater,
 } from '@/src/score/fraction';
 import { getMeasureLength } from '@/src/score/measure';
 import type { Duration, EventAddress, Fraction, ScoreEvent, Tuplet, TupletRatio } from '@/src/score/types';
 import { moveAttachedMarks, type EventMove } from './attachedMarks';
 import { EditRefusal } from './command';
 import type { ScoreDraft } from './draft';
-import { getLater, getTupletSpan, type Span } from './spans';
+import { getTupletSpan, type Span } from './spans';
 import { findEventAt, getEndPosition, hasNotes } from './traversal';
 import { createFillRests, createRest, createTupletPieces, replaceSpan, scaleDuration } from './voiceSpans';
 

@@ -1,5 +1,12 @@
 import { getDurationLength, QUARTER } from '@/src/score/duration';
-import { addFractions, compareFractions, subtractFractions, ZERO } from '@/src/score/fraction';
+import {
+  addFractions,
+  compareFractions,
+  subtractFractions,
+  ZERO,
+  getEarlier,
+  getLater,
+} from '@/src/score/fraction';
 import { findVoice, getEventEnd } from '@/src/score/measure';
 import type {
   Duration,
@@ -14,7 +21,7 @@ import type {
 } from '@/src/score/types';
 import type { ScoreDraft } from './draft';
 import { mergeByOffset, setField } from './fields';
-import { doSpansOverlap, getEarlier, getLater, getTupletSpan, isInSpan, type Span } from './spans';
+import { doSpansOverlap, getTupletSpan, isInSpan, type Span } from './spans';
 import { createPieces, splitAtBarlines, splitMeasureSpan, splitTupletLength } from './splitEvent';
 import { crossBarline } from './traversal';
 

@@ -1,4 +1,4 @@
-import type { Score, ScoreViewOptions } from '@/src/score/types';
+import type { Score, ScoreViewOptions, MeasureRange } from '@/src/score/types';
 
 import { drawShapes } from './drawing';
 import { findFloorIndex } from './numbers';
@@ -9,7 +9,7 @@ import { estimateStavesHeight } from './staffRows';
 import { VERTICAL } from './style';
 import { engraveSystem, type SystemOptions } from './system/engraveSystem';
 import { layOutLeftMargins } from './system/leftMargin';
-import type { EngravedSystem, MeasureRange } from './types';
+import type { EngravedSystem } from './types';
 
 export interface SystemEntry extends MeasureRange {
   /** The id of the first measure. */

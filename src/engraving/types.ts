@@ -1,6 +1,6 @@
 /** What the engraver returns. Lengths are in staff spaces, and y points down. */
 import type { Mark } from '@/src/editing/markTypes';
-import type { EventAddress, StaffAddress } from '@/src/score/types';
+import type { EventAddress, StaffAddress, MeasureRange } from '@/src/score/types';
 
 import type { TextStyle } from './style';
 
@@ -113,12 +113,6 @@ export interface MeasureBox {
   readonly columnTimes: readonly number[];
   /** The x of the left edge of the noteheads at each of `columnTimes`. */
   readonly columnXs: readonly number[];
-}
-
-/** Both ends are included. */
-export interface MeasureRange {
-  readonly firstMeasureIndex: number;
-  readonly lastMeasureIndex: number;
 }
 
 /** A system's content spans x from 0 to `width` and y from 0 to `height`. */

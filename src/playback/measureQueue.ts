@@ -1,10 +1,10 @@
 import { convertToNumber } from '@/src/score/fraction';
-import type { Score, ScorePosition } from '@/src/score/types';
+import type { Score, ScorePosition, MeasureRange } from '@/src/score/types';
 
 import { convertOffsetToSeconds, type MeasureTiming } from './measureTiming';
 import { planClicks } from './metronome';
 import { planMeasure, type PlannedNote } from './planMeasure';
-import { getPlayOrder, getRangeOrder, type MeasureRange } from './playOrder';
+import { getPlayOrder, getRangeOrder } from './playOrder';
 import { createScoreIndex, type ScoreIndex } from './scoreIndex';
 
 /** The notes and clicks of one visit of a measure. Seconds count from the start of the measure. */

@@ -1,12 +1,7 @@
 import { areTimeSignaturesEqual } from '@/src/score/meter';
 import { MAX_PASS_COUNT } from '@/src/score/limits';
-import type { Measure, NavigationMark } from '@/src/score/types';
-
-/** Both ends included. */
-export interface MeasureRange {
-  readonly startIndex: number;
-  readonly endIndex: number;
-}
+import { isJumpMark } from '@/src/score/navigationMarks';
+import type { Measure, NavigationMark, MeasureRange } from '@/src/score/types';
 
 interface Volta {
   readonly passes: readonly number[];
@@ -24,10 +19,6 @@ interface Jump {
 
 function hasMark(measure: Measure, mark: NavigationMark): boolean {
   return measure.navigationMarks?.includes(mark) ?? false;
-}
-
-function isJumpMark(mark: NavigationMark): boolean {
-  return mark.startsWith('daCapo') || mark.startsWith('dalSegno');
 }
 
 function findIndexBackward(
@@ -184,8 +175,11 @@ export function getPlayOrder(measures: readonly Measure[]): number[] {
 }
 
 /** Returns the measure indexes of `range` in written order, ignoring repeats. */
-export function getRangeOrder({ startIndex, endIndex }: MeasureRange): number[] {
-  return Array.from({ length: endIndex - startIndex + 1 }, (_, position) => startIndex + position);
+export function getRangeOrder({ firstMeasureIndex, lastMeasureIndex }: MeasureRange): number[] {
+  return Array.from(
+    { length: lastMeasureIndex - firstMeasureIndex + 1 },
+    (_, position) => firstMeasureIndex + position,
+  );
 }
 
 /** Returns where the measures of `range` are after an edit, or `null` if all of them were deleted. */
@@ -194,10 +188,14 @@ export function remapRange(
   oldMeasures: readonly Measure[],
   newMeasures: readonly Measure[],
 ): MeasureRange | null {
-  const ids = new Set(oldMeasures.slice(range.startIndex, range.endIndex + 1).map((measure) => measure.id));
+  const ids = new Set(
+    oldMeasures.slice(range.firstMeasureIndex, range.lastMeasureIndex + 1).map((measure) => measure.id),
+  );
   const isInRange = (measure: Measure) => ids.has(measure.id);
-  const startIndex = newMeasures.findIndex(isInRange);
-  if (startIndex < 0) return null;
-  const endIndex = findIndexBackward(newMeasures, newMeasures.length - 1, isInRange);
-  return startIndex === range.startIndex && endIndex === range.endIndex ? range : { startIndex, endIndex };
+  const firstMeasureIndex = newMeasures.findIndex(isInRange);
+  if (firstMeasureIndex < 0) return null;
+  const lastMeasureIndex = findIndexBackward(newMeasures, newMeasures.length - 1, isInRange);
+  return firstMeasureIndex === range.firstMeasureIndex && lastMeasureIndex === range.lastMeasureIndex
+    ? range
+    : { firstMeasureIndex, lastMeasureIndex };
 }

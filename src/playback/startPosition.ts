@@ -1,8 +1,6 @@
 import { compareFractions, ZERO } from '@/src/score/fraction';
 import { getEventEnd } from '@/src/score/measure';
-import type { Fraction, Measure, Score, ScorePosition } from '@/src/score/types';
-
-import type { MeasureRange } from './playOrder';
+import type { Fraction, Measure, Score, ScorePosition, MeasureRange } from '@/src/score/types';
 
 export const SCORE_START: ScorePosition = { measureIndex: 0, offset: ZERO };
 
@@ -27,7 +25,7 @@ export function getStartPosition(
   cursor: ScorePosition,
   loopRange: MeasureRange | null,
 ): ScorePosition {
-  if (loopRange) return { measureIndex: loopRange.startIndex, offset: ZERO };
+  if (loopRange) return { measureIndex: loopRange.firstMeasureIndex, offset: ZERO };
   const hasMusicAhead = score.measures
     .slice(cursor.measureIndex)
     .some((measure, distance) => hasNoteAfter(measure, distance === 0 ? cursor.offset : ZERO));

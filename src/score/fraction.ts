@@ -56,3 +56,11 @@ export function convertToNumber(fraction: Fraction): number {
 export function formatFraction(fraction: Fraction): string {
   return `${fraction.numerator}/${fraction.denominator}`;
 }
+
+export function getEarlier(left: Fraction, right: Fraction): Fraction {
+  return compareFractions(left, right) <= 0 ? left : right;
+}
+
+export function getLater(left: Fraction, right: Fraction): Fraction {
+  return compareFractions(left, right) >= 0 ? left : right;
+}

@@ -338,6 +338,12 @@ export interface ScorePosition {
   readonly offset: Fraction;
 }
 
+/** Both ends are included. */
+export interface MeasureRange {
+  readonly firstMeasureIndex: number;
+  readonly lastMeasureIndex: number;
+}
+
 export interface StaffAddress {
   readonly partId: string;
   readonly staffIndex: number;

@@ -3,10 +3,10 @@ import { createStore } from 'zustand';
 import { type PlaybackRun, startPlaybackRun } from '@/src/audio/playbackRun';
 import type { SequencerSettings } from '@/src/audio/sequencer';
 import { getAuditionChannel } from '@/src/playback/mix';
-import { type MeasureRange, remapRange } from '@/src/playback/playOrder';
+import { remapRange } from '@/src/playback/playOrder';
 import type { SampleSetId } from '@/src/playback/sampleSets';
 import { getStartPosition, SCORE_START } from '@/src/playback/startPosition';
-import type { InstrumentId, Score, ScorePosition } from '@/src/score/types';
+import type { InstrumentId, Score, ScorePosition, MeasureRange } from '@/src/score/types';
 import type { AudioServices } from '@/src/types/audioServices';
 
 export const MIN_SPEED_PERCENT = 25;

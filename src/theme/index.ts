@@ -73,6 +73,8 @@ export const sizes = {
   tabBarClearance: 104,
 } as const;
 
+export const DOUBLE_TAP_INTERVAL_MS = 300;
+
 export const fontFamilies = { mono: 'JetBrainsMono-Medium', music: 'Bravura' } as const;
 
 export const textStyles = {

@@ -152,7 +152,7 @@ describe('while playing', () => {
   it('loops without a gap or drift', async () => {
     const text = 'C5/2 E5 | G5/2 E5';
     const looped = await renderPlayback(buildMelody(text), 10, {
-      loopRange: { startIndex: 0, endIndex: 1 },
+      loopRange: { firstMeasureIndex: 0, lastMeasureIndex: 1 },
       speedPercent: 200,
     });
     const writtenOut = await renderPlayback(buildMelody([text, text, text].join('|')), 10, {

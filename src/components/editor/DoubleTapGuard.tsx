@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 
-export const DOUBLE_TAP_INTERVAL_MS = 300;
+import { DOUBLE_TAP_INTERVAL_MS } from '@/src/theme';
 
 /**
  * Covers the screen briefly after it mounts. The second tap of a double tap would otherwise

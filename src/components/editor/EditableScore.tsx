@@ -65,11 +65,11 @@ function ScoreCanvas({ score, selection, zoomPercent, onZoom }: EditableScorePro
             touchAction={frame.width > viewport.width ? 'manipulation' : 'pan-y'}
           >
             <View testID="score-content" style={size}>
-              {loopRange && score.measures[loopRange.endIndex] && (
+              {loopRange && score.measures[loopRange.lastMeasureIndex] && (
                 <SpanHighlight
                   testID="loop"
                   frame={frame}
-                  span={createMeasureSpan(score, loopRange.startIndex, loopRange.endIndex)}
+                  span={createMeasureSpan(score, loopRange.firstMeasureIndex, loopRange.lastMeasureIndex)}
                   hasBrackets
                 />
               )}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { PlaybackBar } from '@/src/components/playback/PlaybackBar';
 import type { Selection } from '@/src/editing/selection';
+import { getSelectedMeasures } from '@/src/editing/selection';
 import { useStores } from '@/src/hooks/useAppContext';
 import { getStartPosition, SCORE_START } from '@/src/playback/startPosition';
 import { ZERO } from '@/src/score/fraction';
@@ -27,9 +28,8 @@ export function EditorPlaybackBar({ scoreId }: EditorPlaybackBarProps) {
   };
   const getLoopRange = () => {
     const { score, selection } = editor.getState();
-    if (selection?.kind === 'range')
-      return { startIndex: selection.address.measureIndex, endIndex: selection.end.measureIndex };
-    return { startIndex: 0, endIndex: (score?.measures.length ?? 1) - 1 };
+    if (selection?.kind === 'range') return getSelectedMeasures(selection);
+    return { firstMeasureIndex: 0, lastMeasureIndex: (score?.measures.length ?? 1) - 1 };
   };
   return (
     <PlaybackBar

@@ -7,10 +7,9 @@ import { z } from 'zod';
 import { AppDialog } from '@/src/components/controls/AppDialog';
 import { Button } from '@/src/components/controls/Button';
 import { SwitchRow } from '@/src/components/controls/SwitchRow';
-import type { MeasureRange } from '@/src/editing/selection';
 import { createIntegerTextSchema } from '@/src/score/fieldSchemas';
 import { getMeasureNumber } from '@/src/score/measure';
-import type { Score } from '@/src/score/types';
+import type { Score, MeasureRange } from '@/src/score/types';
 import { spacing } from '@/src/theme';
 
 import { DialogTextField } from './DialogTextField';
@@ -37,8 +36,8 @@ function createRangeSchema(score: Score): z.ZodType<MeasureRange, { first: strin
     getMeasureNumber(score, score.measures.length - 1),
   );
   return z.object({ first: numberSchema, last: numberSchema }).transform(({ first, last }) => ({
-    firstIndex: Math.min(first, last) - firstNumber,
-    lastIndex: Math.max(first, last) - firstNumber,
+    firstMeasureIndex: Math.min(first, last) - firstNumber,
+    lastMeasureIndex: Math.max(first, last) - firstNumber,
   }));
 }
 
@@ -54,8 +53,8 @@ export function SelectMeasuresDialog({
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createRangeSchema(score)),
     defaultValues: {
-      first: String(getMeasureNumber(score, initialRange.firstIndex)),
-      last: String(getMeasureNumber(score, initialRange.lastIndex)),
+      first: String(getMeasureNumber(score, initialRange.firstMeasureIndex)),
+      last: String(getMeasureNumber(score, initialRange.lastMeasureIndex)),
     },
   });
   const submitRange = () => void handleSubmit((range) => onSubmit(range, areAllPartsSelected))();

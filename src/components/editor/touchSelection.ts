@@ -58,7 +58,11 @@ export function createMeasureRangeBetween(
   focus: EventAddress,
 ): RangeSelection {
   const { address, end, staves } = createRange(score, anchor, focus);
-  return createMeasureRange(score, { firstIndex: address.measureIndex, lastIndex: end.measureIndex }, staves);
+  return createMeasureRange(
+    score,
+    { firstMeasureIndex: address.measureIndex, lastMeasureIndex: end.measureIndex },
+    staves,
+  );
 }
 
 /** Returns the last note or rest of `range` on its bottom staff: the corner opposite `range.address`. */

@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { ConfirmDialog } from '@/src/components/controls/ConfirmDialog';
-
-/** The Delete button opens under the menu's Delete row, where the second tap of a double tap would confirm. */
-const DOUBLE_TAP_INTERVAL_MS = 350;
+import { DOUBLE_TAP_INTERVAL_MS } from '@/src/theme';
 
 export interface DeleteScoreDialogProps {
   title: string;
@@ -12,6 +10,7 @@ export interface DeleteScoreDialogProps {
 }
 
 export function DeleteScoreDialog({ title, onDelete, onCancel }: DeleteScoreDialogProps) {
+  // The Delete button opens under the menu's Delete row, where the second tap of a double tap would confirm.
   const [canDelete, setCanDelete] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setCanDelete(true), DOUBLE_TAP_INTERVAL_MS);

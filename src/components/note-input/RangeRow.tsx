@@ -18,8 +18,9 @@ export function RangeRow({ onTranspose, onDeselect, ...panelProps }: RangeRowPro
   const hasClipboard = useStoreValue('editor', (state) => state.clipboard !== null);
   const loopRange = useStoreValue('playback', (state) => state.loopRange);
   if (!selection) return null;
-  const { firstIndex: startIndex, lastIndex: endIndex } = getSelectedMeasures(selection);
-  const isLooped = loopRange?.startIndex === startIndex && loopRange.endIndex === endIndex;
+  const { firstMeasureIndex, lastMeasureIndex } = getSelectedMeasures(selection);
+  const isLooped =
+    loopRange?.firstMeasureIndex === firstMeasureIndex && loopRange.lastMeasureIndex === lastMeasureIndex;
   return (
     <ControlRow label="Selection">
       <ControlCell label="Deselect" caption="Done" icon="check" onPress={onDeselect} />
@@ -33,7 +34,9 @@ export function RangeRow({ onTranspose, onDeselect, ...panelProps }: RangeRowPro
         icon="loop"
         isSelected={isLooped}
         onPress={() =>
-          playback.getState().setPracticeSettings({ loopRange: isLooped ? null : { startIndex, endIndex } })
+          playback
+            .getState()
+            .setPracticeSettings({ loopRange: isLooped ? null : { firstMeasureIndex, lastMeasureIndex } })
         }
       />
       <ControlCell

@@ -15,12 +15,13 @@ import {
 } from '@/src/editing/commands/measureMarks';
 import { setTimeSignature } from '@/src/editing/commands/signatures';
 import { MAX_TUPLET_NUMBER, toggleTuplet } from '@/src/editing/commands/tuplets';
-import { getSelectedMeasures, type MeasureRange } from '@/src/editing/selection';
+import { getSelectedMeasures } from '@/src/editing/selection';
 import { useStores, useStoreValue } from '@/src/hooks/useAppContext';
 import { convertToNumber, createFraction } from '@/src/score/fraction';
 import { MAX_TIME_NUMERATOR, TIME_DENOMINATORS } from '@/src/score/limits';
 import { getMeasureLength } from '@/src/score/measure';
 import { getIntervalFifths } from '@/src/score/transposition';
+import type { MeasureRange } from '@/src/score/types';
 import { colors, radii, spacing } from '@/src/theme';
 
 import { ConfirmButton } from './ConfirmButton';
@@ -30,7 +31,7 @@ const VOLTA_PASSES = [1, 2, 3, 4, 5, 6];
 const LENGTH_STEP_DENOMINATOR = 8;
 const MAX_LENGTH_STEP_COUNT = 64;
 
-function useSelectedMeasure(edge: keyof MeasureRange = 'firstIndex') {
+function useSelectedMeasure(edge: keyof MeasureRange = 'firstMeasureIndex') {
   return useStoreValue('editor', ({ score, selection }) =>
     score && selection ? score.measures[getSelectedMeasures(selection)[edge]] : undefined,
   );
@@ -126,7 +127,7 @@ export function CustomTimeControl() {
 
 export function RepeatControls() {
   const { editor } = useStores();
-  const repeatCount = useSelectedMeasure('lastIndex')?.repeatCount;
+  const repeatCount = useSelectedMeasure('lastMeasureIndex')?.repeatCount;
   const passes = useSelectedMeasure()?.voltaPasses ?? [];
   const setPassCount = (passCount: number) => {
     const isRepeated = passCount >= MIN_REPEAT_COUNT;

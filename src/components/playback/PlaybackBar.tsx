@@ -4,7 +4,7 @@ import { Banner } from '@/src/components/controls/Banner';
 import { IconButton } from '@/src/components/controls/IconButton';
 import { PercentSlider } from '@/src/components/controls/PercentSlider';
 import { useStoreValue } from '@/src/hooks/useAppContext';
-import type { MeasureRange } from '@/src/playback/playOrder';
+import type { MeasureRange } from '@/src/score/types';
 import { MAX_SPEED_PERCENT, MIN_SPEED_PERCENT } from '@/src/stores/playbackStore';
 import { colors, spacing } from '@/src/theme';
 

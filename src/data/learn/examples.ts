@@ -56,7 +56,11 @@ export function createKeyExample(): Score {
 export function createTiesExample(): Score {
   const melody = joinMeasures('G4/4 A4/8 B4 C5~/2 | C5/4 3:2[ D5/8 E5 D5 ] C5/4 B4', 'A4/4 F4 G4 B4 | C5/1');
   const score = buildScore([{ instrument: 'oboe', staves: [melody] }], { title: 'One Breath', tempoBpm: 80 });
-  const thirdMeasure = createMeasureRange(score, { firstIndex: 2, lastIndex: 2 }, listStaves(score));
+  const thirdMeasure = createMeasureRange(
+    score,
+    { firstMeasureIndex: 2, lastMeasureIndex: 2 },
+    listStaves(score),
+  );
   return toggleSlur(score, thirdMeasure).score;
 }
 

@@ -1,3 +1,4 @@
+import { hasHyphen } from '@/src/score/lyrics';
 import type { EventAddress, Lyric, Measure, Score, ScoreEvent } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
 import type { ScoreDraft } from '../draft';
@@ -34,10 +35,6 @@ export interface TypedLyrics {
 
 function findLyric(event: ScoreEvent | undefined, verse: number): Lyric | undefined {
   return event?.lyrics?.find((lyric) => lyric.verse === verse);
-}
-
-function hasHyphen(lyric: Lyric | undefined): boolean {
-  return lyric?.syllabic === 'begin' || lyric?.syllabic === 'middle';
 }
 
 function findSyllable(event: ScoreEvent | undefined, verse: number): Syllable | undefined {

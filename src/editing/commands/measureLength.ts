@@ -1,4 +1,11 @@
-import { areFractionsEqual, compareFractions, subtractFractions, ZERO } from '@/src/score/fraction';
+import {
+  areFractionsEqual,
+  compareFractions,
+  subtractFractions,
+  ZERO,
+  getEarlier,
+  getLater,
+} from '@/src/score/fraction';
 import { getEventEnd, getMeasureLength, hasPickup } from '@/src/score/measure';
 import { getTimeSignatureLength } from '@/src/score/meter';
 import type { Fraction, Measure, MeasureStaff, Score, ScoreEvent, Voice } from '@/src/score/types';
@@ -8,7 +15,7 @@ import { editScore } from '../editScore';
 import { setField } from '../fields';
 import { shiftOffsets } from '../passage';
 import { createMeasureCursor, listStaves, type Selection } from '../selection';
-import { getEarlier, getLater, getTupletSpan, isSpanInside, type Span } from '../spans';
+import { getTupletSpan, isSpanInside, type Span } from '../spans';
 import { hasNotes } from '../traversal';
 import { applyClefChanges } from './clefs';
 import { insertEmptyMeasures, removeMeasures } from './measures';
@@ -108,7 +115,7 @@ export function isPickupActive(score: Score, length: Fraction): boolean {
 function removePickup(draft: ScoreDraft): void {
   const first = draft.measures[0];
   if (listOccupiedSpans(first).length === 0 && draft.measures.length > 1) {
-    removeMeasures(draft, { firstIndex: 0, lastIndex: 0 });
+    removeMeasures(draft, { firstMeasureIndex: 0, lastMeasureIndex: 0 });
   } else {
     cropMeasure(draft, 0, getEndAlignedSpan(first, getTimeSignatureLength(first.timeSignature)));
   }

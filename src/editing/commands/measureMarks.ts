@@ -1,5 +1,6 @@
 import { NAVIGATION_MARKS } from '@/src/score/enums';
 import { isIntegerInRange } from '@/src/score/invariants/checks';
+import { isNavigationSign, isJumpMark } from '@/src/score/navigationMarks';
 import type { BarlineStyle, Measure, NavigationMark, Score } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
 import { editScore } from '../editScore';
@@ -47,29 +48,21 @@ export function createBarlineMark(barline: BarlineStyle): MeasureMark {
   return createFieldMark('end', 'barline', barline);
 }
 
-export function isAtMeasureStart(mark: NavigationMark): boolean {
-  return mark === 'segno' || mark === 'coda';
-}
-
-function isJump(mark: NavigationMark): boolean {
-  return mark.startsWith('daCapo') || mark.startsWith('dalSegno');
-}
-
 /** A measure has one jump target, so a D.C. or D.S. replaces any other. */
 export function createNavigationMark(mark: NavigationMark): MeasureMark {
   return {
-    edge: isAtMeasureStart(mark) ? 'start' : 'end',
+    edge: isNavigationSign(mark) ? 'start' : 'end',
     isPresent: (measure) => measure.navigationMarks?.includes(mark) ?? false,
     setPresent: (measure, isPresent) => {
-      const others = measure.navigationMarks?.filter((other) => !(isJump(mark) && isJump(other)));
+      const others = measure.navigationMarks?.filter((other) => !(isJumpMark(mark) && isJumpMark(other)));
       return setField(measure, 'navigationMarks', setMember(others, mark, isPresent, NAVIGATION_MARKS));
     },
   };
 }
 
 function getMarkedIndex(selection: Selection, mark: MeasureMark): number {
-  const { firstIndex, lastIndex } = getSelectedMeasures(selection);
-  return mark.edge === 'start' ? firstIndex : lastIndex;
+  const { firstMeasureIndex, lastMeasureIndex } = getSelectedMeasures(selection);
+  return mark.edge === 'start' ? firstMeasureIndex : lastMeasureIndex;
 }
 
 export function isMeasureMarkActive(score: Score, selection: Selection, mark: MeasureMark): boolean {
@@ -92,9 +85,9 @@ export function toggleMeasureMark(score: Score, selection: Selection, mark: Meas
 }
 
 export function isVoltaActive(score: Score, selection: Selection, passes: readonly number[]): boolean {
-  const { firstIndex, lastIndex } = getSelectedMeasures(selection);
+  const { firstMeasureIndex, lastMeasureIndex } = getSelectedMeasures(selection);
   return score.measures
-    .slice(firstIndex, lastIndex + 1)
+    .slice(firstMeasureIndex, lastMeasureIndex + 1)
     .every((measure) => measure.voltaPasses?.join() === passes.join());
 }
 
@@ -104,9 +97,9 @@ export function setVolta(score: Score, selection: Selection, passes: readonly nu
     throw new EditRefusal(`Endings are numbered from 1 to ${MAX_REPEAT_COUNT}`);
   }
   const sortedPasses = [...new Set(passes)].sort((left, right) => left - right);
-  const { firstIndex, lastIndex } = getSelectedMeasures(selection);
+  const { firstMeasureIndex, lastMeasureIndex } = getSelectedMeasures(selection);
   return editScore(score, selection, (draft) => {
-    for (let index = firstIndex; index <= lastIndex; index++) {
+    for (let index = firstMeasureIndex; index <= lastMeasureIndex; index++) {
       draft.updateMeasure(index, (measure) =>
         measure.voltaPasses?.join() === sortedPasses.join()
           ? measure

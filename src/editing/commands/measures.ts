@@ -1,7 +1,7 @@
 import { ZERO } from '@/src/score/fraction';
 import { createId } from '@/src/score/id';
 import { createFollowingMeasure } from '@/src/score/measure';
-import type { Measure, Score, SystemDirection } from '@/src/score/types';
+import type { Measure, Score, SystemDirection, MeasureRange } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
 import { checkMeasureCount, type ScoreDraft } from '../draft';
 import { editScore } from '../editScore';
@@ -11,7 +11,6 @@ import {
   getMeasureEnd,
   getSelectedMeasures,
   moveAddress,
-  type MeasureRange,
   type Selection,
 } from '../selection';
 import { listSpannerEnds, moveSpannerEnd } from '../spannerEnds';
@@ -63,8 +62,13 @@ export function insertMeasures(
   side: 'before' | 'after',
   count = 1,
 ): Edit {
-  const { firstIndex, lastIndex } = getSelectedMeasures(selection);
-  return insertAndSelect(score, selection, side === 'before' ? firstIndex : lastIndex + 1, count);
+  const { firstMeasureIndex, lastMeasureIndex } = getSelectedMeasures(selection);
+  return insertAndSelect(
+    score,
+    selection,
+    side === 'before' ? firstMeasureIndex : lastMeasureIndex + 1,
+    count,
+  );
 }
 
 /** Adds empty measures at the end of the score, and moves the cursor to the first. */
@@ -73,18 +77,21 @@ export function appendMeasures(score: Score, selection: Selection, count = 1): E
 }
 
 /** Moves the end of each slur or line that reaches out of `range` to the nearest measure that stays. */
-function shortenCrossingSpanners(draft: ScoreDraft, { firstIndex, lastIndex }: MeasureRange): void {
+function shortenCrossingSpanners(
+  draft: ScoreDraft,
+  { firstMeasureIndex, lastMeasureIndex }: MeasureRange,
+): void {
   for (const { id: partId } of draft.original.parts) {
     const ends = draft.measures
-      .slice(firstIndex, lastIndex + 1)
-      .flatMap((_, index) => listSpannerEnds(draft.measures, firstIndex + index, partId));
+      .slice(firstMeasureIndex, lastMeasureIndex + 1)
+      .flatMap((_, index) => listSpannerEnds(draft.measures, firstMeasureIndex + index, partId));
     const endCounts = new Map<string, number>();
     for (const { marker } of ends) endCounts.set(marker.id, (endCounts.get(marker.id) ?? 0) + 1);
     for (const end of ends.filter(({ marker }) => endCounts.get(marker.id) === 1)) {
       const position =
         end.marker.edge === 'start'
-          ? { measureIndex: lastIndex + 1, offset: ZERO }
-          : getMeasureEnd(draft, firstIndex - 1);
+          ? { measureIndex: lastMeasureIndex + 1, offset: ZERO }
+          : getMeasureEnd(draft, firstMeasureIndex - 1);
       moveSpannerEnd(draft, end, moveAddress(end.address, position));
     }
   }
@@ -105,11 +112,11 @@ function keepTempo(draft: ScoreDraft, measureIndex: number, removed: readonly Me
 }
 
 export function removeMeasures(draft: ScoreDraft, range: MeasureRange): void {
-  const { firstIndex, lastIndex } = range;
-  const removed = draft.measures.slice(firstIndex, lastIndex + 1);
+  const { firstMeasureIndex, lastMeasureIndex } = range;
+  const removed = draft.measures.slice(firstMeasureIndex, lastMeasureIndex + 1);
   shortenCrossingSpanners(draft, range);
-  draft.spliceMeasures(firstIndex, removed.length, []);
-  keepTempo(draft, firstIndex, removed);
+  draft.spliceMeasures(firstMeasureIndex, removed.length, []);
+  keepTempo(draft, firstMeasureIndex, removed);
 }
 
 function isEmptyMeasure(measure: Measure): boolean {
@@ -125,12 +132,12 @@ export function deleteMeasures(score: Score, selection: Selection): Edit {
   if (measureCount === 1 && isEmptyMeasure(score.measures[0]))
     throw new EditRefusal('A score needs at least one measure');
   return editScore(score, selection, (draft) => {
-    if (range.firstIndex === 0 && range.lastIndex === measureCount - 1) {
+    if (range.firstMeasureIndex === 0 && range.lastMeasureIndex === measureCount - 1) {
       insertEmptyMeasures(draft, 0, 1);
-      removeMeasures(draft, { firstIndex: 1, lastIndex: measureCount });
+      removeMeasures(draft, { firstMeasureIndex: 1, lastMeasureIndex: measureCount });
     } else {
       removeMeasures(draft, range);
     }
-    return createMeasureCursor(selection, Math.min(range.firstIndex, draft.measures.length - 1));
+    return createMeasureCursor(selection, Math.min(range.firstMeasureIndex, draft.measures.length - 1));
   });
 }

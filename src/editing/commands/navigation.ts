@@ -101,6 +101,6 @@ export function selectMeasure(score: Score, selection: Selection, measureNumber:
 
 /** Selects every measure of the part `partId`, or of the full score. */
 export function selectAll(score: Score, _selection: Selection, partId: string | null): Edit {
-  const measures = { firstIndex: 0, lastIndex: score.measures.length - 1 };
+  const measures = { firstMeasureIndex: 0, lastMeasureIndex: score.measures.length - 1 };
   return { score, selection: createMeasureRange(score, measures, listStaves(score, partId)) };
 }

@@ -145,7 +145,7 @@ function changeFretboard(
     return { score, selection };
   }
   const retuned = updatePart(score, partId, () => setField(part, 'fretboard', fretboard));
-  const allMeasures = { firstIndex: 0, lastIndex: score.measures.length - 1 };
+  const allMeasures = { firstMeasureIndex: 0, lastMeasureIndex: score.measures.length - 1 };
   return editScore(retuned, selection, (draft) =>
     updateRangeEvents(draft, createMeasureRange(score, allMeasures, listStaves(score, partId)), (event) =>
       mapEventNotes(event, (note) => refretNote(note, fretboard)),

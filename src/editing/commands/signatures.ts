@@ -3,11 +3,11 @@ import { isIntegerInRange } from '@/src/score/invariants/checks';
 import { MAX_TIME_NUMERATOR, TIME_DENOMINATORS } from '@/src/score/limits';
 import { hasPickup } from '@/src/score/measure';
 import { areTimeSignaturesEqual, getTimeSignatureLength } from '@/src/score/meter';
-import type { KeySignature, Measure, Score, TimeSignature } from '@/src/score/types';
+import type { KeySignature, Measure, Score, TimeSignature, MeasureRange } from '@/src/score/types';
 import { EditRefusal, type Edit } from '../command';
 import { editScore } from '../editScore';
 import { rebarMeasures } from '../rebar';
-import { createMeasureCursor, getSelectedMeasures, type MeasureRange, type Selection } from '../selection';
+import { createMeasureCursor, getSelectedMeasures, type Selection } from '../selection';
 
 function areKeysEqual(left: KeySignature, right: KeySignature): boolean {
   return left.fifths === right.fifths && left.mode === right.mode;
@@ -23,21 +23,24 @@ function getChangedMeasures(
   isSame: (left: Measure, right: Measure) => boolean,
 ): MeasureRange {
   const { measures } = score;
-  const { firstIndex, lastIndex: lastSelectedIndex } = getSelectedMeasures(selection);
-  let lastIndex = lastSelectedIndex;
-  while (lastIndex + 1 < measures.length && isSame(measures[lastSelectedIndex], measures[lastIndex + 1]))
-    lastIndex++;
-  const hasSamePickup = firstIndex === 1 && hasPickup(score) && isSame(measures[0], measures[1]);
-  return { firstIndex: hasSamePickup ? 0 : firstIndex, lastIndex };
+  const { firstMeasureIndex, lastMeasureIndex: lastSelectedIndex } = getSelectedMeasures(selection);
+  let lastMeasureIndex = lastSelectedIndex;
+  while (
+    lastMeasureIndex + 1 < measures.length &&
+    isSame(measures[lastSelectedIndex], measures[lastMeasureIndex + 1])
+  )
+    lastMeasureIndex++;
+  const hasSamePickup = firstMeasureIndex === 1 && hasPickup(score) && isSame(measures[0], measures[1]);
+  return { firstMeasureIndex: hasSamePickup ? 0 : firstMeasureIndex, lastMeasureIndex };
 }
 
 /** Sets the concert key from the selected measure up to the next key change. The notes keep their pitches. */
 function setKey(score: Score, selection: Selection, key: KeySignature): Edit {
-  const { firstIndex, lastIndex } = getChangedMeasures(score, selection, (left, right) =>
+  const { firstMeasureIndex, lastMeasureIndex } = getChangedMeasures(score, selection, (left, right) =>
     areKeysEqual(left.key, right.key),
   );
   return editScore(score, selection, (draft) => {
-    for (let index = firstIndex; index <= lastIndex; index++) {
+    for (let index = firstMeasureIndex; index <= lastMeasureIndex; index++) {
       draft.updateMeasure(index, (measure) =>
         areKeysEqual(measure.key, key) ? measure : { ...measure, key },
       );
@@ -73,7 +76,7 @@ export function setTimeSignature(score: Score, selection: Selection, timeSignatu
   );
   const length = getTimeSignatureLength(timeSignature);
   const isLengthKept = score.measures
-    .slice(range.firstIndex, range.lastIndex + 1)
+    .slice(range.firstMeasureIndex, range.lastMeasureIndex + 1)
     .every((measure) => areFractionsEqual(getTimeSignatureLength(measure.timeSignature), length));
   return editScore(score, selection, (draft) => {
     if (!isLengthKept) {
@@ -83,7 +86,7 @@ export function setTimeSignature(score: Score, selection: Selection, timeSignatu
         Math.min(selection.address.measureIndex, draft.measures.length - 1),
       );
     }
-    for (let index = range.firstIndex; index <= range.lastIndex; index++) {
+    for (let index = range.firstMeasureIndex; index <= range.lastMeasureIndex; index++) {
       draft.updateMeasure(index, (measure) =>
         areTimeSignaturesEqual(measure.timeSignature, timeSignature)
           ? measure

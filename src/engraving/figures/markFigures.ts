@@ -1,5 +1,5 @@
-import { NAVIGATION_NAMES } from '@/src/editing/markNames';
 import { formatChordSymbol, transposeChordSymbol } from '@/src/score/chordSymbol';
+import { isNavigationSign, NAVIGATION_NAMES } from '@/src/score/navigationMarks';
 import type {
   ChordSymbol,
   DurationBase,
@@ -113,11 +113,6 @@ export function createTempoMark({ text, metronome }: TempoDirection, maxWidth: n
 export function createRehearsalMark(text: string, maxWidth: number): Figure {
   const content = createParagraph(text, TEXT_STYLES.rehearsal, maxWidth - 2 * REHEARSAL_PADDING_SPACES);
   return createEnclosure(content, REHEARSAL_PADDING_SPACES);
-}
-
-/** A sign stands at the start of its measure; every other navigation mark is text at the end. */
-export function isNavigationSign(mark: NavigationMark): mark is 'segno' | 'coda' {
-  return mark === 'segno' || mark === 'coda';
 }
 
 export function createNavigationMark(mark: NavigationMark): Figure {

@@ -1,5 +1,6 @@
 import { NO_CHORD } from '@/src/score/chordSymbol';
 import { convertToNumber } from '@/src/score/fraction';
+import { hasHyphen } from '@/src/score/lyrics';
 import type { StaffNotation } from '@/src/score/transposition';
 import type { Interval, Lyric, MeasureStaff, StaffDirection } from '@/src/score/types';
 
@@ -15,10 +16,6 @@ import type { ChordLayout, LyricLayout, SymbolLayout } from './types';
 const MAX_DYNAMIC_OVERHANG_SPACES = 1.1;
 /** How far left of its note a left-aligned text starts. */
 const TEXT_OVERHANG_SPACES = 0.2;
-
-export function hasHyphen({ syllabic }: Lyric): boolean {
-  return syllabic === 'begin' || syllabic === 'middle';
-}
 
 /** Returns the least space after a syllable. */
 export function getLyricGap(lyric: Lyric): number {

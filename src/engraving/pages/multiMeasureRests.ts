@@ -1,6 +1,6 @@
+import { isNavigationSign } from '@/src/score/navigationMarks';
 import type { Measure, MeasureStaff, SystemDirection } from '@/src/score/types';
 
-import { isNavigationSign } from '../figures/markFigures';
 import type { MeasureLayout } from '../measure/types';
 import type { ScoreSource } from '../scoreSource';
 import { SPACING } from '../style';

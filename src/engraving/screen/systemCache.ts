@@ -1,10 +1,10 @@
 import { getFinalClef } from '@/src/score/clef';
-import type { Measure } from '@/src/score/types';
+import type { Measure, MeasureRange } from '@/src/score/types';
 
 import { areContextsEqual } from '../measure/context';
 import type { PartContext } from '../measure/types';
 import type { ScoreSource } from '../scoreSource';
-import type { EngravedSystem, MeasureRange } from '../types';
+import type { EngravedSystem } from '../types';
 
 /** Enough for several screens. It bounds the memory that scrolling through a long score takes. */
 const MAX_CACHED_STAFF_COUNT = 400;

@@ -1,7 +1,7 @@
+import { hasHyphen } from '@/src/score/lyrics';
 import type { EventAddress } from '@/src/score/types';
 
 import { createRectangle } from '../figures/strokes';
-import { hasHyphen } from '../measure/textItems';
 import type { LyricLayout } from '../measure/types';
 import { TIME_EPSILON } from '../numbers';
 import { DOWN } from '../side';

@@ -1,14 +1,10 @@
 import type { Mark } from '@/src/editing/markTypes';
 import { compareFractions, convertToNumber, ZERO } from '@/src/score/fraction';
+import { isNavigationSign } from '@/src/score/navigationMarks';
 import type { Measure, SystemDirection } from '@/src/score/types';
 
 import { composeFigure, getCenteredX } from '../figures/compose';
-import {
-  createNavigationMark,
-  createRehearsalMark,
-  createTempoMark,
-  isNavigationSign,
-} from '../figures/markFigures';
+import { createNavigationMark, createRehearsalMark, createTempoMark } from '../figures/markFigures';
 import { createHook, createRectangle } from '../figures/strokes';
 import { createText } from '../figures/text';
 import type { ScoreSource } from '../scoreSource';

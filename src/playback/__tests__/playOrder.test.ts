@@ -108,14 +108,20 @@ describe('getPlayOrder', () => {
 
 describe('remapRange', () => {
   const measures = createMeasures([{}, {}, {}, {}]);
-  const range = { startIndex: 1, endIndex: 2 };
+  const range = { firstMeasureIndex: 1, lastMeasureIndex: 2 };
 
   it('follows its measures when an earlier one is deleted', () => {
-    expect(remapRange(range, measures, measures.slice(1))).toEqual({ startIndex: 0, endIndex: 1 });
+    expect(remapRange(range, measures, measures.slice(1))).toEqual({
+      firstMeasureIndex: 0,
+      lastMeasureIndex: 1,
+    });
   });
 
   it('shrinks to the measures that remain', () => {
-    expect(remapRange(range, measures, measures.slice(0, 2))).toEqual({ startIndex: 1, endIndex: 1 });
+    expect(remapRange(range, measures, measures.slice(0, 2))).toEqual({
+      firstMeasureIndex: 1,
+      lastMeasureIndex: 1,
+    });
   });
 
   it('is null when all of its measures are deleted', () => {

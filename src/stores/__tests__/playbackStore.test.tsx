@@ -23,7 +23,7 @@ const duet = buildScore([
   { instrument: 'flute', staves: ['C5/1 | D5/1'] },
   { instrument: 'cello', staves: ['C3/1 | D3/1'] },
 ]);
-const MIDDLE_MEASURES = { startIndex: 1, endIndex: 2 };
+const MIDDLE_MEASURES = { firstMeasureIndex: 1, lastMeasureIndex: 2 };
 
 let services: ReturnType<typeof createTestAudioServices>;
 let store: ReturnType<typeof createPlaybackStore>;
@@ -210,7 +210,7 @@ describe('practice', () => {
   });
 
   it('raises the speed by 5% on each pass up to 100%', async () => {
-    const loopRange = { startIndex: 0, endIndex: 0 };
+    const loopRange = { firstMeasureIndex: 0, lastMeasureIndex: 0 };
     getPlayback().setPracticeSettings({ loopRange, speedPercent: 90, isSpeedRampOn: true });
     await getPlayback().play(scale);
     advanceSeconds(17);

@@ -86,8 +86,6 @@ export interface CommandActions {
 export interface InputActions {
   /** One tap, or several fingers that land together, on keys, frets or pads. Follows the Chord switch. */
   enterNotes(inputs: readonly NoteInput[]): void;
-  /** A finger that lands while another is down: joins the note just entered, in the same undo step. */
-  addHeldNotes(inputs: readonly NoteInput[]): void;
   enterRest(): void;
   /** Sets the duration without dots. On a tapped note it also changes that note. */
   chooseDuration(base: DurationBase): void;

@@ -9,8 +9,6 @@ import type { Duration, Score } from '@/src/score/types';
 
 import { getEditState, type EditorSlice, type InputActions, type UndoStep } from './editorState';
 
-const NOTE_GESTURE_ID = 'note';
-
 export const createInputActions: EditorSlice<InputActions> = (set, get) => {
   /** Keyed by the score that each change produced. */
   const durationChanges = new WeakMap<Score, UndoStep>();
@@ -47,16 +45,11 @@ export const createInputActions: EditorSlice<InputActions> = (set, get) => {
 
   return {
     enterNotes(inputs) {
-      const { duration, isChordMode, endGesture, runGestureCommand } = get();
+      const { duration, isChordMode, runCommand } = get();
       const notes = applyPitchSwitch(inputs);
-      endGesture();
-      if (!isChordMode) runGestureCommand(NOTE_GESTURE_ID, enterNotes, notes, duration);
-      else if (notes.length === 1) runGestureCommand(NOTE_GESTURE_ID, toggleChordNote, notes[0], duration);
-      else runGestureCommand(NOTE_GESTURE_ID, addChordNotes, notes, duration);
-    },
-
-    addHeldNotes(inputs) {
-      get().runGestureCommand(NOTE_GESTURE_ID, addChordNotes, applyPitchSwitch(inputs), get().duration);
+      if (!isChordMode) runCommand(enterNotes, notes, duration);
+      else if (notes.length === 1) runCommand(toggleChordNote, notes[0], duration);
+      else runCommand(addChordNotes, notes, duration);
     },
 
     enterRest() {

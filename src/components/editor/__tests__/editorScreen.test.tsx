@@ -7,11 +7,10 @@ import * as geometry from '@/src/engraving/geometry';
 import { buildScore } from '@/src/score/buildScore';
 import { getOpeningTempoBpm } from '@/src/score/tempo';
 import { STORAGE_FULL_MESSAGE } from '@/src/storage/errors';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/src/theme';
 import { activateInputs, getOpenScore, readMusic, renderEditor } from '@/testing/editor/editorActions';
 import { pressControl, typeText } from '@/testing/screenActions';
 import { renderApp } from '@/testing/renderApp';
-
-import { DOUBLE_TAP_INTERVAL_MS } from '../DoubleTapGuard';
 
 const HINT = /Choose a note length/;
 
@@ -154,7 +153,7 @@ describe('the menus', () => {
 
     await pressControl('switch', 'Loop');
 
-    expect(stores.playback.getState().loopRange).toEqual({ startIndex: 1, endIndex: 2 });
+    expect(stores.playback.getState().loopRange).toEqual({ firstMeasureIndex: 1, lastMeasureIndex: 2 });
   });
 
   it('select measures whose numbers are typed in descending order', async () => {
@@ -204,7 +203,9 @@ it('enters a note after the measure under the cursor, loop and playhead is delet
   const app = await renderEditor(buildFluteScore('C5/1 | D5/1'));
   await pressControl('button', 'Next note');
   act(() =>
-    app.stores.playback.getState().setPracticeSettings({ loopRange: { startIndex: 1, endIndex: 1 } }),
+    app.stores.playback
+      .getState()
+      .setPracticeSettings({ loopRange: { firstMeasureIndex: 1, lastMeasureIndex: 1 } }),
   );
   await pressControl('button', 'Play');
   act(() => jest.advanceTimersByTime(500));

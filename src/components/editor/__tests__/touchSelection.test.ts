@@ -50,7 +50,7 @@ it('selects a tapped mark', () => {
 });
 
 it('anchors the start handle at the last note of the range', () => {
-  const range = createMeasureRange(score, { firstIndex: 0, lastIndex: 0 }, listStaves(score));
+  const range = createMeasureRange(score, { firstMeasureIndex: 0, lastMeasureIndex: 0 }, listStaves(score));
 
   expect(getLastRangeAddress(score, range)).toEqual(chordAddress);
 });

@@ -19,13 +19,13 @@ import {
   toggleKey,
   toggleTimeSignature,
 } from '@/src/editing/commands/signatures';
-import { NAVIGATION_NAMES } from '@/src/editing/markNames';
 import type { MusicGlyphName } from '@/src/engraving/fonts/musicGlyphs.generated';
 import { CLEFS } from '@/src/score/clef';
 import { compareFractions, createFraction } from '@/src/score/fraction';
 import { formatKey } from '@/src/score/key';
 import { MAX_KEY_FIFTHS } from '@/src/score/limits';
 import { formatTimeSignature, getTimeSignatureLength } from '@/src/score/meter';
+import { NAVIGATION_NAMES } from '@/src/score/navigationMarks';
 import { getPart } from '@/src/score/parts';
 import type { Clef, KeySignature, NavigationMark, TimeSignature } from '@/src/score/types';
 

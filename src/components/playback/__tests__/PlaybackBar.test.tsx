@@ -7,7 +7,7 @@ import { createTestApp } from '@/testing/renderApp';
 import { PlaybackBar } from '../PlaybackBar';
 
 const score = buildMelody('C5/1 | D5/1 | E5/1');
-const SELECTED_RANGE = { startIndex: 1, endIndex: 2 };
+const SELECTED_RANGE = { firstMeasureIndex: 1, lastMeasureIndex: 2 };
 
 async function renderBar() {
   const app = await createTestApp();

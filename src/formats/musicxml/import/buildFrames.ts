@@ -1,6 +1,13 @@
 // A frame is a measure without the content of its parts. MusicXML repeats these values in every part.
 import { NAVIGATION_MARKS } from '@/src/score/enums';
-import { areFractionsEqual, compareFractions, convertToNumber, ZERO } from '@/src/score/fraction';
+import {
+  areFractionsEqual,
+  compareFractions,
+  convertToNumber,
+  ZERO,
+  getEarlier,
+  getLater,
+} from '@/src/score/fraction';
 import { createId } from '@/src/score/id';
 import { getMeasureLength } from '@/src/score/measure';
 import { FOUR_FOUR, formatTimeSignature, getTimeSignatureLength } from '@/src/score/meter';
@@ -17,7 +24,7 @@ import type { PartDescription } from './describePart';
 import type { BarlineItem, Mutable } from './items';
 import { findConcertKey } from './keys';
 import type { LossCounter } from './losses';
-import { getEarlier, getLater, type SourceMeasure } from './sourcePart';
+import { type SourceMeasure } from './sourcePart';
 
 export type Frame = Mutable<Measure> & { readonly parts: Record<string, MeasurePart> };
 

@@ -1,6 +1,6 @@
 import { transposeChordSymbol } from '@/src/score/chordSymbol';
 import { areClefsEqual, CLEFS } from '@/src/score/clef';
-import { areFractionsEqual, compareFractions } from '@/src/score/fraction';
+import { areFractionsEqual, compareFractions, getEarlier } from '@/src/score/fraction';
 import { getMeasureLength } from '@/src/score/measure';
 import type { Task } from '@/src/score/task';
 import { getStaffNotation } from '@/src/score/transposition';
@@ -15,7 +15,7 @@ import { getStaffIndex, type PartDescription } from './describePart';
 import type { Mutable } from './items';
 import { findKeyOverride, findTransposition } from './keys';
 import type { LossCounter } from './losses';
-import { getEarlier, getStaffValue, isRest, type SourceChord, type SourceMeasure } from './sourcePart';
+import { getStaffValue, isRest, type SourceChord, type SourceMeasure } from './sourcePart';
 import { SpannerLinker } from './spannerLinker';
 
 const MEASURES_PER_STEP = 4;

@@ -4,6 +4,7 @@ import {
   compareFractions,
   convertToNumber,
   ZERO,
+  getLater,
 } from '@/src/score/fraction';
 import { C_MAJOR } from '@/src/score/key';
 import { FOUR_FOUR, getTimeSignatureLength } from '@/src/score/meter';
@@ -16,7 +17,6 @@ import type { LossCounter } from './losses';
 import { MeasureClock } from './measureClock';
 import type { ItemizedMeasure } from './readItems';
 import {
-  getLater,
   getStaffValue,
   isGraceChord,
   isRest,

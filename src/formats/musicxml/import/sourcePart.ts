@@ -72,11 +72,3 @@ export function isGraceChord(chord: SourceChord): boolean {
 export function isRest(chord: SourceChord): boolean {
   return chord.items[0].pitch === undefined;
 }
-
-export function getLater(left: Fraction, right: Fraction): Fraction {
-  return compareFractions(left, right) >= 0 ? left : right;
-}
-
-export function getEarlier(left: Fraction, right: Fraction): Fraction {
-  return compareFractions(left, right) <= 0 ? left : right;
-}

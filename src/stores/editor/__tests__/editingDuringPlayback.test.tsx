@@ -13,7 +13,7 @@ import { createTestStorage } from '@/testing/storage/createTestStorage';
 
 const MEASURE_MS = 2000;
 const EDIT_COUNT = 2000;
-const FIRST_TWO_MEASURES = { startIndex: 0, endIndex: 1 };
+const FIRST_TWO_MEASURES = { firstMeasureIndex: 0, lastMeasureIndex: 1 };
 
 let context: Awaited<ReturnType<typeof openTestEditor>>;
 
@@ -71,7 +71,7 @@ it('stores the open score after 2,000 rapid edits with undo and redo', async () 
     statuses.add(getPlayback().status);
     // Deleting the looped measures ends the loop, and playback then reaches the end of the score.
     if (!getPlayback().loopRange)
-      getPlayback().setPracticeSettings({ loopRange: { startIndex: 0, endIndex: 0 } });
+      getPlayback().setPracticeSettings({ loopRange: { firstMeasureIndex: 0, lastMeasureIndex: 0 } });
     if (getPlayback().status === 'stopped') await getPlayback().play(getEditState().score);
   }
   await jest.advanceTimersByTimeAsync(SAVE_DELAY_MS);

@@ -109,8 +109,7 @@ describe('undo', () => {
 
   it('counts the fingers of one chord as one step', async () => {
     const { editor, getMusic, getState } = await openMusic('');
-    editor.enterNotes([C4]);
-    editor.addHeldNotes([E4]);
+    editor.enterNotes([C4, E4]);
     expect([getMusic(), getState().undoSteps.length]).toEqual(['C4+E4/4 r/4 r/2', 1]);
   });
 
