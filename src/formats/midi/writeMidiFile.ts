@@ -1,4 +1,4 @@
-import { type MidiEvent, writeMidi } from 'midi-file';
+import type { MidiEvent } from 'midi-file';
 
 import { getAudibleVolume, getChannels } from '@/src/playback/mix';
 import type { PlannedNote } from '@/src/playback/planMeasure';
@@ -8,13 +8,15 @@ import { runSubtask, type Task } from '@/src/score/task';
 import type { Part, Score } from '@/src/score/types';
 
 import { assignMidiAddresses, type MidiAddress } from './channels';
-import { createConductorEvents, createTickConverter, TICKS_PER_QUARTER } from './conductorTrack';
+import { createConductorEvents, createTickConverter } from './conductorTrack';
+import { encodeTracks } from './encodeTracks';
 import { createNameEvent, createTrack, META, type TimedEvent } from './track';
 
 const VOLUME_CONTROLLER = 7;
 const PAN_CONTROLLER = 10;
 const MAX_DATA_VALUE = 127;
-const PLANNING_PROGRESS = 0.8;
+const PLANNING_PROGRESS = 0.6;
+const TRACKS_PROGRESS = 0.8;
 
 function createSetupEvents(part: Part, { port, channel }: MidiAddress, pan: number): TimedEvent[] {
   const common = { deltaTime: 0, channel };
@@ -85,8 +87,7 @@ export function* writeMidiFile(score: Score): Task<Uint8Array> {
         )
       : [];
     tracks.push(createTrack([createNameEvent(part.name)].concat(events), endTick));
-    yield PLANNING_PROGRESS + ((1 - PLANNING_PROGRESS) * (partIndex + 1)) / score.parts.length;
+    yield PLANNING_PROGRESS + ((TRACKS_PROGRESS - PLANNING_PROGRESS) * (partIndex + 1)) / score.parts.length;
   }
-  const header = { format: 1 as const, numTracks: tracks.length, ticksPerBeat: TICKS_PER_QUARTER };
-  return Uint8Array.from(writeMidi({ header, tracks }));
+  return yield* runSubtask(encodeTracks(tracks), TRACKS_PROGRESS, 1);
 }
