@@ -1,10 +1,10 @@
-import { getPart } from '@/src/score/parts';
+import { getPart, getVisibleParts } from '@/src/score/parts';
 import { completeTask, runSubtask, type Task } from '@/src/score/task';
 import type { Score, ScoreViewOptions } from '@/src/score/types';
 
 import type { MeasureLayout } from './measure/types';
 import { BalancedBreaker } from './pages/balancedBreaks';
-import type { HeadingText } from './pages/heading';
+import { listTuningNotes, type HeadingText } from './pages/heading';
 import { layOutMeasureOrRests } from './pages/multiMeasureRests';
 import { PageBuilder } from './pages/pageBuilder';
 import { chooseSpacePoints, type PageSize } from './pages/paper';
@@ -99,7 +99,12 @@ function* engraveView(
   const partName = view.partId === null ? '' : getPart(score, view.partId).name;
   const style = {
     pageSize,
-    headingText: { title: score.title, composer: score.composer, partName },
+    headingText: {
+      title: score.title,
+      composer: score.composer,
+      partName,
+      tuningNotes: listTuningNotes(getVisibleParts(score, view)),
+    },
     isPart: view.partId !== null,
   };
   const spacePoints = chooseSpacePoints(source.arrangement, pageSize);

@@ -1,10 +1,14 @@
+import { formatTuning } from '@/src/data/partDescription';
+import { STANDARD_FRETBOARD } from '@/src/score/fretboard';
+import type { Part } from '@/src/score/types';
+
 import { composeFigure } from '../figures/compose';
 import { createParagraph, type Alignment } from '../figures/paragraph';
 import { createText } from '../figures/text';
 import type { Figure, PlacedFigure } from '../types';
 
 /** Headings keep their size on paper whatever the staff size. */
-const SIZE_POINTS = { title: 21, longTitle: 16, credit: 11, runningHead: 9 };
+const SIZE_POINTS = { title: 21, longTitle: 16, credit: 11, tuning: 9, runningHead: 9 };
 
 const GAP_POINTS = 10;
 /** Sizes are rounded so that pages share their scaled letters. */
@@ -19,6 +23,22 @@ export interface HeadingText {
   readonly composer: string;
   /** Empty for a full score. */
   readonly partName: string;
+  /** From `listTuningNotes`. */
+  readonly tuningNotes: readonly string[];
+}
+
+/** Returns the tuning and capo of each TAB whose frets cannot be read without them. */
+export function listTuningNotes(parts: readonly Part[]): string[] {
+  return parts.flatMap(({ name, staffType, fretboard }) => {
+    if (staffType !== 'tabLinked' || !fretboard) return [];
+    const { tuning, capo } = fretboard;
+    const isStandard = tuning.join() === STANDARD_FRETBOARD.tuning.join();
+    const note = [!isStandard && `Tuning ${formatTuning(tuning)}`, capo > 0 && `Capo ${capo}`]
+      .filter(Boolean)
+      .join(', ');
+    if (!note) return [];
+    return parts.length > 1 ? `${name}: ${note}` : note;
+  });
 }
 
 function chooseTitlePoints(title: string, pageWidthPoints: number): number {
@@ -29,7 +49,7 @@ function chooseTitlePoints(title: string, pageWidthPoints: number): number {
 
 /** Returns the heading of a page, with its origin at the top left. Its `bottom` is where music may start. */
 export function createHeading(
-  { title, composer, partName }: HeadingText,
+  { title, composer, partName, tuningNotes }: HeadingText,
   pageNumber: number,
   width: number,
   spacePoints: number,
@@ -50,6 +70,7 @@ export function createHeading(
     const creditTop = getBottom();
     if (partName) addText(partName, SIZE_POINTS.credit, creditTop, 'left');
     if (composer) addText(composer, SIZE_POINTS.credit, creditTop, 'right');
+    if (tuningNotes.length > 0) addText(tuningNotes.join('; '), SIZE_POINTS.tuning, getBottom(), 'left');
   }
   return { ...composeFigure(pieces), bottom: getBottom() };
 }
