@@ -1,12 +1,5 @@
 import { NAVIGATION_NAMES } from '@/src/score/navigationMarks';
-import type {
-  Articulation,
-  EventAddress,
-  NavigationMark,
-  Ornament,
-  Score,
-  SpannerKind,
-} from '@/src/score/types';
+import type { Articulation, EventAddress, Ornament, Score, SpannerKind } from '@/src/score/types';
 import { getChordText } from './commands/chordSymbols';
 import { getLyricText } from './commands/lyrics';
 import type { Mark, SingleMarkKind } from './markTypes';

@@ -1,5 +1,4 @@
 // A part as its file has it, with every item placed in time. Staff indexes are those of the file.
-import { compareFractions } from '@/src/score/fraction';
 import type { Clef, Fraction, Fretboard, Interval, KeySignature, TimeSignature } from '@/src/score/types';
 import type { BarlineItem, Marking, NoteItem } from './items';
 
