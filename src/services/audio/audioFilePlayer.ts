@@ -11,7 +11,8 @@ function playSource(source: AudioSource, onEnd: () => void): () => void {
   let hasStarted = false;
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
     const isPausedBySystem = hasStarted && !status.playing && !status.isBuffering;
-    hasStarted ||= status.playing;
+    // A player reports `playing` on request, and can report the opposite once more while it loads.
+    hasStarted ||= status.playing && status.currentTime > 0;
     if (status.didJustFinish || status.error || isPausedBySystem) onEnd();
   });
   player.play();

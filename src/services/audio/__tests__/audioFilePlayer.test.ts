@@ -29,8 +29,9 @@ it('plays with the silent switch on, and keeps the shared session active', () =>
 it.each([
   ['it finishes', [{ didJustFinish: true }], 1],
   ['the file is unreadable', [{ error: 'unsupported format' }], 1],
-  ['the system pauses it', [{ playing: true }, { playing: false }], 1],
+  ['the system pauses it', [{ playing: true, currentTime: 0.5 }, { playing: false }], 1],
   ['it is still loading', [{ playing: false }], 0],
+  ['it loads after the request to play', [{ playing: true, currentTime: 0 }, { playing: false }], 0],
 ])('reports its end as expected when %s', (_name, statuses, expectedCallCount) => {
   deviceAudioFilePlayer.playFile('file:///export.mp3', onEnd);
   statuses.forEach(player.addListener.mock.calls[0][1]);
