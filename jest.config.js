@@ -31,6 +31,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first screen test on a new machine also waits for Babel to transform React Native.
   testTimeout: 240_000,
+  // Keeps tests in a worker on a two-core machine too, where Jest would wait for any handle left open.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...sharedConfig,

@@ -17,7 +17,7 @@ const SCORES_BY_AGE_HOURS = [
       [{ instrument: 'piano', staves: ['E5/8 D#5 E5 B4 D5/4 C5 | A4/1', 'A2/4 E3 A3/2 | A2+E3/1'] }],
       {
         title: 'Variations on a theme from my grandmother’s songbook, second movement',
-        composer: 'Zoë Lindqvist',
+        composer: 'Traditional',
         key: { fifths: 0, mode: 'minor' },
       },
     ),
