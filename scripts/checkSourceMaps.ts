@@ -12,7 +12,7 @@ function readSourcePaths(mapPath: string): string[] {
 
 const outputDirectory = process.argv[2];
 const mapPaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' }).filter((name) =>
-  name.endsWith('.js.map'),
+  name.endsWith('.map'),
 );
 const sourcePaths = mapPaths.flatMap((name) => readSourcePaths(path.join(outputDirectory, name)));
 const developmentPaths = sourcePaths.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
