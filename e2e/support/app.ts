@@ -7,6 +7,8 @@ export const test = base.extend({
   page: async ({ page }, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    // Playwright intercepts file choosers some time after the first listener is added, and would miss a quick one.
+    page.on('filechooser', () => {});
     await runTest(page);
     expect(errors).toEqual([]);
   },
@@ -17,8 +19,16 @@ export async function openApp(page: Page, path = '/'): Promise<void> {
   await page.waitForFunction(() => 'stavelet' in globalThis);
 }
 
+/** Waits for sheets to stop sliding, since a button that moves under a touch is not pressed. */
 export async function tapButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
+  const button = page.getByRole('button', { name, exact: true });
+  await button.waitFor();
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-vaul-drawer]')].every((sheet) =>
+      sheet.getAnimations().every(({ playState }) => playState !== 'running'),
+    ),
+  );
+  await button.tap();
 }
 
 export async function setDevSettings(page: Page, settings: Partial<DevSettings>): Promise<void> {
