@@ -10,8 +10,6 @@ export default defineConfig({
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on a retry is listed as flaky.
-  retries: process.env.CI ? 2 : 0,
   workers: process.env.CI ? 2 : undefined,
   timeout: 180_000,
   expect: { timeout: 20_000 },
